@@ -1,0 +1,71 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const fence = (files, ignores, ...patterns) => ({
+  files,
+  ignores,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const browserOnly = {
+  group: ['@techstark/*', 'tesseract.js', 'comlink', '*.web', '*.worker'],
+  message: 'Browser-only code belongs in a .web.ts adapter or in device/web.',
+};
+const upward = {
+  regex: '(^@|\\.\\.)/(app|components|hooks|atoms|helpers)/',
+  message: 'Adapters translate for the engine and know nothing of screens.',
+};
+
+export default defineConfig([
+  globalIgnores(['dist', 'build', 'public', 'android', 'ios', '.expo']),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: { eqeqeq: 'error', 'prefer-const': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TSAsExpression > TSAsExpression',
+          message: 'No double casts: fix the type.',
+        },
+      ],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unnecessary-condition': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  fence(['src/**'], ['src/engine/**', 'src/device/**'], browserOnly, {
+    regex:
+      '/device/(?!camera$|contracts)|^expo-(camera|file-system|image-manipulator|image-picker|media-library|print|sharing)|^react-native-(fast-opencv|share)|^@react-native-(ml-kit|async-storage)',
+    message: "Reach the device through '@/device'.",
+  }),
+  fence(
+    ['src/device/**'],
+    ['**/*.web.{ts,tsx}', 'src/device/web/**'],
+    browserOnly,
+    upward,
+  ),
+  fence(['src/device/**/*.web.{ts,tsx}', 'src/device/web/**'], [], upward),
+  fence(['src/engine/**'], [], browserOnly, {
+    regex:
+      '^(@/|node:|react|expo|@expo|@react|jotai)|\\.\\./(app|components|hooks|atoms|helpers|device|services)(/|$)',
+    message: 'The engine is pure: add a port to reach the device.',
+  }),
+  {
+    files: ['src/engine/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'self', 'fetch'],
+    },
+  },
+]);
