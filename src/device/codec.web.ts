@@ -1,0 +1,28 @@
+import type { Codec } from '@/engine/ports';
+import { homeOf, laneCount, makeRaster } from './web/rasters';
+
+export const codec: Codec = {
+  lanes: laneCount,
+  decodesHeic: false,
+
+  decode: (path, request) =>
+    makeRaster((worker) => worker.decode(path, request)),
+
+  async orient(raster, orientation) {
+    const { lane, id } = homeOf(raster);
+    return makeRaster((worker) => worker.orient(id, orientation), lane);
+  },
+
+  async resize(raster, { width, height }, crop) {
+    const { lane, id } = homeOf(raster);
+    return makeRaster(
+      (worker) => worker.resize(id, { width, height }, crop),
+      lane,
+    );
+  },
+
+  async encode(raster, format, quality) {
+    const { lane, id } = homeOf(raster);
+    return lane.worker.encode(id, format, quality);
+  },
+};

@@ -1,0 +1,68 @@
+import { transfer, wrap } from 'comlink';
+import type { Remote } from 'comlink';
+import type { Raster } from '@/engine/ports';
+import type { CodecWorker, SurfaceHandle } from './codec.worker';
+import './failureTransfer';
+
+/** Pixels stay in the worker that decoded them; a raster is a handle on them. */
+interface Lane {
+  worker: Remote<CodecWorker>;
+  load: number;
+}
+
+export const laneCount = Math.min(navigator.hardwareConcurrency, 6);
+
+const lanes: Lane[] = [];
+const homes = new WeakMap<Raster, { lane: Lane; id: number }>();
+
+const idlestLane = (): Lane => {
+  const idlest = lanes.toSorted((a, b) => a.load - b.load)[0];
+  if (idlest && (idlest.load === 0 || lanes.length === laneCount)) {
+    return idlest;
+  }
+  const worker = new Worker(new URL('./codec.worker', window.location.href));
+  const lane = { worker: wrap<CodecWorker>(worker), load: 0 };
+  lanes.push(lane);
+  return lane;
+};
+
+export const homeOf = (raster: Raster): { lane: Lane; id: number } => {
+  const home = homes.get(raster);
+  if (!home) throw new Error('The raster was released.');
+  return home;
+};
+
+export const makeRaster = async (
+  draw: (worker: Remote<CodecWorker>) => Promise<SurfaceHandle>,
+  lane = idlestLane(),
+): Promise<Raster> => {
+  lane.load++;
+  const { id, width, height, alpha } = await draw(lane.worker).catch(
+    (error: unknown) => {
+      lane.load--;
+      throw error;
+    },
+  );
+  const raster: Raster = {
+    width,
+    height,
+    mayBeTransparent: alpha,
+    release() {
+      if (!homes.delete(raster)) return;
+      lane.load--;
+      void lane.worker.release(id);
+    },
+  };
+  homes.set(raster, { lane, id });
+  return raster;
+};
+
+export const pixelsOf = (raster: Raster): Promise<ImageData> => {
+  const { lane, id } = homeOf(raster);
+  return lane.worker.readPixels(id);
+};
+
+export const rasterFromPixels = (pixels: ImageData): Promise<Raster> =>
+  makeRaster((worker) =>
+    worker.adoptPixels(transfer(pixels, [pixels.data.buffer])),
+  );
