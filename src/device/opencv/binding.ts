@@ -1,0 +1,123 @@
+'worklet';
+
+import type { Mat, ObjectType, OpenCVModel } from 'react-native-fast-opencv';
+import type { Corners } from '@/engine/picture';
+import type { OpenCv } from '@/engine/vision/openCv';
+
+// The library's enums cannot be imported without starting its native half.
+const kinds = {
+  mat: 'mat' as ObjectType.Mat,
+  mats: 'mat_vector' as ObjectType.MatVector,
+  point: 'point2f' as ObjectType.Point2f,
+  quad: 'point2f_vector' as ObjectType.Point2fVector,
+  polygon: 'point_vector' as ObjectType.PointVector,
+  scalar: 'scalar' as ObjectType.Scalar,
+  size: 'size' as ObjectType.Size,
+};
+const CV_8U = 0;
+const MORPH_RECT = 0;
+const MORPH_CLOSE = 3;
+const RETR_LIST = 1;
+const CHAIN_APPROX_NONE = 1;
+const DECOMP_LU = 0;
+const INTER_LINEAR = 1;
+const BORDER_REPLICATE = 1;
+
+export const toEightBits = (cv: OpenCVModel, image: Mat): void =>
+  cv.invoke('convertTo', image, image, CV_8U, 1 / 257);
+
+export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
+  const blank = () => cv.createObject(kinds.mat, 0, 0, CV_8U);
+  const made = (draw: (result: Mat) => void) => {
+    const result = blank();
+    draw(result);
+    return result;
+  };
+  const square = (side: number) => cv.createObject(kinds.size, side, side);
+  const quad = (corners: Corners) =>
+    cv.createObject(
+      kinds.quad,
+      corners.map(({ x, y }) => cv.createObject(kinds.point, x, y)),
+    );
+  return {
+    split(image) {
+      const planes = cv.createObject(kinds.mats);
+      cv.invoke('split', image, planes);
+      return cv
+        .toJSValue(planes)
+        .array.map((_, at) => cv.copyObjectFromVector(planes, at));
+    },
+    merge(planes, into) {
+      const vector = cv.createObject(kinds.mats);
+      // Adding a Mat empties it, so each is refilled with a view of its place.
+      planes.forEach((plane, at) => {
+        cv.addObjectToVector(vector, plane);
+        plane.id = cv.copyObjectFromVector(vector, at).id;
+      });
+      const result = into ?? blank();
+      cv.invoke('merge', vector, result);
+      return result;
+    },
+    invert: (image) => cv.invoke('bitwise_not', image, image),
+    multiply: (image, factor) =>
+      cv.invoke('multiply', image, factor, image, 1 / 255),
+    divide: (image, divisor) => cv.invoke('divide', image, divisor, image, 255),
+    blend: (image, weight, other, otherWeight, offset) =>
+      cv.invoke(
+        'addWeighted',
+        image,
+        weight,
+        other,
+        otherWeight,
+        offset,
+        image,
+      ),
+    blur: (image, side) =>
+      made((result) =>
+        cv.invoke('GaussianBlur', image, result, square(side), 0),
+      ),
+    median: (image, side) =>
+      made((result) => cv.invoke('medianBlur', image, result, side)),
+    close(image, side) {
+      const shape = cv.invoke(
+        'getStructuringElement',
+        MORPH_RECT,
+        square(side),
+      );
+      return made((result) =>
+        cv.invoke('morphologyEx', image, result, MORPH_CLOSE, shape),
+      );
+    },
+    edges: (image, low, high) =>
+      made((result) => cv.invoke('Canny', image, result, low, high)),
+    outlines(edges, count, tolerance) {
+      const curves = cv.createObject(kinds.mats);
+      cv.invoke('findContours', edges, curves, RETR_LIST, CHAIN_APPROX_NONE);
+      const polygon = cv.createObject(kinds.polygon);
+      return cv
+        .toJSValue(curves)
+        .array.map(({ rows }, at) => ({ rows, at }))
+        .sort((a, b) => b.rows - a.rows || a.at - b.at)
+        .slice(0, count)
+        .map(({ at }) => {
+          const curve = cv.copyObjectFromVector(curves, at);
+          cv.invoke('approxPolyDP', curve, polygon, tolerance, true);
+          return cv.toJSValue(polygon).array;
+        });
+    },
+    warp: (image, from, to, { width, height }) =>
+      made((result) =>
+        cv.invoke(
+          'warpPerspective',
+          image,
+          result,
+          cv.invoke('getPerspectiveTransform', quad(from), quad(to), DECOMP_LU),
+          cv.createObject(kinds.size, width, height),
+          INTER_LINEAR,
+          BORDER_REPLICATE,
+          cv.createObject(kinds.scalar, 0),
+        ),
+      ),
+    samples: (image) => cv.matToBuffer(image, 'uint8').buffer,
+  };
+};

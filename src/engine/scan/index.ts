@@ -1,0 +1,8 @@
+export {
+  cornersAreSound,
+  frameCorners,
+  mapCorners,
+  moveCorner,
+  turnCorners,
+} from './corners';
+export { straightenedSize } from './straightenedSize';

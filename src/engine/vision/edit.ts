@@ -1,0 +1,31 @@
+'worklet';
+
+import type { Corners, Size } from '../picture';
+import { flatten } from './flatten';
+import type { OpenCv, Picture } from './openCv';
+import { sharpen } from './sharpen';
+
+/** Plain data, so that it can be sent to another thread. */
+export type Edit =
+  | { kind: 'flatten' | 'sharpen' }
+  | { kind: 'warp'; from: Corners; to: Corners; size: Size };
+
+/** May draw over the picture that it is given. */
+export const applyEdit = <Image>(
+  cv: OpenCv<Image>,
+  picture: Picture<Image>,
+  edit: Edit,
+): Picture<Image> => {
+  switch (edit.kind) {
+    case 'flatten':
+      return flatten(cv, picture);
+    case 'sharpen':
+      return sharpen(cv, picture);
+    case 'warp':
+      return {
+        ...picture,
+        ...edit.size,
+        image: cv.warp(picture.image, edit.from, edit.to, edit.size),
+      };
+  }
+};

@@ -1,0 +1,50 @@
+import type { Corners, Point, Size } from '../picture';
+
+/**
+ * The part of OpenCV that the routines use, on 8-bit images. The binding owns
+ * every image and frees them all after a routine. Calls that return nothing
+ * change their first argument, which spares a copy of a large picture.
+ *
+ * Phones run the routines on a worklet runtime. Their files therefore start
+ * with 'worklet', define each function above its first use, and call only into
+ * files that do the same.
+ */
+export interface OpenCv<Image> {
+  split(image: Image): Image[];
+  merge(planes: Image[], into?: Image): Image;
+  invert(image: Image): void;
+  /** 255 counts as one. */
+  multiply(image: Image, factor: Image): void;
+  /** 255 counts as one; dividing by zero gives zero. */
+  divide(image: Image, divisor: Image): void;
+  /** image × weight + other × otherWeight + offset */
+  blend(
+    image: Image,
+    weight: number,
+    other: Image,
+    otherWeight: number,
+    offset: number,
+  ): void;
+  /** Gaussian, over a square with this odd side. */
+  blur(image: Image, side: number): Image;
+  median(image: Image, side: number): Image;
+  /** Fills in dark marks that are narrower than the side. */
+  close(image: Image, side: number): Image;
+  /** Canny's edges, from whichever plane changes most. */
+  edges(image: Image, low: number, high: number): Image;
+  /** The longest curves of an edge map, as closed polygons. */
+  outlines(edges: Image, count: number, tolerance: number): Point[][];
+  /** Maps the quad `from` onto `to` in a new image of this size. */
+  warp(image: Image, from: Corners, to: Corners, size: Size): Image;
+  /** Rows of interleaved planes, valid until the next call. */
+  samples(image: Image): Uint8Array;
+}
+
+/**
+ * One plane is grey, three are colour in either order, and a fourth is straight
+ * alpha.
+ */
+export interface Picture<Image> extends Size {
+  image: Image;
+  mayBeTransparent: boolean;
+}
