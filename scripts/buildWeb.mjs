@@ -1,0 +1,65 @@
+// Exports the browser build to APP_DIST (default: dist), unless it is up to date.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+
+const dist = process.env.APP_DIST ?? 'dist';
+const stamp = path.join(dist, '.source-hash');
+const inputs = [
+  'src',
+  'assets',
+  'scripts',
+  'patches',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
+
+const filesIn = (input) =>
+  fs.statSync(input).isDirectory()
+    ? fs.readdirSync(input).flatMap((name) => filesIn(path.join(input, name)))
+    : [input];
+
+const sourceHash = () => {
+  const hash = createHash('sha256');
+  hash.update(process.env.EXPO_PUBLIC_APP_VARIANT ?? 'release');
+  for (const file of inputs.flatMap(filesIn)) {
+    hash.update(file).update(fs.readFileSync(file));
+  }
+  return hash.digest('hex');
+};
+
+const node = (...args) =>
+  execFileSync(process.execPath, args, {
+    stdio: ['ignore', 2, 2],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+const wanted = sourceHash();
+if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== wanted) {
+  node('scripts/vendorAssets.mjs');
+  node(
+    'node_modules/expo/bin/cli',
+    'export',
+    '-p',
+    'web',
+    '--output-dir',
+    dist,
+  );
+  // Everything is cached on the first visit, so that every feature works offline.
+  await generateSW({
+    globDirectory: dist,
+    globPatterns: ['**/*'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    navigateFallback: '/index.html',
+    swDest: path.join(dist, 'offline.js'),
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  fs.writeFileSync(stamp, wanted);
+}

@@ -1,0 +1,52 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { fonts, radius, space, typeScale } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+import { Label } from './Label';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export const Field = ({ label, error, ...props }: FieldProps): ReactNode => {
+  const palette = usePalette();
+  const look = {
+    color: palette.text,
+    borderColor: error ? palette.danger : palette.outline,
+  };
+  return (
+    <View style={styles.field}>
+      <Label small tone="muted">
+        {label}
+      </Label>
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        style={[styles.input, look]}
+        {...props}
+      />
+      {error && (
+        <Label small tone="danger" role="alert">
+          {error}
+        </Label>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body,
+  },
+});

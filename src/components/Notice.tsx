@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants';
+import type { Tone } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Label } from './Label';
+import { Row } from './Row';
+
+const icons: Record<Tone, IconName> = {
+  muted: 'information-circle-outline',
+  accent: 'information-circle-outline',
+  good: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface Props {
+  tone: Tone;
+  message: string;
+  /** Quiet buttons that answer the message. */
+  children?: ReactNode;
+}
+
+export const Notice = ({ tone, message, children }: Props): ReactNode => {
+  const palette = usePalette();
+  return (
+    <Row style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
+      <Icon name={icons[tone]} size={20} tone={tone} />
+      <View style={styles.body}>
+        <Label small role="alert">
+          {message}
+        </Label>
+        <Row wrap style={styles.actions}>
+          {children}
+        </Row>
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: 12, borderRadius: radius.md },
+  body: { flex: 1 },
+  actions: { columnGap: space.lg, rowGap: 0 },
+});

@@ -1,0 +1,85 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+/** Open for as long as it is rendered. */
+export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+
+  useEffect(() => sheet.current?.present(), []);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        sheet.current?.dismiss();
+        return true;
+      });
+      return () => back.remove();
+    }, []),
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onClose}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={top + space.xl}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      style={[styles.sheet, { backgroundColor: palette.surface }]}
+    >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-label={title}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottom + space.md },
+        ]}
+      >
+        <Row>
+          <Heading style={styles.title}>{title}</Heading>
+          <IconButton
+            icon="close-outline"
+            label="Close"
+            onPress={() => sheet.current?.dismiss()}
+          />
+        </Row>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  content: { gap: 12, paddingHorizontal: space.md, paddingTop: 12 },
+  title: { flex: 1 },
+});
