@@ -1,0 +1,42 @@
+import { FileMode, type File } from 'expo-file-system';
+import type { FileWriter } from '@/engine/ports';
+import { onDisk } from './onDisk';
+
+// Writes block JavaScript, and a timer can cost a whole frame.
+const bytesBetweenPauses = 2_000_000;
+
+const letTimersRun = (): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve));
+
+export const fileWriter = (file: File): FileWriter => {
+  // iOS opens only a file that exists.
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  let room = bytesBetweenPauses;
+  let open = true;
+
+  const write = async (chunk: Uint8Array): Promise<void> => {
+    for (let at = 0; at < chunk.length;) {
+      if (room === 0) {
+        await letTimersRun();
+        room = bytesBetweenPauses;
+      }
+      const length = Math.min(room, chunk.length - at);
+      // Not subarray: Expo knows typed arrays by class name, and refuses a Buffer.
+      handle.writeBytes(
+        new Uint8Array(chunk.buffer, chunk.byteOffset + at, length),
+      );
+      at += length;
+      room -= length;
+    }
+  };
+
+  return {
+    write: (chunk) => onDisk(() => write(chunk)),
+    close: () =>
+      onDisk(() => {
+        if (open) handle.close();
+        open = false;
+      }),
+  };
+};

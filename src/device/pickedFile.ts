@@ -1,0 +1,33 @@
+import { File } from 'expo-file-system';
+import type { PickedFile } from '@/engine/ports';
+import {
+  deleteIfPresent,
+  existing,
+  fileAt,
+  withFolderMade,
+} from './cacheFolders';
+import { onDisk } from './onDisk';
+
+/** A file that the picker or the camera left in the cache. */
+export const pickedFile = (uri: string, name: string | null): PickedFile => {
+  // For a type that it cannot tell, Android's picker gives the original itself.
+  const isOurCopy = uri.startsWith('file:');
+  // Moving changes a File's address, so each use makes its own.
+  const source = (): File => new File(uri);
+
+  return {
+    name,
+    bytes: source().exists ? source().size : 0,
+    keepAt: (path) =>
+      onDisk(() => {
+        const file = existing(source());
+        const target = withFolderMade(fileAt(path));
+        return isOurCopy
+          ? file.move(target, { overwrite: true })
+          : file.copy(target, { overwrite: true });
+      }),
+    async discard() {
+      if (isOurCopy) deleteIfPresent(source());
+    },
+  };
+};
