@@ -1,0 +1,108 @@
+import { hasText, join, sum } from '../bytes';
+import { Cursor, demand, leak } from './cursor';
+import { checkExif } from './exif';
+import { checkProfile, profileFound } from './profile';
+
+const frameMarkers = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
+
+const strangers: Record<number, string | undefined> = {
+  0xe1: 'XMP data',
+  0xe2: 'an index of hidden pictures',
+  0xeb: 'content credentials',
+  0xed: 'IPTC or Photoshop data',
+  0xfe: 'a comment',
+};
+
+const checkTables = (marker: number, body: Cursor): void => {
+  do {
+    const slot = body.number(1);
+    body.demand(slot >> 4 <= 1 && (slot & 15) <= 3);
+    if (marker === 0xdb) {
+      body.take(slot >> 4 ? 128 : 64);
+    } else if (marker === 0xcc) {
+      body.take(1);
+    } else {
+      const symbols = sum(body.take(16));
+      body.demand(symbols <= 256);
+      body.take(symbols);
+    }
+  } while (!body.done);
+};
+
+const checkChannels = (body: Cursor, bytesEach: number): void => {
+  const count = body.number(1);
+  body.demand(count >= 1 && count <= 4);
+  body.take(count * bytesEach);
+};
+
+const checkSegment = (marker: number, bytes: Uint8Array): void => {
+  const body = new Cursor(
+    bytes,
+    marker === 0xe0
+      ? 'a thumbnail or print settings'
+      : "extra bytes in the picture's header",
+  );
+  if (frameMarkers.includes(marker)) {
+    body.take(5);
+    checkChannels(body, 3);
+  } else if (marker === 0xda) {
+    checkChannels(body, 2);
+    body.take(3);
+  } else if ([0xdb, 0xc4, 0xcc].includes(marker)) {
+    checkTables(marker, body);
+  } else if (marker === 0xdd) {
+    body.take(2);
+  } else if (marker === 0xe0) {
+    body.literal('JFIF\0\x01\x01\0\0\x01\0\x01\0\0');
+  } else if (marker === 0xee) {
+    body.literal('Adobe\0\x64\0\0\0\0');
+    body.demand(body.number(1) <= 2);
+  } else if (marker === 0xe1 && hasText(bytes, 'Exif\0\0')) {
+    checkExif(body.rest().subarray(6));
+  } else {
+    throw leak(strangers[marker] ?? 'an unknown block');
+  }
+  body.finish();
+};
+
+/** In coded data, 0xFF is followed only by 0, a restart marker or more 0xFF. */
+const codedLength = (bytes: Uint8Array, from: number): number => {
+  let at = bytes.indexOf(0xff, from);
+  while (at >= 0) {
+    const code = bytes[at + 1] ?? 0;
+    if (code !== 0 && code !== 0xff && (code < 0xd0 || code > 0xd7)) break;
+    at = bytes.indexOf(0xff, at + 1);
+  }
+  return at - from;
+};
+
+export const checkJpeg = (file: Cursor): void => {
+  file.literal('\xff\xd8');
+  const profile: Uint8Array[] = [];
+  const seen = new Set<number>();
+  for (;;) {
+    file.literal('\xff');
+    const marker = file.number(1);
+    if (marker === 0xd9) break;
+    const body = file.take(file.number(2) - 2);
+    if (marker === 0xe2 && hasText(body, 'ICC_PROFILE\0')) {
+      profile.push(body.subarray(12));
+      continue;
+    }
+    checkSegment(marker, body);
+    const kind = frameMarkers.includes(marker) ? 0xc0 : marker;
+    file.demand(!seen.has(kind) || (kind > 0xc0 && kind < 0xe0));
+    seen.add(kind);
+    if (marker === 0xda) {
+      file.demand(seen.has(0xc0));
+      file.take(codedLength(file.bytes, file.at));
+    }
+  }
+  file.demand(seen.has(0xda));
+  profile.forEach((part, index) =>
+    demand(part[0] === index + 1 && part[1] === profile.length, profileFound),
+  );
+  if (profile.length > 0) {
+    checkProfile(join(profile.map((part) => part.subarray(2))));
+  }
+};

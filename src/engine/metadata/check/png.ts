@@ -1,0 +1,81 @@
+import { buf as crc32 } from 'crc-32';
+import { zlibSync } from 'fflate';
+import { bufferOf, u8 } from '../bytes';
+import { inflate } from '../inflate';
+import { Cursor, demand, leak } from './cursor';
+import { checkExif } from './exif';
+import { checkProfile, profileFound } from './profile';
+
+const exactLengths = new Map([
+  ['IHDR', 13],
+  ['gAMA', 4],
+  ['cHRM', 32],
+  ['cICP', 4],
+  ['mDCV', 24],
+  ['cLLI', 8],
+  ['acTL', 8],
+  ['fcTL', 26],
+  ['IEND', 0],
+]);
+
+const repeatable = ['IDAT', 'fcTL', 'fdAT'];
+
+const nameOf = (type: string): string => {
+  if (/^(tE|zT|iT)Xt$/.test(type)) return 'text or XMP data';
+  if (type === 'caBX') return 'content credentials';
+  return type === 'tIME' ? 'a date' : 'an unknown block';
+};
+
+const checkPackedProfile = (data: Uint8Array): void => {
+  const chunk = new Cursor(data, profileFound);
+  chunk.literal('icc\0\0');
+  const packed = chunk.rest();
+  const icc = inflate(packed) ?? new Uint8Array();
+  checkProfile(icc);
+  // Packing it again shows that nothing hides in or after the packed stream.
+  chunk.demand(bufferOf(zlibSync(icc, { level: 9 })).equals(bufferOf(packed)));
+};
+
+const checkChunk = (
+  type: string,
+  data: Uint8Array,
+  earlier: Map<string, Uint8Array>,
+): void => {
+  const { length } = data;
+  const colourType = u8(earlier.get('IHDR') ?? data, 9);
+  const fits = (holds: boolean): void =>
+    demand(holds, "extra bytes in the picture's header");
+  if (exactLengths.has(type)) fits(length === exactLengths.get(type));
+  else if (type === 'eXIf') checkExif(data);
+  else if (type === 'iCCP') checkPackedProfile(data);
+  else if (type === 'PLTE') {
+    fits(colourType === 3 && length <= 768 && length % 3 === 0);
+  } else if (type === 'tRNS') {
+    fits(
+      colourType === 3
+        ? length * 3 <= (earlier.get('PLTE')?.length ?? 0)
+        : length === [2, -1, 6][colourType],
+    );
+  } else if (type !== 'IDAT' && type !== 'fdAT') throw leak(nameOf(type));
+  if (type === 'fcTL' || type === 'fdAT') {
+    demand(earlier.has('acTL'), 'hidden frames');
+  }
+};
+
+export const checkPng = (file: Cursor): void => {
+  file.literal('\x89PNG\r\n\x1a\n');
+  const earlier = new Map<string, Uint8Array>();
+  while (!earlier.has('IEND')) {
+    const length = file.number(4);
+    const start = file.at;
+    const type = file.text(4);
+    const data = file.take(length);
+    checkChunk(type, data, earlier);
+    const checksum = crc32(file.bytes.subarray(start, file.at)) >>> 0;
+    file.demand(checksum === file.number(4));
+    file.demand(earlier.has('IHDR') || type === 'IHDR');
+    file.demand(!earlier.has(type) || repeatable.includes(type));
+    earlier.set(type, data);
+  }
+  file.demand(earlier.has('IDAT'));
+};

@@ -1,0 +1,55 @@
+import { hasText } from '../bytes';
+import { Cursor, demand, leak } from './cursor';
+import { checkExif } from './exif';
+import { checkProfile } from './profile';
+
+const padding = "extra bytes in the picture's header";
+
+const checkChunk = (type: string, body: Cursor, nested: boolean): void => {
+  if (type === 'VP8X') {
+    body.demand((body.number(1) & ~0x3a) === 0);
+    body.zeros(3);
+    body.take(6);
+  } else if (type === 'ANIM') {
+    body.take(6);
+  } else if (type === 'ANMF' && !nested) {
+    body.take(15);
+    body.demand(body.number(1) <= 3);
+    demand(/^((ALPH)?VP8 |VP8L)$/.test(checkChunks(body, true)), padding);
+  } else if (type === 'VP8 ') {
+    body.demand(hasText(body.rest(), '\x9d\x01\x2a', 3));
+  } else if (type === 'VP8L') {
+    body.demand(hasText(body.rest(), '\x2f'));
+  } else if (type === 'ALPH') {
+    body.rest();
+  } else if (type === 'ICCP') {
+    checkProfile(body.rest());
+  } else if (type === 'EXIF') {
+    checkExif(body.rest());
+  } else {
+    throw leak(type === 'XMP ' ? 'XMP data' : 'an unknown block');
+  }
+  body.finish();
+};
+
+/** Checks each chunk, and gives their types in order. */
+const checkChunks = (list: Cursor, nested: boolean): string => {
+  let types = '';
+  while (!list.done) {
+    const type = list.text(4);
+    const length = list.littleNumber(4);
+    checkChunk(type, new Cursor(list.take(length), padding), nested);
+    list.zeros(length % 2);
+    if (type !== 'ANMF' || !types.endsWith(type)) types += type;
+  }
+  return types;
+};
+
+const layout = /^(VP8[ L]|VP8X(ICCP)?(ANIMANMF|(ALPH)?VP8 |VP8L)(EXIF)?)$/;
+
+export const checkWebp = (file: Cursor): void => {
+  file.literal('RIFF');
+  const list = new Cursor(file.take(file.littleNumber(4)), padding);
+  list.literal('WEBP');
+  demand(layout.test(checkChunks(list, false)), 'blocks that draw nothing');
+};

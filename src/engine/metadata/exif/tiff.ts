@@ -1,0 +1,76 @@
+import type { Orientation } from '../../picture';
+import { hasText, u16, u16le, u32, u32le } from '../bytes';
+
+export interface Field {
+  tag: number;
+  type: number;
+  count: number;
+  /** In the byte order of its block. */
+  value: Uint8Array;
+}
+
+export interface Exif {
+  little: boolean;
+  main: Field[];
+  photo: Field[];
+  gps: Field[];
+}
+
+export const exifPrefix = 'Exif\0\0';
+export const tags = { orientation: 0x112, photo: 0x8769, gps: 0x8825 } as const;
+export const types = { short: 3, long: 4, rational: 5, bytes: 7 } as const;
+
+const typeSizes = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
+
+/** PNG and WebP should hold a bare block, but writers often add JPEG's prefix. */
+export const bareExif = (block: Uint8Array): Uint8Array =>
+  hasText(block, 'Exif\0') ? block.subarray(exifPrefix.length) : block;
+
+/** Reads what is sound in an Exif block and skips the rest. */
+export const readExif = (
+  block: Uint8Array,
+): (Exif & { orientation: Orientation; hasThumbnail: boolean }) | null => {
+  const little = hasText(block, 'II*\0');
+  if (!little && !hasText(block, 'MM\0*')) return null;
+  const [short, long] = little ? [u16le, u32le] : [u16, u32];
+
+  const directory = (start: number): Field[] => {
+    const fields: Field[] = [];
+    if (start < 8) return fields;
+    const end = Math.min(start + 2 + 12 * short(block, start), block.length);
+    for (let at = start + 2; at + 12 <= end; at += 12) {
+      const type = short(block, at + 2);
+      const count = long(block, at + 4);
+      const size = (typeSizes[type] ?? 0) * count;
+      const from = size > 4 ? long(block, at + 8) : at + 8;
+      if (size === 0 || from < 8 || from + size > block.length) continue;
+      const value = block.subarray(from, from + size);
+      fields.push({ tag: short(block, at), type, count, value });
+    }
+    return fields;
+  };
+
+  const first = long(block, 4);
+  const main = directory(first);
+  const numberAt = (tag: number): number => {
+    const field = main.find((each) => each.tag === tag);
+    if (!field) return 0;
+    return (field.type === types.short ? short : long)(field.value, 0);
+  };
+  const orientation = numberAt(tags.orientation);
+  const second = long(block, first + 2 + 12 * short(block, first));
+  return {
+    little,
+    main,
+    photo: directory(numberAt(tags.photo)),
+    gps: directory(numberAt(tags.gps)),
+    orientation:
+      orientation >= 1 && orientation <= 8 ? (orientation as Orientation) : 1,
+    hasThumbnail: directory(second).some(({ tag }) =>
+      [0x111, 0x201].includes(tag),
+    ),
+  };
+};
+
+export const orientationIn = (block: Uint8Array | undefined): Orientation =>
+  (block && readExif(block)?.orientation) ?? 1;

@@ -1,0 +1,19 @@
+import type { ImageFacts } from '../../picture';
+import { orientSize } from '../../picture';
+import { orientationIn } from '../exif/tiff';
+import { neededProfile } from '../icc/read';
+import { readWebp } from './read';
+
+export const inspectWebp = (bytes: Uint8Array): ImageFacts => {
+  const webp = readWebp(bytes);
+  const orientation = orientationIn(webp.exif);
+  return {
+    format: 'webp',
+    ...orientSize(webp, orientation),
+    orientation,
+    hasAlpha: webp.hasAlpha,
+    animated: webp.playback !== undefined,
+    lossless: webp.bitmaps.every(({ coded }) => coded.type === 'VP8L'),
+    colour: neededProfile(webp.icc, 'rgb') ? 'profiled' : 'srgb',
+  };
+};
