@@ -1,0 +1,29 @@
+import { createCipheriv } from 'node:crypto';
+import { packZip } from '@/engine/zip';
+import { diskFiles } from '../../support/diskFiles';
+
+export const noise = (length, seed = 0) =>
+  createCipheriv(
+    'aes-128-ctr',
+    Buffer.alloc(16, seed),
+    Buffer.alloc(16),
+  ).update(Buffer.alloc(length));
+
+/** Stores a file for each name, ready to be packed into out/all.zip. */
+export const prepare = async (names, sizes = []) => {
+  const files = diskFiles();
+  const entries = names.map((name, index) => ({
+    name,
+    path: `in/${index}`,
+    content: noise(sizes[index] ?? 100 + index, index),
+  }));
+  for (const { path, content } of entries) await files.write(path, content);
+  const pack = (options = {}, storage = {}) =>
+    packZip({ ...files, ...storage }, entries, 'out/all.zip', {
+      privacy: true,
+      signal: new AbortController().signal,
+      onProgress() {},
+      ...options,
+    });
+  return { files, entries, pack, zip: files.at('out/all.zip') };
+};
