@@ -2,7 +2,7 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 import { PathUtilities } from '../../node_modules/expo-file-system/src/pathUtilities';
 import { freeBytes, uriOf, writeToDisk } from '../phone/disk';
-import { FileHandle } from '../phone/fileHandle';
+import { asNativeBytes, FileHandle } from '../phone/fileHandle';
 import { isAndroid, nativeError, phone } from '../phone/phone';
 import { childUri, chosenFolderUri, resolveUri } from '../phone/uris';
 
@@ -96,8 +96,8 @@ export class File extends Entry {
     return new FileHandle(this.place, mode);
   }
 
-  write(content: string | Uint8Array, { encoding = 'utf8' } = {}) {
-    writeToDisk(this.place, Buffer.from(content, encoding));
+  write(bytes: Uint8Array) {
+    writeToDisk(this.place, asNativeBytes(bytes));
   }
 
   async bytes() {

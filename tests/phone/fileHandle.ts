@@ -2,6 +2,13 @@ import * as fs from 'node:fs';
 import { writeToDisk } from './disk';
 import { isAndroid, phone } from './phone';
 
+/** Expo looks a typed array's kind up by its class name; iOS crashes on another. */
+export const asNativeBytes = (bytes: Uint8Array) => {
+  const { name } = bytes.constructor;
+  if (name === 'Uint8Array') return bytes;
+  throw new Error(`Expo cannot take a ${name}: pass a plain Uint8Array.`);
+};
+
 /** expo-file-system's handle. It writes only at the end, as the app does. */
 export class FileHandle {
   offset = 0;
@@ -21,10 +28,7 @@ export class FileHandle {
   }
 
   writeBytes(bytes: Uint8Array) {
-    if (bytes.constructor.name !== 'Uint8Array') {
-      throw new Error(`Cannot convert ${bytes.constructor.name} to bytes`);
-    }
-    writeToDisk(this.descriptor, bytes);
+    writeToDisk(this.descriptor, asNativeBytes(bytes));
   }
 
   close() {
