@@ -1,4 +1,11 @@
+export { portableExif, withExif } from './carryExif';
 export { assertNothingPrivate } from './check/assertNothingPrivate';
+export type { Kept } from './findings/describeKept';
+export { describeKept } from './findings/describeKept';
+export type { Finding } from './findings/describeMetadata';
+export { describeMetadata } from './findings/describeMetadata';
+export { hasLocation } from './findings/position';
 export { inspectImage } from './inspectImage';
+export { jpegScanIsComplete } from './jpegScanIsComplete';
 export { keepOnlyPicture } from './keepOnlyPicture';
 export { sniffFormat } from './sniff';

@@ -17,8 +17,32 @@ export interface Exif {
 }
 
 export const exifPrefix = 'Exif\0\0';
-export const tags = { orientation: 0x112, photo: 0x8769, gps: 0x8825 } as const;
-export const types = { short: 3, long: 4, rational: 5, bytes: 7 } as const;
+
+export const tags = {
+  gpsVersion: 0,
+  orientation: 0x112,
+  xResolution: 0x11a,
+  yResolution: 0x11b,
+  resolutionUnit: 0x128,
+  chromaPosition: 0x213,
+  photo: 0x8769,
+  gps: 0x8825,
+  exifVersion: 0x9000,
+  components: 0x9101,
+  flashpixVersion: 0xa000,
+  colourSpace: 0xa001,
+  width: 0xa002,
+  height: 0xa003,
+} as const;
+
+export const types = {
+  byte: 1,
+  text: 2,
+  short: 3,
+  long: 4,
+  rational: 5,
+  bytes: 7,
+} as const;
 
 const typeSizes = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 

@@ -1,11 +1,11 @@
 import type { ImageFacts, Orientation, Size } from '../../picture';
 import { orientSize } from '../../picture';
-import { hasText, u16, u32, u8 } from '../bytes';
+import { hasText, textAt, u16, u32, u8 } from '../bytes';
 import { neededProfile } from '../icc/read';
 import { damaged } from '../refusals';
 import type { Box } from './boxes';
 import { findBox, metaBoxes } from './boxes';
-import { hasAlphaItem, itemData, primaryProperties } from './items';
+import { allProperties, itemData, primaryProperties } from './items';
 
 /** By quarter turns anticlockwise: plain, flipped top to bottom, left to right. */
 const orientations: Orientation[][] = [
@@ -33,24 +33,29 @@ const storedSize = (properties: Box[]): Size => {
 };
 
 // Code points 1 and 2 are sRGB's primaries and "unspecified".
-const isProfiled = ({ type, data }: Box): boolean =>
-  type === 'colr' &&
-  (hasText(data, 'nclx')
-    ? u16(data, 4) > 2
-    : neededProfile(data.subarray(4), 'rgb') !== null);
+const isProfiled = (colour: Uint8Array): boolean =>
+  hasText(colour, 'nclx')
+    ? u16(colour, 4) > 2
+    : neededProfile(colour.subarray(4), 'rgb') !== null;
+
+const marksAlpha = ({ type, data }: Box): boolean =>
+  type === 'auxC' && /auxid:1\0|auxiliary:alpha/.test(textAt(data, 4, 64));
 
 export const inspectHeic = (bytes: Uint8Array): ImageFacts => {
   const meta = metaBoxes(bytes);
   if (itemData(bytes, meta).size === 0) throw damaged('it holds no picture');
   const properties = primaryProperties(meta);
   const orientation = orientationOf(properties);
+  const shared = allProperties(meta);
+  // A tiled picture may leave its colour to its tiles.
+  const colour = findBox([...properties, ...shared], 'colr');
   return {
     format: 'heic',
     ...orientSize(storedSize(properties), orientation),
     orientation,
-    hasAlpha: hasAlphaItem(meta),
+    hasAlpha: shared.some(marksAlpha),
     animated: false,
     lossless: false,
-    colour: properties.some(isProfiled) ? 'profiled' : 'srgb',
+    colour: colour && isProfiled(colour) ? 'profiled' : 'srgb',
   };
 };

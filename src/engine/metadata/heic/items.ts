@@ -1,4 +1,4 @@
-import { hasText, textAt, u16, u32, u8 } from '../bytes';
+import { hasText, u16, u32, u8 } from '../bytes';
 import { cutOff, damaged } from '../refusals';
 import type { Box } from './boxes';
 import { findBox, numberReader, splitBoxes } from './boxes';
@@ -41,13 +41,18 @@ export const itemsOfType = (meta: Box[], type: string): number[] => {
     .map(({ data }) => (u8(data, 0) === 2 ? u16 : u32)(data, 4));
 };
 
+const propertyGroup = (meta: Box[]): Box[] =>
+  splitBoxes(findBox(meta, 'iprp') ?? new Uint8Array());
+
+export const allProperties = (meta: Box[]): Box[] =>
+  splitBoxes(findBox(propertyGroup(meta), 'ipco') ?? new Uint8Array());
+
 /** The properties of the primary picture, in the order in which they apply. */
 export const primaryProperties = (meta: Box[]): Box[] => {
   const primary = numberReader(findBox(meta, 'pitm'));
   const primaryId = primary(primary(4) >>> 24 === 0 ? 2 : 4);
-  const group = splitBoxes(findBox(meta, 'iprp') ?? new Uint8Array());
-  const properties = splitBoxes(findBox(group, 'ipco') ?? new Uint8Array());
-  const next = numberReader(findBox(group, 'ipma'));
+  const properties = allProperties(meta);
+  const next = numberReader(findBox(propertyGroup(meta), 'ipma'));
   const version = next(1);
   const wide = next(3) & 1;
   for (let left = next(4); left > 0; left--) {
@@ -59,13 +64,4 @@ export const primaryProperties = (meta: Box[]): Box[] => {
       return indices.flatMap((n) => properties[n - 1] ?? []);
   }
   return [];
-};
-
-/** An auxiliary picture declares that it is the alpha channel by its URN. */
-export const hasAlphaItem = (meta: Box[]): boolean => {
-  const group = splitBoxes(findBox(meta, 'iprp') ?? new Uint8Array());
-  return splitBoxes(findBox(group, 'ipco') ?? new Uint8Array()).some(
-    ({ type, data }) =>
-      type === 'auxC' && /auxid:1\0|auxiliary:alpha/.test(textAt(data, 4, 64)),
-  );
 };

@@ -11,10 +11,17 @@ export interface Component {
 }
 
 export interface Frame extends Size {
-  /** Huffman-coded and not progressive. */
-  baseline: boolean;
+  coding: 'sequential' | 'progressive' | 'arithmetic';
   components: Component[];
 }
+
+const codings: Record<number, Frame['coding'] | undefined> = {
+  0xc0: 'sequential',
+  0xc1: 'sequential',
+  0xc2: 'progressive',
+  0xc9: 'arithmetic',
+  0xca: 'arithmetic',
+};
 
 export const isFrame = (marker: number): boolean =>
   (marker & 0xf0) === 0xc0 &&
@@ -24,7 +31,8 @@ export const isFrame = (marker: number): boolean =>
 export const readFrame = ({ marker, body }: Segment): Frame => {
   const count = u8(body, 5);
   if (body.length < 6 + 3 * count) throw damaged('its header is incomplete');
-  if (![0xc0, 0xc1, 0xc2, 0xc9, 0xca].includes(marker) || body[0] !== 8) {
+  const coding = codings[marker];
+  if (!coding || body[0] !== 8) {
     throw unsupported('Lossless, layered and 12-bit JPEG');
   }
   const components = Array.from({ length: count }, (_, index) => ({
@@ -40,7 +48,7 @@ export const readFrame = ({ marker, body }: Segment): Frame => {
   }
   const [width, height] = [u16(body, 3), u16(body, 1)];
   if (width === 0 || height === 0) throw damaged('it states no size');
-  return { width, height, baseline: marker <= 0xc1, components };
+  return { width, height, coding, components };
 };
 
 /** The frame's components that a scan's header names, in the scan's order. */

@@ -2,8 +2,10 @@ import { u16 } from '../bytes';
 import { cutOff, damaged } from '../refusals';
 import type { Component, Frame } from './frame';
 import { isFrame, readFrame, scanComponents, unitCount } from './frame';
+import { holdsAllBlocks } from './huffmanWalk';
+import { samsungTrailerStart } from './samsungTrailer';
 import type { Segment } from './segments';
-import { markers, nextSegment } from './segments';
+import { isRestart, markers, nextSegment } from './segments';
 import { quantisationTables } from './tables';
 
 export interface Scan {
@@ -11,6 +13,8 @@ export interface Scan {
   /** Units between restart markers; 0 for none. */
   interval: number;
   coded: Uint8Array;
+  /** A marker follows it. */
+  closed: boolean;
 }
 
 export interface Jpeg {
@@ -23,33 +27,45 @@ export interface Jpeg {
 const walkCoded = (
   bytes: Uint8Array,
   from: number,
-): { end: number; restarts: number } => {
+): { end: number; restarts: number; closed: boolean } => {
   let restarts = 0;
   for (let at = bytes.indexOf(0xff, from); at >= 0;) {
     let next = at + 1;
     let code = bytes[next];
     if (code !== 0) {
       while (code === 0xff) code = bytes[++next];
-      if (code === undefined) break;
-      if ((code & 0xf8) === 0xd0) restarts++;
-      else if (code !== 0) return { end: at, restarts };
+      if (code === undefined) return { end: at, restarts, closed: false };
+      if (isRestart(code)) restarts++;
+      else if (code !== 0) return { end: at, restarts, closed: true };
     }
     at = bytes.indexOf(0xff, next);
   }
-  throw cutOff();
+  return { end: bytes.length, restarts, closed: false };
 };
 
-/** Walks a JPEG up to its own end marker. */
-export const readJpeg = (bytes: Uint8Array): Jpeg => {
+const readScan = (
+  bytes: Uint8Array,
+  header: Segment,
+  frame: Frame,
+  interval: number,
+): Scan => {
+  const components = scanComponents(frame, header.body);
+  const { end, restarts, closed } = walkCoded(bytes, header.end);
+  const units = unitCount(frame, components);
+  if (interval > 0 && (restarts + 1) * interval < units) throw cutOff();
+  const coded = bytes.subarray(header.end, end);
+  return { components, interval, coded, closed };
+};
+
+const readSegments = (bytes: Uint8Array): Jpeg => {
   const segments: Jpeg['segments'] = [];
-  const scanned = new Set<Component>();
   let frame: Frame | undefined;
   let quantised = false;
   let interval = 0;
-  let segment = nextSegment(bytes, 2);
-  while (segment.marker !== markers.end) {
+  let end = 2;
+  for (let more = true; more;) {
+    const segment = nextSegment(bytes, end);
     const { marker, body } = segment;
-    let next = segment.end;
     let scan: Scan | undefined;
     if (isFrame(marker)) {
       if (frame) throw damaged('it has two headers');
@@ -60,20 +76,32 @@ export const readJpeg = (bytes: Uint8Array): Jpeg => {
       interval = u16(body, 0);
     } else if (marker === markers.scan) {
       if (!frame || !quantised) throw damaged('its header is missing');
-      const components = scanComponents(frame, body);
-      const { end, restarts } = walkCoded(bytes, next);
-      const units = unitCount(frame, components);
-      if (interval > 0 && (restarts + 1) * interval < units) throw cutOff();
-      components.forEach((component) => scanned.add(component));
-      scan = { components, interval, coded: bytes.subarray(next, end) };
-      next = end;
+      scan = readScan(bytes, segment, frame, interval);
     }
     segments.push({ ...segment, scan });
-    segment = nextSegment(bytes, next);
+    end = segment.end + (scan?.coded.length ?? 0);
+    more = scan ? scan.closed : marker !== markers.end;
   }
   if (!frame) throw damaged('it holds no picture');
-  if (scanned.size < frame.components.length) throw cutOff();
-  return { frame, segments, end: segment.end };
+  return { frame, segments, end };
+};
+
+/** Walks a JPEG up to its own end marker. */
+export const readJpeg = (bytes: Uint8Array): Jpeg => {
+  const trailer = samsungTrailerStart(bytes);
+  const jpeg = readSegments(bytes.subarray(0, trailer));
+  const scans = jpeg.segments.flatMap(({ scan }) => scan ?? []);
+  const scanned = new Set(scans.flatMap(({ components }) => components));
+  if (scanned.size < jpeg.frame.components.length) throw cutOff();
+  const open = scans.find(({ closed }) => !closed);
+  // Samsung's panoramas are whole, yet run into their trailer with no end marker.
+  const whole =
+    !open ||
+    (trailer !== undefined &&
+      jpeg.frame.coding === 'sequential' &&
+      (open.interval > 0 || holdsAllBlocks(jpeg)));
+  if (!whole) throw cutOff();
+  return jpeg;
 };
 
 /** Decoders take colour and orientation only from before the first scan. */

@@ -9,7 +9,6 @@ export const markers = {
   end: 0xd9,
   scan: 0xda,
   quantisation: 0xdb,
-  lineCount: 0xdc,
   restartInterval: 0xdd,
   jfif: 0xe0,
   exif: 0xe1,

@@ -1,0 +1,50 @@
+import type { ImageFormat } from '../picture';
+import { headerBlocks } from './blocks/read';
+import { join } from './bytes';
+import { compactExif } from './exif/compact';
+import type { StoredPicture } from './exif/forPicture';
+import { exifForPicture } from './exif/forPicture';
+import { exifPrefix } from './exif/tiff';
+import { markers, nextSegment, writeSegment } from './jpeg/segments';
+import { pngSignature, readChunks, writeChunk } from './png/chunks';
+import { writableFormatOf } from './sniff';
+import { readWebp } from './webp/read';
+import { writeWebp } from './webp/write';
+
+/** The source's Exif without its thumbnail and maker notes; null for none. */
+export const portableExif = (source: Uint8Array): Uint8Array | null =>
+  headerBlocks(source).exif.map(compactExif).find(Boolean) ?? null;
+
+type Embed = (cleanImage: Uint8Array, exif: Uint8Array) => Uint8Array;
+
+// Each replaces the one-tag block that the filter may have written.
+const embedders: Record<ImageFormat, Embed> = {
+  jpeg: (image, exif) => {
+    const first = nextSegment(image, 2);
+    const next =
+      first.marker === markers.jfif ? nextSegment(image, first.end) : first;
+    return join([
+      image.subarray(0, next.start),
+      ...writeSegment(markers.exif, exifPrefix, exif),
+      image.subarray(next.marker === markers.exif ? next.end : next.start),
+    ]);
+  },
+  png: (image, exif) => {
+    const [header = [], ...rest] = readChunks(image)
+      .chunks.filter(({ type }) => type !== 'eXIf')
+      .map(({ whole }) => whole);
+    return join([pngSignature, header, writeChunk('eXIf', exif), ...rest]);
+  },
+  webp: (image, exif) => writeWebp({ ...readWebp(image), exif }),
+};
+
+/** Puts a `portableExif` block into what `keepOnlyPicture` returned. */
+export const withExif = (
+  cleanImage: Uint8Array,
+  exif: Uint8Array,
+  picture: StoredPicture,
+): Uint8Array =>
+  embedders[writableFormatOf(cleanImage)](
+    cleanImage,
+    exifForPicture(exif, picture),
+  );
