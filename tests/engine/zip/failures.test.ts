@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 import { diskFull } from '@/engine/failure';
-import { prepare } from './packing';
+import { prepare, spoiling } from './packing';
 
 const threeFiles = () => prepare(['a', 'b', 'c'], Array(3).fill(1_500_000));
 
@@ -10,18 +10,6 @@ const expectNoTrace = async ({ files, entries }) => {
   for (const { path, content } of entries)
     expect(content.equals(await files.read(path))).toBe(true);
 };
-
-/** A storage that changes what was written once the file is closed. */
-const spoiling = (files, spoil) => ({
-  async openWriter(path) {
-    const writer = await files.openWriter(path);
-    const close = async () => {
-      await writer.close();
-      await files.write(path, spoil(await files.read(path)));
-    };
-    return { ...writer, close };
-  },
-});
 
 describe('packing that cannot finish', () => {
   it.each([0, 0.1, 0.45, 0.7, 0.99])('stops at a cancel at %d', async (at) => {

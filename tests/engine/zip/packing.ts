@@ -27,3 +27,15 @@ export const prepare = async (names, sizes = []) => {
     });
   return { files, entries, pack, zip: files.at('out/all.zip') };
 };
+
+/** A storage that changes what was written once the file is closed. */
+export const spoiling = (files, spoil) => ({
+  async openWriter(path) {
+    const writer = await files.openWriter(path);
+    const close = async () => {
+      await writer.close();
+      await files.write(path, spoil(await files.read(path)));
+    };
+    return { ...writer, close };
+  },
+});

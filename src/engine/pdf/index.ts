@@ -1,0 +1,43 @@
+import { Failure } from '../failure';
+import { limits } from '../limits';
+import type { Device } from '../ports';
+import type { PackOptions } from '../zip';
+import { createPacer } from '../zip/pacer';
+import { writeChecked } from '../zip/writeChecked';
+import { checkPdf } from './checkPdf';
+import { layOutPage, type PageSettings, type PdfImage } from './layout';
+import { writePdf, type PdfWork } from './writePdf';
+
+const shareOfProgress = { written: 0.8, checked: 0.19 };
+
+/** A page for each upright JPEG, in order. Gives the size. */
+export const buildPdf = async (
+  { files, pdfRenderer }: Pick<Device, 'files' | 'pdfRenderer'>,
+  images: PdfImage[],
+  destination: string,
+  { privacy, signal, onProgress, ...settings }: PageSettings & PackOptions,
+): Promise<number> => {
+  if (images.length === 0)
+    throw new Failure('empty', 'There are no pages for the PDF.');
+  if (images.length > limits.pdfPages)
+    throw new Failure(
+      'overLimit',
+      `A PDF holds at most ${limits.pdfPages} pages, and this has ${images.length}.`,
+    );
+
+  let done = 0;
+  const work: PdfWork = {
+    files,
+    pdfRenderer,
+    breathe: createPacer(signal),
+    advance: (step) =>
+      onProgress((done += shareOfProgress[step] / images.length)),
+  };
+  const pages = images.map((image) => layOutPage(image, settings));
+  const bytes = await writeChecked(files, destination, {
+    write: (writer) => writePdf(work, pages, writer),
+    check: (draft) => checkPdf(work, draft, { pages: pages.length, privacy }),
+  });
+  onProgress(1);
+  return bytes;
+};

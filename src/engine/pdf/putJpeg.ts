@@ -1,0 +1,36 @@
+import type { PDFContext, PDFRef } from 'pdf-lib';
+import { writeProfile } from '../metadata/icc/write';
+import { jpegProfile } from '../metadata/jpeg/inspect';
+import { readJpeg } from '../metadata/jpeg/read';
+import type { ObjectWriter } from './objectWriter';
+
+export const deviceSpace = (channels: number): string =>
+  channels === 1 ? 'DeviceGray' : channels === 3 ? 'DeviceRGB' : 'DeviceCMYK';
+
+/** Embeds the file as it is, with its profile where PDF readers look for one. */
+export const putJpeg = (
+  output: ObjectWriter,
+  context: PDFContext,
+  bytes: Uint8Array,
+): PDFRef => {
+  const jpeg = readJpeg(bytes);
+  const { width, height, components } = jpeg.frame;
+  const channels = components.length;
+  const profile = jpegProfile(jpeg);
+  const profileRef =
+    profile &&
+    output.put(context.stream(writeProfile(profile), { N: channels }));
+  return output.put(
+    context.stream(bytes, {
+      Type: 'XObject',
+      Subtype: 'Image',
+      Filter: 'DCTDecode',
+      Width: width,
+      Height: height,
+      BitsPerComponent: 8,
+      ColorSpace: profileRef ? ['ICCBased', profileRef] : deviceSpace(channels),
+      // A JPEG stores CMYK inverted.
+      Decode: channels === 4 ? [1, 0, 1, 0, 1, 0, 1, 0] : undefined,
+    }),
+  );
+};

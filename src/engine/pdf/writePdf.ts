@@ -1,0 +1,66 @@
+import type { PDFRef } from 'pdf-lib';
+import { Failure, reasonOf } from '../failure';
+import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
+import type { Breathe } from '../zip/pacer';
+import { drawnPages } from './drawnPages';
+import { splitIntoRuns } from './layout';
+import { loadPdfLib } from './loadPdfLib';
+import { ObjectWriter } from './objectWriter';
+import { putPage } from './putPage';
+
+export interface PdfWork {
+  files: Files;
+  pdfRenderer: PdfRenderer;
+  breathe: Breathe;
+  /** Told of each page that has been handled. */
+  advance(step: 'written' | 'checked'): void;
+}
+
+const notDrawn = (first: number, count: number, reason: string): Failure => {
+  const pages =
+    count === 1 ? `Page ${first}` : `Pages ${first} to ${first + count - 1}`;
+  return new Failure('badOutput', `${pages} could not be drawn: ${reason}`);
+};
+
+/** Renders the pages in runs and joins them as they come. Gives the size. */
+export const writePdf = async (
+  { files, pdfRenderer, breathe, advance }: PdfWork,
+  pages: PdfPage[],
+  writer: FileWriter,
+): Promise<number> => {
+  const context = loadPdfLib().PDFContext.create();
+  const output = new ObjectWriter(writer);
+  const [catalogue, tree] = [output.reserve(), output.reserve()];
+  const kids: PDFRef[] = [];
+
+  for (const run of splitIntoRuns(pages, pdfRenderer.pagesPerRun)) {
+    const first = kids.length + 1;
+    await breathe();
+    const sheets = await pdfRenderer
+      .render(run)
+      .then(drawnPages)
+      .catch((error: unknown) => {
+        if (error instanceof Failure) throw error;
+        throw notDrawn(first, run.length, reasonOf(error));
+      });
+
+    for (const [index, { path, page }] of run.entries()) {
+      const sheet = sheets[index];
+      if (!sheet || sheets.length !== run.length)
+        throw notDrawn(first, run.length, 'a picture is missing or split.');
+      const jpeg = await files.read(path);
+      await breathe();
+      kids.push(putPage(output, tree, { sheet, size: page, jpeg }));
+      await breathe();
+      await output.flush();
+      advance('written');
+    }
+  }
+
+  output.put(context.obj({ Type: 'Catalog', Pages: tree }), catalogue);
+  output.put(
+    context.obj({ Type: 'Pages', Kids: kids, Count: kids.length }),
+    tree,
+  );
+  return output.finish();
+};

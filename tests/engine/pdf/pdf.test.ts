@@ -1,0 +1,223 @@
+import { readFileSync } from 'node:fs';
+import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { files } from '@/device/files.web';
+import { pdfRenderer } from '@/device/pdfRenderer.web';
+import { keepOnlyPicture } from '@/engine/metadata';
+import {
+  assertSoundPdf,
+  pdfPictures,
+  renderPdf,
+} from '../../support/pdfReaders';
+import { spoiling } from '../zip/packing';
+import { makePdf, markedPicture, pdfContract, storePages } from './pdfContract';
+
+vi.mock('@/device/files.web', async () => {
+  const { diskFiles } = await import('../../support/diskFiles');
+  return { files: diskFiles() };
+});
+
+const device = { files, pdfRenderer };
+const pdf = files.at('out/all.pdf');
+const smallPages = (count) => storePages(files, Array(count).fill([30, 40]));
+const expectNoTrace = async () => expect(await files.list('out')).toEqual([]);
+
+/** A renderer of runs of three that changes its PDF before handing it over. */
+const meddling = (meddle) => ({
+  files,
+  pdfRenderer: {
+    pagesPerRun: 3,
+    async render(run) {
+      const rendered = await PDFDocument.load(await pdfRenderer.render(run));
+      meddle(rendered, run);
+      return rendered.save();
+    },
+  },
+});
+
+const storeOne = async (jpeg) => {
+  await files.write('in/one.jpg', jpeg);
+  return [{ path: 'in/one.jpg', width: 64, height: 64 }];
+};
+
+beforeEach(() => files.remove('out'));
+
+describe('a PDF made in a browser', () => {
+  pdfContract({ it, expect }, device, files.at);
+
+  it('takes 200 pages in order, with progress', async () => {
+    const shapes = Array.from({ length: 200 }, (_, n) => [20 + n, 120]);
+    const images = await storePages(files, shapes);
+    const fractions = [];
+    await makePdf(device, images, {
+      onProgress: (done) => fractions.push(done),
+    });
+    assertSoundPdf(pdf);
+    expect(pdfPictures(pdf)).toEqual(
+      images.map(({ jpeg }) => Buffer.from(jpeg)),
+    );
+    expect(fractions.length).toBeGreaterThan(200);
+    expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  it.each([
+    ['Display P3', (picture) => picture.withIccProfile('p3'), [20, 170, 60], 4],
+    ['CMYK', (picture) => picture.withIccProfile('cmyk'), [180, 90, 60], 20],
+    ['grey', (picture) => picture.toColourspace('b-w'), [90, 90, 90], 4],
+  ])('keeps the colours of a %s JPEG', async (_, convert, colour, slack) => {
+    const jpeg = await convert(markedPicture(64, 64, colour))
+      .jpeg()
+      .toBuffer();
+    await makePdf(device, await storeOne(keepOnlyPicture(jpeg)));
+    const [{ colourAt }] = await renderPdf(pdf);
+    colourAt(500, 600).forEach((value, channel) =>
+      expect(Math.abs(value - colour[channel])).toBeLessThanOrEqual(slack),
+    );
+  });
+});
+
+describe('joining runs', () => {
+  it('asks for short runs of one size, and drops blank pages', async () => {
+    const [tall, wide] = [
+      [30, 40],
+      [40, 30],
+    ];
+    const images = await storePages(files, [
+      tall,
+      tall,
+      tall,
+      tall,
+      wide,
+      tall,
+    ]);
+    const runs = [];
+    const withBlanks = meddling((rendered, run) => {
+      runs.push(run.length);
+      rendered.insertPage(1);
+      rendered.addPage();
+    });
+    await makePdf(withBlanks, images);
+    expect(runs).toEqual([3, 1, 1, 1]);
+    const drawn = await renderPdf(pdf);
+    expect(drawn.map(({ ink }) => ink.right > 500)).toEqual(
+      Array(6).fill(true),
+    );
+  });
+
+  it("leaves out the notes and profile in a renderer's own drawing", async () => {
+    const noting = meddling(({ context, catalog }) => {
+      const secret = () =>
+        context.register(context.stream('Fictophone', { N: 3 }));
+      const page = context.lookup(catalog.Pages().Kids().get(0));
+      const group = context.register(
+        context.stream('/Picture Do', {
+          Subtype: 'Form',
+          BBox: [0, 0, 1, 1],
+          LastModified: PDFString.fromDate(new Date()),
+          Metadata: secret(),
+          Resources: {
+            XObject: { Picture: drawings(page).values()[0] },
+            ColorSpace: { Screen: ['ICCBased', secret()] },
+          },
+        }),
+      );
+      drawings(page).set(drawings(page).keys()[0], group);
+    });
+    const drawings = (page) => page.Resources().lookup(PDFName.XObject);
+    await makePdf(noting, await smallPages(1));
+    expect(readFileSync(pdf, 'latin1')).not.toMatch(/Fictophone|LastModified/);
+    expect((await renderPdf(pdf))[0].ink.right).toBeGreaterThan(590);
+  });
+
+  it.each([
+    ['drops a page', (rendered) => rendered.removePage(0), 'is missing'],
+    ['fails', () => expect.fail('No printer.'), 'No printer.'],
+  ])('names the pages when the renderer %s', async (_, meddle, reason) => {
+    const faulty = meddling(
+      (rendered, run) => run.length < 3 && meddle(rendered),
+    );
+    await expect(makePdf(faulty, await smallPages(5))).rejects.toThrow(
+      new RegExp(`^Pages 4 to 5 could not be drawn: .*${reason}`),
+    );
+    await expectNoTrace();
+  });
+
+  it.each([0.1, 0.9])('stops at a cancel at %d', async (at) => {
+    const cancel = new AbortController();
+    const onProgress = (done) => {
+      expect(cancel.signal.aborted).toBe(false);
+      if (done >= at) cancel.abort();
+    };
+    await expect(
+      makePdf(device, await smallPages(6), {
+        signal: cancel.signal,
+        onProgress,
+      }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    await expectNoTrace();
+  });
+
+  it.each([
+    [0, 'empty'],
+    [201, 'overLimit'],
+  ])('refuses %d pages at once', async (count, code) => {
+    const images = Array(count).fill({ path: 'none', width: 1, height: 1 });
+    await expect(makePdf({}, images)).rejects.toMatchObject({ code });
+  });
+});
+
+describe('the read-back', () => {
+  const changing = (change) => {
+    const spoil = (bytes) =>
+      Buffer.from(change(Buffer.from(bytes).toString('latin1')), 'latin1');
+    return { pdfRenderer, files: { ...files, ...spoiling(files, spoil) } };
+  };
+
+  it('lets Exif through only when privacy mode is off', async () => {
+    const jpeg = await markedPicture(64, 64, [9, 9, 9])
+      .withExif({ IFD0: { Make: 'Fictocam' } })
+      .jpeg()
+      .toBuffer();
+    const images = await storeOne(jpeg);
+    await expect(makePdf(device, images)).rejects.toMatchObject({
+      code: 'leak',
+    });
+    await expectNoTrace();
+    await makePdf(device, images, { privacy: false });
+    expect(pdfPictures(pdf)).toEqual([jpeg]);
+  });
+
+  it.each([
+    [
+      'a date',
+      'leak',
+      (text) => text.replace('/Type /Catalog', '/M (D:2024013)'),
+    ],
+    [
+      'an ID',
+      'leak',
+      (text) => text.replace('/Type /Catalog', '/ID <01234567>'),
+    ],
+    ['XMP', 'leak', (text) => text.replace('/Type /XObject', '/Metadata true')],
+    [
+      'an Info entry',
+      'badOutput',
+      (text) => text.replace('/Root', '/Info 2 0 R /Root'),
+    ],
+    ['a comment', 'badOutput', (text) => text.replace('endobj', '%hello')],
+    ['a trailer', 'badOutput', (text) => `${text}Fictophone`],
+    [
+      'a lost page',
+      'badOutput',
+      (text) => text.replace('/Count 2', '/Count 1'),
+    ],
+    ['a cut', 'badOutput', (text) => text.slice(0, -200)],
+    ['an empty file', 'badOutput', () => ''],
+  ])('notices %s', async (_, code, change) => {
+    await expect(
+      makePdf(changing(change), await smallPages(2)),
+    ).rejects.toMatchObject({ code });
+    await expectNoTrace();
+  });
+});
