@@ -41,13 +41,18 @@ const spelledDate = anyOf(
   `${year}${gap}${monthName}${gap}${looseDay}`,
   dayAndMonth('[./-]', day, month) + '\\d\\d',
 );
-const packedDate = photoYear + month + day;
+const packedDate = anyOf(
+  photoYear + month + day,
+  dayAndMonth('', day, month) + '20[0-3]\\d',
+);
 
 // These pass for ordinary numbers unless a time follows.
 const doubtfulDate = anyOf(
   dayAndMonth('[_./-]', looseDay, looseMonth) + '\\d\\d',
   `\\d\\d[_./-]${month}[_./-]${day}`,
-  dayAndMonth('', day, month) + `(?:20)?\\d\\d`,
+  dayAndMonth('', day, month) + '\\d\\d',
+  `${photoYear}[_-]${month}${day}`,
+  `(?<![a-z])${monthName}${gap}${dayOfMonth}`,
   `\\d\\d${month}${day}`,
 );
 
@@ -78,6 +83,10 @@ const notAReference = `(?<!(?:#|(?:^|[^a-z])${words(
 )})[\\s_.-]{0,2})`;
 // Since 2008, which leaves the numbers that Android's picker gives for names.
 const epoch = '1[2-9]\\d{8}(?:\\d{3}){0,3}(?:\\.\\d{3,6})?';
+const packedMoment = anyOf(
+  `[12]\\d${month}${day}${hour}${sixty}${sixty}`,
+  `^${month}${day}[12]\\d${hour}${sixty}`,
+);
 
 const whole = (...patterns: string[]): RegExp =>
   new RegExp(`(?<!\\d)${anyOf(...patterns)}(?!\\d)`, 'i');
@@ -86,7 +95,7 @@ const whole = (...patterns: string[]): RegExp =>
 export const stampPatterns = [
   whole(anyOf(spelledDate, packedDate) + anyTime),
   whole(doubtfulDate + `(?!\\d)` + after(anyOf(fullTime, shortTime))),
-  whole(spelledDate, notAReference + anyOf(packedDate, epoch)),
+  whole(spelledDate, notAReference + anyOf(packedDate, epoch, packedMoment)),
   whole(
     markedTime('[_.:-]', hour) + `(?:${halfDayAfter})?`,
     `${shortTime}(?:${timeMark}${sixty})?\\s?[ap]m(?![a-z])`,

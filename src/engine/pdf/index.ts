@@ -29,6 +29,7 @@ export const buildPdf = async (
   const work: PdfWork = {
     files,
     pdfRenderer,
+    signal,
     breathe: createPacer(signal),
     advance: (step) =>
       onProgress((done += shareOfProgress[step] / images.length)),

@@ -5,6 +5,8 @@ import type { Files } from '../ports';
 import { loadPdfLib } from './loadPdfLib';
 import { objectOpening, objectPieces, pdfEnding, pdfHeader } from './syntax';
 
+const readAhead = 4096;
+
 export const failedCheck = (fault: string): Failure =>
   new Failure('badOutput', `The PDF failed its check: ${fault}.`);
 
@@ -60,8 +62,14 @@ export const readObjects = async (
     (await readText(0, places[0]?.start ?? 0)) === pdfHeader;
   if (!isWhole) throw damaged();
 
+  // The small objects that follow a picture come with the same read.
+  let block: Uint8Array = new Uint8Array();
+  let blockAt = 0;
   for (const [index, { start, number }] of places.entries()) {
     const end = places[index + 1]?.start ?? tableAt;
-    await visit(parseObject(number, await read(start, end)));
+    if (end > blockAt + block.length)
+      [block, blockAt] = [await read(start, end + readAhead), start];
+    const bytes = block.subarray(start - blockAt, end - blockAt);
+    await visit(parseObject(number, bytes));
   }
 };

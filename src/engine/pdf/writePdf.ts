@@ -1,5 +1,6 @@
+import pTimeout from 'p-timeout';
 import type { PDFRef } from 'pdf-lib';
-import { Failure, reasonOf } from '../failure';
+import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
 import type { Breathe } from '../zip/pacer';
 import { drawnPages } from './drawnPages';
@@ -11,6 +12,7 @@ import { putPage } from './putPage';
 export interface PdfWork {
   files: Files;
   pdfRenderer: PdfRenderer;
+  signal: AbortSignal;
   breathe: Breathe;
   /** Told of each page that has been handled. */
   advance(step: 'written' | 'checked'): void;
@@ -24,7 +26,7 @@ const notDrawn = (first: number, count: number, reason: string): Failure => {
 
 /** Renders the pages in runs and joins them as they come. Gives the size. */
 export const writePdf = async (
-  { files, pdfRenderer, breathe, advance }: PdfWork,
+  { files, pdfRenderer, signal, breathe, advance }: PdfWork,
   pages: PdfPage[],
   writer: FileWriter,
 ): Promise<number> => {
@@ -36,10 +38,14 @@ export const writePdf = async (
   for (const run of splitIntoRuns(pages, pdfRenderer.pagesPerRun)) {
     const first = kids.length + 1;
     await breathe();
-    const sheets = await pdfRenderer
-      .render(run)
+    // A print engine cannot be stopped, so a cancel walks away from it.
+    const sheets = await pTimeout(pdfRenderer.render(run), {
+      milliseconds: Infinity,
+      signal,
+    })
       .then(drawnPages)
       .catch((error: unknown) => {
+        throwIfCancelled(signal);
         if (error instanceof Failure) throw error;
         throw notDrawn(first, run.length, reasonOf(error));
       });

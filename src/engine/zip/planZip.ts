@@ -1,5 +1,6 @@
 import { diskFull, Failure, missingFile } from '../failure';
 import { limits } from '../limits';
+import { safeText } from '../names/safeText';
 import { diskKey } from '../names/uniqueNames';
 import type { Files } from '../ports';
 import {
@@ -26,6 +27,8 @@ export const planZip = async (
 
   const sized: SizedEntry[] = [];
   for (const { path, name } of entries) {
+    if (safeText(name) !== name)
+      throw new Failure('badOutput', `“${name}” is not a safe file name.`);
     const bytes = await files.size(path);
     if (bytes === null) throw missingFile();
     sized.push({ path, name, bytes });

@@ -2,7 +2,8 @@ import { Failure } from '../failure';
 import type { Files } from '../ports';
 import type { Breathe } from './pacer';
 
-export const blockBytes = 1 << 20;
+// Most photos in one call, since each call to a browser's storage is slow.
+export const blockBytes = 1 << 22;
 // A few milliseconds of checksum on an engine without a JIT.
 const sliceBytes = 1 << 16;
 

@@ -158,6 +158,16 @@ describe('joining runs', () => {
     await expectNoTrace();
   });
 
+  it('answers a cancel while the renderer is stuck', async () => {
+    const cancel = new AbortController();
+    const render = () => new Promise(() => setTimeout(() => cancel.abort()));
+    const stuck = { files, pdfRenderer: { pagesPerRun: 1, render } };
+    await expect(
+      makePdf(stuck, await smallPages(1), { signal: cancel.signal }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    await expectNoTrace();
+  });
+
   it.each([
     [0, 'empty'],
     [201, 'overLimit'],

@@ -38,7 +38,7 @@ describe('a ZIP', () => {
   it.each(zipReaders)('gives %s the same names and bytes', async (reader) => {
     const { pack, zip, entries } = await prepare(
       ['a.jpg', 'été.jpg', '写真 👨‍👩‍👧.png', 'صورة.webp', 'e.jpg', 'f.jpg'],
-      [0, 1, 2 ** 16, 2 ** 20, 2 ** 20 + 1, 3_500_000],
+      [0, 1, 2 ** 16, 2 ** 22, 2 ** 22 + 1, 9_500_000],
     );
     await pack();
     expectSameFiles(zip, entries, reader);

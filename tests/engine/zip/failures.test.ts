@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 import { diskFull } from '@/engine/failure';
+import { blockBytes } from '@/engine/zip/readSlices';
 import { prepare, spoiling } from './packing';
 
 const threeFiles = () => prepare(['a', 'b', 'c'], Array(3).fill(1_500_000));
@@ -28,9 +29,9 @@ describe('packing that cannot finish', () => {
 
   it('hears a cancel from a timer though storage never waits', async () => {
     const { pack } = await prepare(['a']);
-    const block = new Uint8Array(2 ** 20);
+    const block = new Uint8Array(blockBytes);
     const instant = {
-      size: async () => 1000 * block.length,
+      size: async () => 500 * block.length,
       read: async () => block,
       async openWriter() {
         setTimeout(() => cancel.abort(), 5);
@@ -46,7 +47,7 @@ describe('packing that cannot finish', () => {
     expect(write).not.toHaveBeenCalled();
   });
 
-  it.each([1, 4, 13])(
+  it.each([1, 4, 10])(
     'cleans up when write %d finds the disk full',
     async (nth) => {
       const job = await threeFiles();
@@ -90,6 +91,7 @@ describe('packing that cannot finish', () => {
     ['diskFull', ['a'], { freeBytes: async () => 150 }],
     ['missing', ['a'], { size: async () => null }],
     ['empty', [], {}],
+    ['badOutput', ['../a.jpg'], {}],
     ['badOutput', ['É.jpg', 'e\u0301.jpg'], {}],
   ])('is refused at once: %s', async (code, names, storage, extra = 0) => {
     const { pack, entries } = await prepare(names);
