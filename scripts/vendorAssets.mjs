@@ -1,6 +1,6 @@
 // Copies the browser build's OpenCV and text recognition files into public/,
 // so that the app loads them from its own origin.
-import { cpSync, statSync } from 'node:fs';
+import { cpSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -32,3 +32,10 @@ for (const [folder, names] of Object.entries(assets)) {
     if (!isCurrent(source, copy)) cpSync(source, copy);
   }
 }
+
+// Tesseract's image library logs remarks on ordinary pages as errors. Real
+// failures reach the app as rejected calls.
+writeFileSync(
+  path.join(vendor, 'tesseract/quietWorker.js'),
+  "console.error = console.warn = console.debug;\nimportScripts('worker.min.js');\n",
+);

@@ -2,15 +2,15 @@ import pTimeout from 'p-timeout';
 import type { Worker } from 'tesseract.js';
 import { undecodable } from '@/engine/failure';
 import type { TextReader } from '@/engine/ports';
-import { legibleText } from '@/engine/scan/legibleText';
 import { fileAt } from './web/opfs';
+import { recogniseText } from './web/textRecognition';
 
 const folder = '/vendor/tesseract';
 
 const start = async () => {
-  const { createWorker, OEM, PSM } = await import('tesseract.js');
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-    workerPath: `${folder}/worker.min.js`,
+  const { createWorker, OEM } = await import('tesseract.js');
+  return createWorker('eng', OEM.LSTM_ONLY, {
+    workerPath: `${folder}/quietWorker.js`,
     corePath: folder,
     langPath: folder,
     workerBlobURL: false,
@@ -18,35 +18,20 @@ const start = async () => {
     // The failed call rejects; without a handler it would also throw uncaught.
     errorHandler: () => undefined,
   });
-  await worker.setParameters({
-    tessedit_pageseg_mode: PSM.AUTO,
-    debug_file: '/dev/null',
-  });
-  return worker;
 };
 
 let starting: Promise<Worker> | undefined;
 
 // createWorker never settles when the language data fails to load.
-const reader = () =>
+const worker = () =>
   (starting ??= pTimeout(start(), { milliseconds: 60_000 }).catch(() => {
     starting = undefined;
     throw new Error('Text recognition did not load. Reload and retry.');
   }));
 
 export const textReader: TextReader = {
-  async read(path) {
-    const file = await fileAt(path);
-    const { data } = await (
-      await reader()
-    )
-      .recognize(file, {}, { text: false, blocks: true })
-      .catch(() => Promise.reject(undecodable()));
-    return legibleText(
-      (data.blocks ?? [])
-        .flatMap(({ paragraphs }) => paragraphs)
-        .flatMap(({ lines }) => lines)
-        .map(({ words }) => words),
-    );
-  },
+  read: async (path) =>
+    recogniseText(await worker(), await fileAt(path)).catch(() =>
+      Promise.reject(undecodable()),
+    ),
 };

@@ -36,7 +36,7 @@ export interface OpenCv<Image> {
   outlines(edges: Image, count: number, tolerance: number): Point[][];
   /** Maps the quad `from` onto `to` in a new image of this size. */
   warp(image: Image, from: Corners, to: Corners, size: Size): Image;
-  /** Rows of interleaved planes, valid until the next call. */
+  /** Rows of interleaved planes, valid until another image is made. */
   samples(image: Image): Uint8Array;
 }
 

@@ -1,28 +1,35 @@
 'worklet';
 
-import type { Corners, Point } from '../../picture';
-import { cornersAreSound, mapCorners } from '../../scan/corners';
+import type { Corners } from '../../picture';
+import { cornersAreSound, intoFrame, mapCorners } from '../../scan/corners';
 import type { OpenCv, Picture } from '../openCv';
+import { bestQuad } from './bestQuad';
+import { bordersAlong, frameBorders } from './edgeEvidence';
+import { liesOnPrintedPaper } from './liesOnPrintedPaper';
 import { paperTones } from './paperTones';
+import { straightLines } from './straightLines';
 
+const outlineCount = 80;
+const lineCount = 24;
+
+/**
+ * Works from straight lines rather than closed shapes, so that a thumb, a
+ * shadow or a second sheet across the edge does not lose the page.
+ */
 export const findPage = <Image>(
   cv: OpenCv<Image>,
   { image, width, height }: Picture<Image>,
 ): Corners | null => {
-  const edges = cv.edges(paperTones(cv, image), 20, 60);
-  for (const outline of cv.outlines(edges, 5, 2)) {
-    const furthest = (reach: (point: Point) => number) =>
-      outline.reduce((a, b) => (reach(b) > reach(a) ? b : a));
-    const corners = mapCorners(
-      [
-        furthest(({ x, y }) => -x - y),
-        furthest(({ x, y }) => x - y),
-        furthest(({ x, y }) => x + y),
-        furthest(({ x, y }) => y - x),
-      ],
-      ({ x, y }) => ({ x: x / width, y: y / height }),
-    );
-    if (cornersAreSound(corners)) return corners;
-  }
-  return null;
+  const wiped = paperTones(cv, image);
+  const outlines = cv.outlines(cv.edges(wiped, 8, 20), outlineCount, 2);
+  const tones = { width, height, samples: cv.samples(wiped) };
+  const borders = straightLines(outlines, lineCount).flatMap((line) =>
+    bordersAlong(tones, line),
+  );
+  const quad = bestQuad([...borders, ...frameBorders(tones)], tones);
+  if (!quad || liesOnPrintedPaper(quad, tones, cv.samples(image))) return null;
+  const corners = mapCorners(quad, ({ x, y }) =>
+    intoFrame({ x: (x + 0.5) / width, y: (y + 0.5) / height }),
+  );
+  return cornersAreSound(corners) ? corners : null;
 };

@@ -4,7 +4,7 @@ import type { OpenCv } from '../openCv';
 
 /** White paper on a pale desk often differs from it in tint alone. */
 const tintGain = 2;
-const printWidth = 5;
+const printWidth = 7;
 
 /**
  * Three planes, of lightness and two tints, with print and grain wiped away so
