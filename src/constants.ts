@@ -68,3 +68,6 @@ export const palettes: Record<'light' | 'dark', Palette> = {
     dangerTint: '#3B1B18',
   },
 };
+
+export const isDevVariant =
+  process.env.EXPO_PUBLIC_APP_VARIANT === 'development';

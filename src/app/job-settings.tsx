@@ -1,0 +1,1 @@
+export { JobSettingsScreen as default } from '@/components/JobSettings/JobSettingsScreen';

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { changePrefs } from '@/atoms/prefs';
+import { nameOutputs, patternProblem } from '@/engine/names';
+import { Field } from '../Field';
+import { Label } from '../Label';
+import { Section } from '../Section';
+
+const sample = { name: 'beach.jpg', extension: 'jpg' };
+
+export const PatternSection = ({ saved }: { saved: string }): ReactNode => {
+  const [typed, setTyped] = useState(saved);
+  const [example] = nameOutputs([sample], { pattern: saved, dropDates: false });
+  return (
+    <Section title="File names">
+      <Field
+        label="Filename pattern"
+        value={typed}
+        error={patternProblem(typed)}
+        onChangeText={(namePattern) => {
+          setTyped(namePattern);
+          if (!patternProblem(namePattern)) changePrefs({ namePattern });
+        }}
+      />
+      <Label small>
+        {sample.name} becomes {example?.name}
+      </Label>
+      <Label small tone="muted">
+        {'{name} is the photo’s own name, and {n} its place in the selection.'}
+      </Label>
+    </Section>
+  );
+};

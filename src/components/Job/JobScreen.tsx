@@ -1,0 +1,33 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useJob } from '@/hooks/useJob';
+import { Results } from '../Results/Results';
+import { GoHome } from '../Shell/GoHome';
+import { TextResult } from '../Text/TextResult';
+import { Progress } from './Progress';
+import { StatusNotice } from './StatusNotice';
+
+/** Progress while the job runs, then its results in the same place. */
+export const JobScreen = (): ReactNode => {
+  const record = useJob(useLocalSearchParams<{ id: string }>().id);
+  if (!record) return <GoHome />;
+  const { status, action } = record.job;
+  const running = status === 'running' || status === 'draft';
+  const reading = action === 'ocr';
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          title: running ? 'Processing' : reading ? 'Text' : 'Results',
+        }}
+      />
+      {running && <Progress record={record} />}
+      {!running && !reading && <Results record={record} />}
+      {!running && reading && (
+        <TextResult record={record} errorOf={({ error }) => error}>
+          <StatusNotice record={record} />
+        </TextResult>
+      )}
+    </>
+  );
+};

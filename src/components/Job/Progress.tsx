@@ -1,0 +1,66 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { progressAtom, workshop } from '@/atoms/jobs';
+import { space } from '@/constants';
+import { isFinished, itemLabel } from '@/engine/jobs/lookups';
+import type { JobRecord } from '@/engine/jobs/record';
+import { attempt } from '@/helpers/toasts';
+import { Button } from '../Button';
+import { Heading } from '../Heading';
+import { Label } from '../Label';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { Thumbnail } from '../Thumbnail';
+
+export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
+  const { job, items, settings } = record;
+  const inHand = useAtomValue(progressAtom)[job.id] ?? {};
+  const packing = inHand.bundle ?? null;
+  const done = items.filter((item) => item.error ?? isFinished(record, item));
+  const packingWords =
+    settings.output === 'pdf' ? 'Building the PDF' : 'Packing the ZIP';
+  const footer = (
+    <Button label="Cancel" onPress={() => attempt(workshop.cancel(job.id))} />
+  );
+  return (
+    <Screen footer={footer}>
+      <ScrollView focusable contentContainerStyle={styles.content}>
+        <Heading size="display" tone="accent" testID="count">
+          {done.length}/{items.length}
+        </Heading>
+        <ProgressBar
+          label="Whole job"
+          fraction={packing ?? done.length / items.length}
+        />
+        <Label tone="muted">
+          {packing === null
+            ? 'Finished files are kept if you cancel.'
+            : `${packingWords}…`}
+        </Label>
+        {items.map((item) => {
+          const fraction = inHand[item.id];
+          if (!fraction) return null;
+          return (
+            <Row key={item.id} style={styles.file}>
+              <Thumbnail item={item} width={48} />
+              <View style={styles.bar}>
+                <Label small numberOfLines={1}>
+                  {itemLabel(item)}
+                </Label>
+                <ProgressBar label={itemLabel(item)} fraction={fraction} />
+              </View>
+            </Row>
+          );
+        })}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.md },
+  file: { gap: 12 },
+  bar: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { removeFromDraft, reorderDraft } from '@/atoms/draft';
+import { columnWidth, space } from '@/constants';
+import type { Draft } from '@/engine/jobs/newRecord';
+import type { SourceItem } from '@/engine/jobs/record';
+import { attempt } from '@/helpers/toasts';
+import { ItemTile } from './ItemTile';
+
+// The caption's longest line, at the standard text size, with its gap.
+const narrowestTile = 115;
+
+interface Props {
+  draft: Draft;
+  scroller: AnimatedRef<Animated.ScrollView>;
+}
+
+export const ItemGrid = ({
+  draft: { id, items, action },
+  scroller,
+}: Props): ReactNode => {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.min(width, columnWidth) / (narrowestTile * fontScale);
+
+  const moveTo = (item: SourceItem, place: number): void => {
+    const order = items.filter((other) => other !== item);
+    order.splice(Math.max(0, place), 0, item);
+    reorderDraft(id, order);
+  };
+
+  return (
+    <Sortable.Grid
+      columns={Math.max(2, Math.floor(fitting))}
+      columnGap={space.sm}
+      rowGap={12}
+      data={items}
+      scrollableRef={scroller}
+      itemEntering={null}
+      itemExiting={null}
+      onDragEnd={({ data }) => reorderDraft(id, data)}
+      renderItem={({ item, index }) => (
+        <ItemTile
+          item={item}
+          order={index}
+          flattens={action !== 'clean'}
+          onMove={(step) => moveTo(item, index + step)}
+          onRemove={() => attempt(removeFromDraft(id, item))}
+        />
+      )}
+    />
+  );
+};

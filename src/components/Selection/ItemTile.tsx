@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants';
+import { itemLabel } from '@/engine/jobs/lookups';
+import type { SourceItem } from '@/engine/jobs/record';
+import { formatBytes } from '@/engine/units';
+import { dimensionsOf } from '@/helpers/words';
+import { usePalette } from '@/hooks/usePalette';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { Label } from '../Label';
+import { Tappable } from '../Tappable';
+import { Thumbnail } from '../Thumbnail';
+
+interface Props {
+  item: SourceItem;
+  order: number;
+  /** The chosen action keeps only an animation's first frame. */
+  flattens: boolean;
+  onMove: (step: number) => void;
+  onRemove: () => void;
+}
+
+// A screen reader cannot drag.
+const moves = [
+  { name: 'earlier', label: 'Move earlier' },
+  { name: 'later', label: 'Move later' },
+];
+
+export const ItemTile = ({
+  item,
+  order,
+  flattens,
+  onMove,
+  onRemove,
+}: Props): ReactNode => {
+  const palette = usePalette();
+  const name = itemLabel({ ...item, order });
+  const badge = [styles.badge, { backgroundColor: palette.ground }];
+  return (
+    <View testID="item">
+      <View
+        accessible
+        role="img"
+        aria-label={name}
+        accessibilityActions={moves}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(nativeEvent.actionName === 'earlier' ? -1 : 1)
+        }
+      >
+        <Thumbnail item={item} width="100%" />
+        <View style={[badge, styles.place]}>
+          <Label small strong maxFontSizeMultiplier={1.2}>
+            {order + 1}
+          </Label>
+        </View>
+      </View>
+      <Tappable
+        aria-label={`Remove ${name}`}
+        onPress={onRemove}
+        style={styles.remove}
+      >
+        <View style={badge}>
+          <Icon name="close-outline" size={18} tone="text" />
+        </View>
+      </Tappable>
+      <Label small strong style={styles.size}>
+        {formatBytes(item.bytes)}
+      </Label>
+      <Label small tone={item.facts ? 'muted' : 'danger'}>
+        {item.facts ? dimensionsOf(item) : 'Unreadable'}
+      </Label>
+      <View style={styles.chips}>
+        {item.facts && item.hadGps && (
+          <Chip tone="warning" icon="location-outline" label="Location" />
+        )}
+        {item.facts?.animated && (
+          <Chip
+            tone={flattens ? 'warning' : 'muted'}
+            label={flattens ? 'Animation may be lost' : 'Animated'}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 26,
+    height: 26,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  place: { position: 'absolute', top: space.xs, left: space.xs },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    padding: space.xs,
+  },
+  size: { marginTop: space.xs },
+  chips: { gap: 2 },
+});

@@ -1,0 +1,69 @@
+import { Stack, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { fonts, space, typeScale } from '@/constants';
+import { usePalette } from '@/hooks/usePalette';
+import { IconButton } from '../IconButton';
+
+const titles = {
+  scanner: 'Scan',
+  selection: 'Selection',
+  'job-settings': 'Settings',
+  'job/[id]': 'Results',
+  compare: 'Compare',
+  text: 'Text',
+  settings: 'App settings',
+};
+
+const SettingsButton = (): ReactNode => (
+  <IconButton
+    icon="settings-outline"
+    label="App settings"
+    onPress={() => router.navigate('/settings')}
+    style={styles.inHeader}
+  />
+);
+
+// The browser header's own back button is too small for a thumb.
+const WebBackButton = ({ canGoBack }: { canGoBack?: boolean }): ReactNode =>
+  canGoBack && (
+    <IconButton
+      icon="arrow-back-outline"
+      label="Back"
+      onPress={() => router.back()}
+      style={styles.inHeader}
+    />
+  );
+
+export const Navigator = (): ReactNode => {
+  const palette = usePalette();
+  return (
+    <Stack
+      screenOptions={{
+        headerStyle: { backgroundColor: palette.ground },
+        headerShadowVisible: false,
+        headerTintColor: palette.accent,
+        headerTitleStyle: {
+          color: palette.text,
+          fontFamily: fonts.heading,
+          fontSize: typeScale.subhead,
+        },
+        headerBackButtonDisplayMode: 'minimal',
+        headerLeft: Platform.select({ web: WebBackButton }),
+        contentStyle: { backgroundColor: palette.ground },
+      }}
+    >
+      <Stack.Screen
+        name="index"
+        options={{ title: 'Compressor', headerRight: SettingsButton }}
+      />
+      {Object.entries(titles).map(([name, title]) => (
+        <Stack.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  inHeader: { marginHorizontal: Platform.select({ web: space.xs }) },
+});

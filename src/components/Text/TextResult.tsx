@@ -1,0 +1,95 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '@/constants';
+import { device } from '@/device';
+import { textOf } from '@/engine/jobs/lookups';
+import { shareText, storedText } from '@/engine/jobs/readText';
+import type { JobRecord, OcrResult, SourceItem } from '@/engine/jobs/record';
+import { attempt, toast } from '@/helpers/toasts';
+import { useLoaded } from '@/hooks/useLoaded';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Screen } from '../Screen';
+import { PageText } from './PageText';
+
+/** By result id; null where the system removed the file. */
+const loadTexts = async (
+  results: OcrResult[],
+): Promise<Map<string, string | null>> => {
+  const texts = await Promise.all(
+    results.map((result) => storedText(device.files, result).catch(() => null)),
+  );
+  return new Map(results.map(({ id }, index) => [id, texts[index] ?? null]));
+};
+
+const copy = async (text: string): Promise<void> => {
+  if (await setStringAsync(text).catch(() => false)) toast('good', 'Copied.');
+  else toast('danger', 'The text could not be copied. Share it as .txt.');
+};
+
+interface Props {
+  record: JobRecord;
+  reading?: boolean;
+  errorOf: (item: SourceItem) => string | null;
+  /** Stands above the pages. */
+  children: ReactNode;
+}
+
+export const TextResult = ({
+  record,
+  reading = false,
+  errorOf,
+  children,
+}: Props): ReactNode => {
+  const loaded = useLoaded(loadTexts, record.texts).value;
+  const pages = record.items.map((item) => {
+    const result = textOf(record, item);
+    return {
+      item,
+      text: result && loaded?.get(result.id),
+      error: errorOf(item),
+      coming: reading || result !== undefined,
+    };
+  });
+  const all = pages
+    .map(({ text }) => text)
+    .filter(Boolean)
+    .join('\n\n');
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        icon="share-outline"
+        label="Share as .txt"
+        disabled={reading || !all}
+        onPress={() => attempt(shareText(device, record.job.id, all))}
+      />
+      <Button
+        kind="primary"
+        icon="copy-outline"
+        label="Copy all"
+        disabled={reading || !all}
+        onPress={() => attempt(copy(all))}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen footer={footer}>
+      <ScrollView
+        focusable
+        testID="pages"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+        {pages.map((page) => (
+          <PageText key={page.item.id} {...page} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, padding: space.md },
+});

@@ -1,0 +1,28 @@
+// Long enough for a reloaded page to let go of the lock.
+const patienceMs = 1500;
+// The offline copy is 30 MB, so it waits until the first screen is up.
+const cacheDelayMs = 3000;
+
+/** A second tab would sweep away the first one's work, so only one may run. */
+export const claimDevice = async (): Promise<void> => {
+  if (!window.isSecureContext) {
+    throw new Error(
+      'Browsers give an app its own storage only over HTTPS or on localhost.',
+    );
+  }
+  await new Promise<void>((claimed, refused) => {
+    navigator.locks
+      .request('storage', { signal: AbortSignal.timeout(patienceMs) }, () => {
+        claimed();
+        return new Promise(() => undefined);
+      })
+      .catch(() =>
+        refused(new Error('The app is open in another tab. Close it first.')),
+      );
+  });
+  if (__DEV__) return;
+  setTimeout(
+    () => void navigator.serviceWorker.register('/offline.js'),
+    cacheDelayMs,
+  );
+};

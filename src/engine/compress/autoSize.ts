@@ -1,0 +1,26 @@
+import { boundSize } from '../picture';
+import type { ImageFormat, Size } from '../picture';
+import type { ByteWindow } from './window';
+
+/** What the photo's thumbnail weighs as a JPEG at Auto's quality. */
+export interface Probe {
+  side: number;
+  bytes: number;
+}
+
+/** Twice the side takes about 2^1.7 times the bytes, not four times. */
+export const bytesPerSideSlope = 1.7;
+
+const weightAgainstJpeg = { jpeg: 1, webp: 0.75, png: 8 };
+
+/** A first guess at the dimensions that land in the window. */
+export const guessAutoSize = (
+  picture: Size,
+  probe: Probe,
+  format: ImageFormat,
+  { min, max }: ByteWindow,
+): Size => {
+  const growth = (min + max) / 2 / (probe.bytes * weightAgainstJpeg[format]);
+  const side = probe.side * growth ** (1 / bytesPerSideSlope);
+  return boundSize(picture, side);
+};

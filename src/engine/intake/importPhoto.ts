@@ -1,0 +1,99 @@
+import { Failure, isFailure, reasonOf } from '../failure';
+import { extensionOf, jobFile } from '../jobs/paths';
+import type { Picture, Readable, SourceItem } from '../jobs/record';
+import { limits } from '../limits';
+import { hasLocation, inspectImage, keepOnlyPicture } from '../metadata';
+import { pixelCount } from '../picture';
+import type { ImageFacts } from '../picture';
+import type { Device, PickedFile } from '../ports';
+import { straightenedSize } from '../scan';
+import { formatBytes } from '../units';
+import { makeThumbnail } from './thumbnail';
+
+export type ScanCrop = Pick<Picture, 'corners' | 'rotation'>;
+
+const acceptedFacts = (device: Device, bytes: Uint8Array): ImageFacts => {
+  const facts = inspectImage(bytes);
+  if (facts.format === 'heic' && !device.codec.decodesHeic) {
+    throw new Failure('unsupported', 'This device cannot read HEIC.');
+  }
+  if (pixelCount(facts) > limits.sourcePixels) {
+    throw new Failure(
+      'overLimit',
+      `At ${facts.width} × ${facts.height} this picture is over the limit of ${limits.sourcePixels / 1e6} megapixels.`,
+    );
+  }
+  return facts;
+};
+
+const keptPicture = async (
+  device: Device,
+  picked: PickedFile,
+  pathFor: (extension: string) => string,
+  crop: ScanCrop,
+): Promise<Omit<Readable, 'id' | 'name' | 'kind' | 'order'>> => {
+  if (picked.bytes > limits.sourceBytes) {
+    throw new Failure(
+      'overLimit',
+      `At ${formatBytes(picked.bytes)} this file is over the limit of ${formatBytes(limits.sourceBytes)}.`,
+    );
+  }
+  const arrived = pathFor('picked');
+  await picked.keepAt(arrived);
+  const bytes = await device.files.read(arrived);
+  const facts = acceptedFacts(device, bytes);
+  const uri = pathFor(extensionOf(facts.format));
+  await device.files.move(arrived, uri);
+
+  const { corners, rotation } = crop;
+  const { width, height } = corners
+    ? straightenedSize(facts, corners, rotation)
+    : facts;
+  const picture = { uri, facts, width, height, ...crop };
+  return {
+    ...picture,
+    ...(await makeThumbnail(device, picture, bytes, pathFor)),
+    mime: `image/${facts.format}`,
+    bytes: bytes.length,
+    pictureBytes:
+      facts.format === 'heic'
+        ? bytes.length
+        : keepOnlyPicture(bytes, facts).length,
+    hadGps: await hasLocation(bytes),
+    error: null,
+  };
+};
+
+/**
+ * Takes over a picked file. One that cannot be read becomes an item that carries
+ * its reason; one of another type gives null.
+ */
+export const importPhoto = async (
+  device: Device,
+  jobId: string,
+  picked: PickedFile,
+  crop: ScanCrop = { corners: null, rotation: 0 },
+): Promise<SourceItem | null> => {
+  const id = device.newId();
+  const kind = crop.corners ? 'scan' : 'photo';
+  const item = { id, kind, name: picked.name, order: 0 } as const;
+  const written: string[] = [];
+  const pathFor = (extension: string): string => {
+    const path = jobFile(jobId, id, extension);
+    written.push(path);
+    return path;
+  };
+  try {
+    return { ...item, ...(await keptPicture(device, picked, pathFor, crop)) };
+  } catch (error) {
+    await picked.discard();
+    for (const path of written) await device.files.remove(path);
+    if (isFailure(error, 'unsupported')) return null;
+    return {
+      ...item,
+      bytes: picked.bytes,
+      facts: null,
+      error: reasonOf(error),
+    };
+  }
+};

@@ -1,0 +1,44 @@
+import { consume, loadPicture } from '../compress/loadPicture';
+import { qualities } from '../compress/qualities';
+import type { Picture, Readable } from '../jobs/record';
+import { keepOnlyPicture } from '../metadata';
+import { boundSize, longestSide } from '../picture';
+import type { Size } from '../picture';
+import type { Device } from '../ports';
+import { assertWholeScan } from './wholeScan';
+
+const thumbnailSide = 480;
+
+/** The thumbnail proves that the file decodes, and its weight is Auto's probe. */
+export const makeThumbnail = async (
+  device: Device,
+  picture: Picture & Size,
+  source: Uint8Array,
+  pathFor: (extension: string) => string,
+): Promise<Pick<Readable, 'thumbnail' | 'transparent' | 'probe'>> => {
+  const { codec, files } = device;
+  const size = boundSize(picture, thumbnailSide);
+  const side = longestSide(size);
+  const decoded = await loadPicture(device, picture, {
+    scale: side / longestSide(picture),
+    wideGamut: false,
+  });
+  const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
+  const small = await consume(decoded, async (raster) => {
+    if (picture.facts.format === 'jpeg' && !picture.corners) {
+      await assertWholeScan(codec, raster, picture.facts, source);
+    }
+    return codec.resize(raster, size);
+  });
+
+  return consume(small, async (raster) => {
+    const jpeg = await codec.encode(raster, 'jpeg', qualities.auto);
+    const thumbnail = pathFor(transparent ? 'thumb.png' : 'thumb.jpg');
+    await files.write(
+      thumbnail,
+      transparent ? await codec.encode(raster, 'png', 100) : jpeg,
+    );
+    const probe = { side, bytes: keepOnlyPicture(jpeg).length };
+    return { thumbnail, transparent, probe };
+  });
+};

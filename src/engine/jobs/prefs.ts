@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { defaultNamePattern, patternProblem } from '../names';
+import type { KeyValueStore } from '../ports';
+import { numberRules, qualityRange, wholeNumberIn } from './settings';
+import { parseStored } from './stored';
+
+const key = 'prefs';
+
+// Each field falls back alone, so one bad value does not cost a purchase.
+const prefsSchema = z.object({
+  version: z.literal(1).catch(1),
+  defaultQuality: wholeNumberIn(qualityRange).catch(75),
+  defaultStrip: z.boolean().catch(true),
+  namePattern: z
+    .string()
+    .refine((pattern) => !patternProblem(pattern))
+    .catch(defaultNamePattern),
+  adFree: z.boolean().catch(false),
+  batchLimit: z.int().positive().catch(50),
+  lastMode: z.enum(['quality', 'target']).catch('quality'),
+  lastTargetKB: wholeNumberIn(numberRules.targetKB).catch(200),
+});
+
+export type Prefs = z.infer<typeof prefsSchema>;
+
+export const defaultPrefs: Prefs = prefsSchema.parse({});
+
+export const loadPrefs = async (store: KeyValueStore): Promise<Prefs> =>
+  parseStored(prefsSchema, await store.getItem(key)) ?? defaultPrefs;
+
+export const savePrefs = (store: KeyValueStore, prefs: Prefs): Promise<void> =>
+  store.setItem(key, JSON.stringify(prefs));

@@ -1,0 +1,44 @@
+import type { IconName } from '@/components/Icon';
+import type { JobAction } from '@/engine/jobs/record';
+
+interface ActionWords {
+  /** On Home. */
+  title: string;
+  /** In the action chooser. */
+  choice: string;
+  hint: string;
+  icon: IconName;
+}
+
+export const actionWords: Record<JobAction, ActionWords> = {
+  compress: {
+    title: 'Compress',
+    choice: 'Compress',
+    hint: 'Fit any upload limit',
+    icon: 'contract-outline',
+  },
+  clean: {
+    title: 'Clean Metadata',
+    choice: 'Clean only',
+    hint: 'Remove location, camera and date',
+    icon: 'shield-checkmark-outline',
+  },
+  scan: {
+    title: 'Scan',
+    choice: 'Scan',
+    hint: 'Straight pages from paper',
+    icon: 'scan-outline',
+  },
+  pdf: {
+    title: 'Images to PDF',
+    choice: 'PDF',
+    hint: 'Merge into one document',
+    icon: 'documents-outline',
+  },
+  ocr: {
+    title: 'Extract text',
+    choice: 'OCR',
+    hint: 'Read the text on each page',
+    icon: 'text-outline',
+  },
+};

@@ -1,0 +1,6 @@
+import { useAtomValue } from 'jotai';
+import { jobsAtom } from '@/atoms/jobs';
+import type { JobRecord } from '@/engine/jobs/record';
+
+export const useJob = (id: string): JobRecord | undefined =>
+  useAtomValue(jobsAtom).find(({ job }) => job.id === id);
