@@ -1,5 +1,5 @@
 import type { Exif, Field } from './tiff';
-import { readExif, tags, types } from './tiff';
+import { readExif, types } from './tiff';
 import { fieldSize, writeExif } from './write';
 
 /** The main directory's tags that stay true of a re-encoded picture. */
@@ -53,8 +53,6 @@ const saysSomething = ({ tag, type, value }: Field): boolean => {
 // Below 0x829a lie the tags that describe or point at image data.
 const isPhotoField = ({ tag, type, value }: Field): boolean =>
   tag >= 0x829a &&
-  tag !== tags.photo &&
-  tag !== tags.gps &&
   !stalePhotoTags.has(tag) &&
   (type === types.text ||
     tag === userComment ||

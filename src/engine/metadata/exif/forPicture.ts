@@ -44,11 +44,12 @@ export const exifForPicture = (
       short(tags.orientation, orientation),
     ),
     photo: merged(
-      fourBytes(tags.exifVersion, types.bytes, '0232'),
       fourBytes(tags.components, types.bytes, '\x01\x02\x03\0'),
       fourBytes(tags.flashpixVersion, types.bytes, '0100'),
       short(tags.colourSpace, 0xffff),
       ...photo,
+      // Phones use recent tags under an older version number.
+      fourBytes(tags.exifVersion, types.bytes, '0232'),
       numberField(little, tags.width, types.long, width),
       numberField(little, tags.height, types.long, height),
     ),

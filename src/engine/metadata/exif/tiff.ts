@@ -50,6 +50,9 @@ const typeSizes = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 export const bareExif = (block: Uint8Array): Uint8Array =>
   hasText(block, 'Exif\0') ? block.subarray(exifPrefix.length) : block;
 
+const isValue = ({ tag }: Field): boolean =>
+  tag !== tags.photo && tag !== tags.gps;
+
 /** Reads what is sound in an Exif block and skips the rest. */
 export const readExif = (
   block: Uint8Array,
@@ -85,8 +88,8 @@ export const readExif = (
   const second = long(block, first + 2 + 12 * short(block, first));
   return {
     little,
-    main,
-    photo: directory(numberAt(tags.photo)),
+    main: main.filter(isValue),
+    photo: directory(numberAt(tags.photo)).filter(isValue),
     gps: directory(numberAt(tags.gps)),
     orientation:
       orientation >= 1 && orientation <= 8 ? (orientation as Orientation) : 1,

@@ -57,12 +57,16 @@ const location = (found: Evidence): string => {
   );
 };
 
-const camera = (found: Evidence): string =>
-  listed(
+const camera = (found: Evidence): string => {
+  const serial = tagged(found, 'SerialNumber', 'BodySerialNumber');
+  const name =
     cameraWords(tagged(found, 'Make'), tagged(found, 'Model')) ||
-      firstText(found.blocks.text.get('Source')),
-    tagged(found, 'SerialNumber', 'BodySerialNumber') && 'serial number',
+    firstText(found.blocks.text.get('Source'));
+  return listed(
+    name ?? (serial && 'A camera'),
+    serial && `serial number ${serial}`,
   );
+};
 
 const date = (found: Evidence): string | undefined =>
   [
@@ -94,7 +98,7 @@ const preview = ({ blocks, xmp, trailer }: Evidence): string =>
         xmp.includes('GImg:image')) &&
         'a thumbnail',
       (trailer.hasPicture || /G(Image|Depth):/.test(xmp)) &&
-        'an extra picture, such as an HDR layer or a depth map',
+        'an extra picture (such as an HDR layer or a depth map)',
     ),
   );
 

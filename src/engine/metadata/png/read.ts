@@ -12,13 +12,13 @@ export interface Png extends Size {
   header: Chunk;
   colourType: number;
   palette: Chunk | undefined;
-  /** The part of the tRNS chunk that applies to this colour type. */
+  /** The tRNS chunk's data, unless decoders would ignore it. */
   transparency: Uint8Array | undefined;
   /** Only with frames to play. */
   animation: Chunk | undefined;
   /** The pixel data and the frame controls, in order. */
   frames: Chunk[];
-  /** As decoders see it: the first intact one before the pixels. */
+  /** As decoders see it: the first intact one that is in its place. */
   setting(type: string, length?: number): Chunk | undefined;
 }
 
@@ -29,6 +29,8 @@ const depthsByColourType: Record<number, number[] | undefined> = {
   4: [8, 16],
   6: [8, 16],
 };
+
+const keyLengths: Record<number, number | undefined> = { 0: 2, 2: 6 };
 
 const isSoundHeader = ({ type, data }: Chunk): boolean =>
   type === 'IHDR' &&
@@ -53,8 +55,10 @@ export const readPng = (bytes: Uint8Array): Png => {
   const firstPixels = chunks.findIndex(({ type }) => type === 'IDAT');
   if (firstPixels < 0) throw damaged('it holds no picture');
   const leading = chunks.slice(0, firstPixels);
+  const paletteAt = leading.findIndex(({ type }) => type === 'PLTE');
+  const beforePalette = paletteAt < 0 ? leading : leading.slice(0, paletteAt);
   const setting: Png['setting'] = (type, length) =>
-    leading.find(
+    (['PLTE', 'tRNS', 'acTL'].includes(type) ? leading : beforePalette).find(
       (chunk) =>
         chunk.type === type &&
         chunk.data.length === (length ?? chunk.data.length) &&
@@ -66,9 +70,11 @@ export const readPng = (bytes: Uint8Array): Png => {
   if (colourType === 3 && !(palette && isSoundPalette(palette))) {
     throw damaged('its palette is missing');
   }
-  const key = palette
-    ? setting('tRNS')?.data.subarray(0, palette.data.length / 3)
-    : setting('tRNS', colourType === 0 ? 2 : 6)?.data;
+  const key = setting('tRNS')?.data;
+  const keyLength = key?.length ?? 0;
+  const keyApplies = palette
+    ? keyLength > 0 && keyLength * 3 <= palette.data.length
+    : keyLength === keyLengths[colourType];
 
   const control = setting('acTL', 8);
   const frameCount = chunks.filter(({ type }) => type === 'fcTL').length;
@@ -81,7 +87,7 @@ export const readPng = (bytes: Uint8Array): Png => {
     header,
     colourType,
     palette,
-    transparency: colourType < 4 && key?.length ? key : undefined,
+    transparency: keyApplies ? key : undefined,
     animation,
     frames: chunks.filter(
       (chunk) => chunk.type === 'IDAT' || (animation && isFrameChunk(chunk)),

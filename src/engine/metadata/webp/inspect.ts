@@ -11,7 +11,9 @@ export const inspectWebp = (bytes: Uint8Array): ImageFacts => {
     format: 'webp',
     ...orientSize(webp, orientation),
     orientation,
-    hasAlpha: webp.hasAlpha,
+    // Some editors drop the header's flag, and some decoders do not need it.
+    hasAlpha:
+      webp.hasAlpha || webp.bitmaps.some(({ codesAlpha }) => codesAlpha),
     animated: webp.playback !== undefined,
     lossless: webp.bitmaps.every(({ coded }) => coded.type === 'VP8L'),
     colour: neededProfile(webp.icc, 'rgb') ? 'profiled' : 'srgb',

@@ -1,0 +1,64 @@
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { scratchFolder } from './diskFiles';
+
+type Source = string | Uint8Array;
+
+const onDisk = (sources: Source[]) => {
+  const folder = scratchFolder();
+  return sources.map((source, index) => {
+    if (typeof source === 'string') return source;
+    const file = path.join(folder, String(index));
+    writeFileSync(file, source);
+    return file;
+  });
+};
+
+/** Each file's tags as `Group:Name`, from one run of exiftool. */
+export const readTags = (
+  sources: Source[],
+  ...options: string[]
+): Record<string, unknown>[] =>
+  JSON.parse(
+    execFileSync(
+      'exiftool',
+      ['-q', '-json', '-a', '-u', '-n', '-ee', '-G1', ...options, '-@', '-'],
+      {
+        input: onDisk(sources).join('\n'),
+        encoding: 'utf8',
+        maxBuffer: 2 ** 28,
+      },
+    ),
+  );
+
+const drawing = [
+  /^(SourceFile|System:.*|ExifTool:ExifToolVersion|Composite:(ImageSize|Megapixels))$/,
+  /^File:(FileType(Extension)?|MIMEType|Image(Width|Height)|ExifByteOrder)$/,
+  /^File:(EncodingProcess|BitsPerSample|ColorComponents|YCbCrSubSampling)$/,
+  /^JFIF:(JFIFVersion|ResolutionUnit|[XY]Resolution)$/,
+  /^Adobe:(DCTEncodeVersion|APP14Flags[01]|ColorTransform)$/,
+  /^IFD0:Orientation$/,
+  /^PNG:(Image(Width|Height)|BitDepth|ColorType|Compression|Filter|Interlace)$/,
+  /^PNG:(Palette|Transparency|Gamma|(WhitePoint|Red|Green|Blue)[XY]|Animation\w+)$/,
+  /^RIFF:(Image(Width|Height)|VP8Version|\w+Scale|WebP_Flags|Alpha\w+)$/,
+  /^RIFF:(AnimationLoopCount|BackgroundColor|Duration)$/,
+  /^ICC-header:(Profile(Version|Class|ConnectionSpace|FileSignature)|ColorSpaceData)$/,
+  /^ICC-header:(RenderingIntent|ConnectionSpaceIlluminant)$/,
+  /^ICC_Profile:(\w+(MatrixColumn|TRC)|MediaWhitePoint|ChromaticAdaptation|[AB]To[AB]\d)$/,
+];
+
+// A profile's header and labels cannot be left out, only left blank.
+const isBlankLabel = (name: string, value: unknown) =>
+  /^(ICC-header:|ICC_Profile:Profile|PNG:ProfileName)/.test(name) &&
+  /^([0: \0]*|none|icc)$/.test(String(value));
+
+/** For each file, all that exiftool finds beyond what draws the picture. */
+export const privateTags = (sources: Source[]): string[][] =>
+  readTags(sources).map((tags) =>
+    Object.keys(tags).filter(
+      (name) =>
+        !drawing.some((pattern) => pattern.test(name)) &&
+        !isBlankLabel(name, tags[name]),
+    ),
+  );
