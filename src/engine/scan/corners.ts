@@ -31,6 +31,18 @@ export const turnCorners = (
   return turns[rotation];
 };
 
+/** The same corners in the picture once it is turned clockwise. */
+export const rotateCorners = (corners: Corners, degrees: number): Corners => {
+  let rotated = corners;
+  for (let turned = 0; turned < degrees; turned += 90) {
+    rotated = mapCorners(turnCorners(rotated, 90), ({ x, y }) => ({
+      x: 1 - y,
+      y: x,
+    }));
+  }
+  return rotated;
+};
+
 const juts = (before: Point, corner: Point, after: Point) =>
   (corner.x - before.x) * (after.y - before.y) -
     (corner.y - before.y) * (after.x - before.x) >

@@ -3,6 +3,7 @@ export {
   frameCorners,
   mapCorners,
   moveCorner,
+  rotateCorners,
   turnCorners,
 } from './corners';
 export { straightenedSize } from './straightenedSize';

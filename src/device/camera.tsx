@@ -1,0 +1,100 @@
+import { Camera as Permissions, CameraView } from 'expo-camera';
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AppState, Linking, StyleSheet } from 'react-native';
+import type {
+  Camera,
+  CameraAccess,
+  Shot,
+  ViewfinderProps,
+} from '@/engine/scan/camera';
+import { onDisk } from './onDisk';
+import { pickedFile } from './pickedFile';
+import { rasterOf, renderRef } from './rasters';
+
+// iOS refuses a picture while it takes another, and Android may never answer.
+const shutter = pLimit(1);
+const inTurn = <T,>(take: () => Promise<T>) =>
+  shutter(() =>
+    pTimeout(take(), {
+      milliseconds: 10_000,
+      message: 'The camera did not answer. Try again.',
+    }),
+  );
+
+const peek = async (view: CameraView) => {
+  const picture = await inTurn(() =>
+    view.takePictureAsync({
+      pictureRef: true,
+      shutterSound: false,
+      quality: 0.5,
+    }),
+  );
+  try {
+    return rasterOf(await renderRef(picture), false);
+  } finally {
+    picture.release();
+  }
+};
+
+const capture = async (view: CameraView): Promise<Shot> => {
+  const { uri } = await onDisk(() =>
+    inTurn(() => view.takePictureAsync({ quality: 0.92 })),
+  );
+  const file = pickedFile(uri, null);
+  try {
+    const raster = rasterOf(await renderRef(uri), false);
+    return { file, uri, raster, close: () => file.discard() };
+  } catch (error) {
+    await file.discard();
+    throw error;
+  }
+};
+
+const cameraOf = (view: CameraView): Camera => ({
+  shape: { width: 3, height: 4 },
+  peek: () => peek(view),
+  capture: () => capture(view),
+});
+
+export const Viewfinder = ({
+  onReady,
+  onProblem,
+}: ViewfinderProps): ReactNode => {
+  const view = useRef<CameraView>(null);
+  const [allowed, setAllowed] = useState(false);
+
+  useEffect(() => {
+    Permissions.requestCameraPermissionsAsync().then(
+      ({ granted }) => (granted ? setAllowed(true) : onProblem('denied')),
+      () => onProblem('failed'),
+    );
+  }, [onProblem]);
+
+  return (
+    allowed && (
+      <CameraView
+        ref={view}
+        style={StyleSheet.absoluteFill}
+        ratio="4:3"
+        animateShutter={false}
+        onCameraReady={() => view.current && onReady(cameraOf(view.current))}
+        onMountError={() => onProblem('failed')}
+      />
+    )
+  );
+};
+
+export const cameraAccess: CameraAccess = {
+  openSettings: () => Linking.openSettings().then(() => null),
+  whenAllowed(listener) {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      void Permissions.getCameraPermissionsAsync().then(
+        ({ granted }) => granted && listener(),
+      );
+    });
+    return () => watch.remove();
+  },
+};

@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { colourTagsOf, withColourTags } from '@/device/opencv/colourTags';
+import { createVision } from '@/engine/vision';
+import { scratchFolder } from '../support/diskFiles';
+import { nodeVision, rasterFromSharp } from '../support/nodeVision';
+import { cornerError, deskScene } from '../support/pageScenes';
+import { phoneRoutines } from './phoneRoutines';
+
+const { editParcel, findPageInParcel } = await phoneRoutines();
+
+const parcelOf = async (image) => {
+  const file = await image.toBuffer();
+  const { width, height, format, depth, hasAlpha } =
+    await sharp(file).metadata();
+  return {
+    ...{ width, height, format, base64: file.toString('base64') },
+    sixteenBits: depth === 'ushort',
+    mayBeTransparent: hasAlpha,
+  };
+};
+
+/** The port over parcels; an edit gives the file that the library wrote. */
+const phone = createVision(
+  {
+    async applyEdit(parcel, edit) {
+      const file = path.join(scratchFolder(), `result.${parcel.format}`);
+      editParcel(parcel, edit, `file://${file}`);
+      return readFileSync(file);
+    },
+  },
+  null,
+);
+
+const corners = [
+  { x: 0.2, y: 0.1 },
+  { x: 0.8, y: 0.2 },
+  { x: 0.9, y: 0.9 },
+  { x: 0.1, y: 0.8 },
+];
+const edits = {
+  flatten: (vision, picture) => vision.flatten(picture),
+  sharpen: (vision, picture) => vision.sharpen(picture),
+  straighten: (vision, picture) => vision.straighten(picture, corners, 90),
+};
+
+const logo = () =>
+  sharp(
+    Buffer.from(`<svg width="48" height="32">
+      <rect x="4" y="4" width="22" height="24" fill="#b04020"/>
+      <rect x="16" y="10" width="28" height="12" fill="#2070c0" opacity="0.5"/>
+    </svg>`),
+  );
+const opaque = () => logo().flatten({ background: '#999' });
+
+const pictures = {
+  'RGBA PNG': () => logo().png(),
+  '16-bit RGBA PNG': () => logo().toColourspace('rgb16').png(),
+  'grey PNG with alpha': () => logo().toColourspace('b-w').png(),
+  '16-bit grey PNG': () => opaque().toColourspace('grey16').png(),
+  'RGB PNG': () => opaque().png(),
+  'grey JPEG': () => opaque().toColourspace('b-w').jpeg(),
+};
+
+describe.each(Object.keys(edits))('%s matches the browser', (edit) => {
+  test.each(Object.keys(pictures))('on a %s', async (kind) => {
+    const parcel = await parcelOf(pictures[kind]());
+    const source = await rasterFromSharp(
+      sharp(Buffer.from(parcel.base64, 'base64')),
+      parcel.mayBeTransparent,
+    );
+    const expected = await edits[edit](nodeVision(), source);
+
+    const file = await edits[edit](phone, parcel);
+
+    const { data, width, height } = await rasterFromSharp(sharp(file));
+    expect([width, height]).toEqual([expected.width, expected.height]);
+    const gaps = data.map((value, at) => Math.abs(value - expected.data[at]));
+    expect(Math.max(...gaps)).toBeLessThanOrEqual(3);
+  });
+});
+
+test.each(['jpeg', 'png'])('a P3 %s gets its profile back', async (format) => {
+  const image = opaque().withIccProfile('p3').toFormat(format);
+  const source = await image.toBuffer();
+  const written = await phone.sharpen(await parcelOf(image));
+
+  const tagged = withColourTags(written, format, colourTagsOf(source, format));
+
+  const profileOf = async (file) => (await sharp(file).metadata()).icc;
+  expect(await profileOf(written)).toBeUndefined();
+  expect(await profileOf(tagged)).toEqual(await profileOf(source));
+});
+
+describe('finding a page', () => {
+  const frame = (jpeg) => sharp(jpeg).resize(300, 400);
+
+  test.each([
+    ['colour', 1, (image) => image.jpeg({ quality: 98 })],
+    ['colour', 2, (image) => image.jpeg({ quality: 98 })],
+    ['grey', 3, (image) => image.toColourspace('b-w').jpeg({ quality: 98 })],
+    ['RGBA', 4, (image) => image.ensureAlpha().png()],
+  ])('in %s scene %i', async (_, seed, encode) => {
+    const scene = await deskScene(seed);
+    const parcel = await parcelOf(encode(frame(scene.jpeg)));
+    const found = findPageInParcel(parcel);
+    expect(cornerError(found, scene.corners, parcel)).toBeLessThan(0.01);
+  });
+
+  test('gives null on an empty desk', async () => {
+    const { jpeg } = await deskScene(5, { empty: true });
+    expect(findPageInParcel(await parcelOf(frame(jpeg).jpeg()))).toBeNull();
+  });
+});
+
+test.each(Object.keys(edits))('%s fails on a damaged file', async (edit) => {
+  const parcel = { ...(await parcelOf(logo().png())), base64: 'bm90aGluZw==' };
+  await expect(edits[edit](phone, parcel)).rejects.toThrow(/OpenCV/);
+});
