@@ -1,7 +1,10 @@
 import type { PDFContext, PDFRef } from 'pdf-lib';
+import { Failure } from '../failure';
+import { orientationIn } from '../metadata/exif/tiff';
 import { writeProfile } from '../metadata/icc/write';
 import { jpegProfile } from '../metadata/jpeg/inspect';
-import { readJpeg } from '../metadata/jpeg/read';
+import { leadingSegments, readJpeg } from '../metadata/jpeg/read';
+import { exifBlocks } from '../metadata/jpeg/segments';
 import type { ObjectWriter } from './objectWriter';
 
 export const deviceSpace = (channels: number): string =>
@@ -14,6 +17,9 @@ export const putJpeg = (
   bytes: Uint8Array,
 ): PDFRef => {
   const jpeg = readJpeg(bytes);
+  // PDF readers ignore a JPEG's orientation, and would show the page turned.
+  if (orientationIn(exifBlocks(leadingSegments(jpeg))[0]) !== 1)
+    throw new Failure('badOutput', 'A page could not be turned upright.');
   const { width, height, components } = jpeg.frame;
   const channels = components.length;
   const profile = jpegProfile(jpeg);

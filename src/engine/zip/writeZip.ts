@@ -19,7 +19,9 @@ export const writeZip = async (
   writer: FileWriter,
   privacy: boolean,
 ): Promise<void> => {
+  await work.breathe();
   const JSZip = loadJsZip();
+  await work.breathe();
   const zip = new JSZip();
   const date = entryDate(privacy);
 

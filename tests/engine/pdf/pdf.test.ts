@@ -158,6 +158,12 @@ describe('joining runs', () => {
     await expectNoTrace();
   });
 
+  it('refuses a picture that only a tag turns upright', async () => {
+    const jpeg = await markedPicture(64, 64, [9, 9, 9]).jpeg().toBuffer();
+    const images = await storeOne(keepOnlyPicture(jpeg, { orientation: 3 }));
+    await expect(makePdf(device, images)).rejects.toThrow('turned upright');
+  });
+
   it('answers a cancel while the renderer is stuck', async () => {
     const cancel = new AbortController();
     const render = () => new Promise(() => setTimeout(() => cancel.abort()));
