@@ -4,8 +4,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
+import { appDist as dist } from './staticServer.mjs';
 
-const dist = process.env.APP_DIST ?? 'dist';
 const stamp = path.join(dist, '.source-hash');
 const inputs = [
   'src',

@@ -31,7 +31,7 @@ export const Field = ({ label, error, ...props }: FieldProps): ReactNode => {
         {...props}
       />
       {error && (
-        <Label small tone="danger" role="alert">
+        <Label small tone="danger" role="alert" testID="field-error">
           {error}
         </Label>
       )}

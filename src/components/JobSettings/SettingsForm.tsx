@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { processDraft, startingFields } from '@/atoms/processing';
 import { reasonOf } from '@/engine/failure';
 import { isReadable } from '@/engine/jobs/lookups';
@@ -42,7 +43,11 @@ export const SettingsForm = ({ draft }: { draft: Draft }): ReactNode => {
   const items = draft.items.filter(isReadable);
   const footer = (
     <>
-      {refusal && <Notice tone="danger" message={refusal} />}
+      {refusal && (
+        <View testID="refusal">
+          <Notice tone="danger" message={refusal} />
+        </View>
+      )}
       <Button kind="primary" label="Process" onPress={() => void process()} />
     </>
   );
