@@ -1,6 +1,6 @@
 import { Cursor } from './cursor';
 
-export const exifFound = 'Exif data, which can hold location, camera and date';
+const exifFound = 'Exif data, which can hold location, camera and date';
 
 /** The only Exif allowed: one directory, one orientation tag, nothing after. */
 export const checkExif = (block: Uint8Array): void => {

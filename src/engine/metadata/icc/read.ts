@@ -10,7 +10,7 @@ export interface Profile {
   tags: Map<string, Uint8Array>;
 }
 
-export type Channels = 'grey' | 'rgb' | 'cmyk';
+type Channels = 'grey' | 'rgb' | 'cmyk';
 
 // Browsers apply an RGB profile to a grey picture, and ignore other mismatches.
 const spaces: Record<Channels, string[]> = {

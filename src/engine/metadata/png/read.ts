@@ -18,7 +18,7 @@ export interface Png extends Size {
   animation: Chunk | undefined;
   /** The pixel data and the frame controls, in order. */
   frames: Chunk[];
-  /** As decoders see it: the first intact one that is in its place. */
+  /** As decoders see it: the first intact one before the pixels. */
   setting(type: string, length?: number): Chunk | undefined;
 }
 
@@ -55,10 +55,8 @@ export const readPng = (bytes: Uint8Array): Png => {
   const firstPixels = chunks.findIndex(({ type }) => type === 'IDAT');
   if (firstPixels < 0) throw damaged('it holds no picture');
   const leading = chunks.slice(0, firstPixels);
-  const paletteAt = leading.findIndex(({ type }) => type === 'PLTE');
-  const beforePalette = paletteAt < 0 ? leading : leading.slice(0, paletteAt);
   const setting: Png['setting'] = (type, length) =>
-    (['PLTE', 'tRNS', 'acTL'].includes(type) ? leading : beforePalette).find(
+    leading.find(
       (chunk) =>
         chunk.type === type &&
         chunk.data.length === (length ?? chunk.data.length) &&
