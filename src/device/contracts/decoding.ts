@@ -1,0 +1,88 @@
+import { inspectImage } from '@/engine/metadata';
+import { boundSize, orientSize } from '@/engine/picture';
+import { contract } from './contract';
+import {
+  ensure,
+  ensureEqual,
+  ensureFailure,
+  ensureNear,
+  ensureSize,
+} from './ensure';
+import { quadrantsOf } from './looking';
+import {
+  asStored,
+  colours,
+  quadrantsJpeg,
+  quadrantsSize,
+  sample,
+  upright,
+} from './pictures';
+import { readPng } from './png';
+
+const redInP3 = [184, 50, 41];
+
+export const decodingContract = contract('Decoding', [
+  {
+    title: 'A JPEG comes out upright in all eight orientations',
+    async run(bench) {
+      for (const [orientation, quadrants] of upright) {
+        const raster = await bench.decoded(quadrantsJpeg(orientation));
+        ensureSize(raster, orientSize(quadrantsSize, orientation));
+        ensureEqual(await quadrantsOf(bench, raster), quadrants);
+      }
+    },
+  },
+  {
+    title: 'A reduced decode is upright, never stale and never too small',
+    async run(bench) {
+      for (const [orientation, quadrants] of upright) {
+        for (const side of [25, 50, 101]) {
+          const size = boundSize(orientSize(quadrantsSize, orientation), side);
+          const raster = await bench.decoded(quadrantsJpeg(orientation), size);
+          const { width, height } = raster;
+          ensure(
+            width >= size.width && height >= size.height,
+            `Asked for ${size.width}×${size.height}, got ${width}×${height}.`,
+          );
+          ensureEqual(await quadrantsOf(bench, raster), quadrants);
+        }
+      }
+    },
+  },
+  {
+    title: 'A Display P3 photo keeps its colours',
+    async run({ decoded, codec, hold }) {
+      const size = { width: 16, height: 16 };
+      for (const atLeast of [undefined, size]) {
+        const raster = await decoded(sample('quadrantsInP3Jpeg'), atLeast);
+        const small = await hold(codec.resize(raster, size));
+        const png = await codec.encode(small, 'png', 100);
+        const isSrgb = inspectImage(png).colour === 'srgb';
+        ensureNear(readPng(png)(3, 3), isSrgb ? colours.red : redInP3, 6);
+      }
+    },
+  },
+  {
+    title: 'HEIC is decoded, whole and reduced',
+    appliesTo: ({ codec }) => codec.decodesHeic,
+    async run(bench) {
+      for (const atLeast of [undefined, { width: 32, height: 24 }]) {
+        const raster = await bench.decoded(sample('quadrantsHeic'), atLeast);
+        ensureEqual(await quadrantsOf(bench, raster), asStored);
+      }
+    },
+  },
+  {
+    title: 'A damaged file and a missing one are told apart',
+    async run({ codec, files, at, hold }) {
+      const facts = inspectImage(quadrantsJpeg());
+      await files.write(at('damaged'), quadrantsJpeg().subarray(0, 60));
+      for (const atLeast of [facts, boundSize(facts, 40)]) {
+        const decode = (name: string) =>
+          hold(codec.decode(at(name), { facts, atLeast, wideGamut: false }));
+        await ensureFailure(decode('damaged'), 'corrupt');
+        await ensureFailure(decode('gone'), 'missing');
+      }
+    },
+  },
+]);

@@ -1,0 +1,44 @@
+import pTimeout from 'p-timeout';
+import { reasonOf } from '@/engine/failure';
+import { inspectImage } from '@/engine/metadata';
+import type { Device, Raster } from '@/engine/ports';
+import type { Check, Outcome, Workbench } from './contract';
+
+const patienceMs = 60_000;
+
+export const runCheck = async (
+  device: Device,
+  check: Check,
+): Promise<Outcome> => {
+  if (check.appliesTo?.(device) === false) return { status: 'skipped' };
+  const folder = `deviceCheck-${device.newId()}`;
+  const rasters: Raster[] = [];
+  const bench: Workbench = {
+    ...device,
+    at: (name) => `${folder}/${name}`,
+    async hold(making) {
+      const raster = await making;
+      rasters.push(raster);
+      return raster;
+    },
+    async decoded(bytes, atLeast) {
+      const path = bench.at('picture');
+      const facts = inspectImage(bytes);
+      await device.files.write(path, bytes);
+      const request = { facts, atLeast: atLeast ?? facts, wideGamut: true };
+      return bench.hold(device.codec.decode(path, request));
+    },
+  };
+  try {
+    await pTimeout(check.run(bench), {
+      milliseconds: check.instruction ? Infinity : patienceMs,
+      message: 'The device never answered.',
+    }).finally(() => {
+      rasters.forEach((raster) => raster.release());
+      return device.files.remove(folder);
+    });
+    return { status: 'passed' };
+  } catch (error) {
+    return { status: 'failed', reason: reasonOf(error) };
+  }
+};
