@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Viewfinder } from '@/device/camera';
 import { limits } from '@/engine/limits';
 import type { Camera, CameraProblem } from '@/engine/scan/camera';
 import { Button } from '../Button';
-import { Row } from '../Row';
+import { ButtonRow } from '../ButtonRow';
 import { Screen } from '../Screen';
 import { DoneButton } from './DoneButton';
 import { PageOutline } from './PageOutline';
@@ -44,17 +43,16 @@ export const CaptureView = ({
   return (
     <Screen
       footer={
-        <Row>
+        <ButtonRow>
           <Button
             kind="primary"
             icon="camera-outline"
             label="Capture"
             disabled={!camera || !idle || isFull}
-            style={styles.wide}
             onPress={() => camera && onCapture(camera)}
           />
-          <DoneButton disabled={!idle} style={styles.narrow} />
-        </Row>
+          <DoneButton disabled={!idle} />
+        </ButtonRow>
       }
     >
       <Stage shape={camera?.shape ?? upright} hint={hint()}>
@@ -68,8 +66,3 @@ export const CaptureView = ({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  wide: { flexGrow: 3 },
-  narrow: { flexGrow: 1 },
-});

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Corners, Rotation, Size } from '@/engine/picture';
 import { frameCorners, rotateCorners } from '@/engine/scan';
 import { Button } from '../Button';
-import { Row } from '../Row';
+import { ButtonRow } from '../ButtonRow';
 import { Screen } from '../Screen';
 import { CornerHandle } from './CornerHandle';
 import { PageOutline } from './PageOutline';
@@ -40,20 +40,14 @@ export const CropView = ({ page, onRetake, onKeep }: Props): ReactNode => {
     <Screen
       footer={
         <>
-          <Row>
-            <Button
-              icon="camera-outline"
-              label="Retake"
-              style={styles.half}
-              onPress={onRetake}
-            />
+          <ButtonRow>
+            <Button icon="camera-outline" label="Retake" onPress={onRetake} />
             <Button
               icon="refresh-outline"
               label="Rotate 90°"
-              style={styles.half}
               onPress={rotate}
             />
-          </Row>
+          </ButtonRow>
           <Button kind="primary" label="Keep" onPress={keep} />
         </>
       }
@@ -97,6 +91,5 @@ export const CropView = ({ page, onRetake, onKeep }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

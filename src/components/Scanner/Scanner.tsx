@@ -16,7 +16,7 @@ export const Scanner = (): ReactNode => {
     <View style={styles.fill}>
       <Stack.Screen
         // The back swipe would take drags of the left corners.
-        options={{ title: 'Scanner', gestureEnabled: !page }}
+        options={{ gestureEnabled: !page }}
       />
       {/* The camera runs on under the crop view, ready for the next page. */}
       <View style={styles.fill} aria-hidden={page !== null}>
