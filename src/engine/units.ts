@@ -1,19 +1,10 @@
 export const kilobyte = 1000;
 
-const units = [
-  [1e9, 'GB'],
-  [1e6, 'MB'],
-] as const;
-
 export const formatBytes = (bytes: number): string => {
   if (bytes < kilobyte) return `${bytes} B`;
-  // Rounds up, so that a file just over a limit never reads as on it.
-  const kilobytes = Math.ceil(bytes / kilobyte);
-  for (const [size, unit] of units) {
-    const tenths = Math.ceil((kilobytes * kilobyte * 10) / size);
-    if (kilobytes * kilobyte >= size) return `${tenths / 10} ${unit}`;
-  }
-  return `${kilobytes} KB`;
+  if (bytes < 999_500) return `${Math.round(bytes / kilobyte)} KB`;
+  if (bytes < 999_950_000) return `${Math.round(bytes / 1e5) / 10} MB`;
+  return `${Math.round(bytes / 1e8) / 10} GB`;
 };
 
 export const sum = (values: number[]): number =>

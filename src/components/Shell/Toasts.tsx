@@ -37,6 +37,7 @@ export const Toasts = (): ReactNode => {
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
+    pointerEvents: 'none',
     marginHorizontal: space.md,
     borderRadius: radius.md,
     boxShadow: '0 4px 16px #00000040',

@@ -35,8 +35,11 @@ const withEncoder = async (
   needed: Size,
   search: (encode: Encode, decoded: Size) => Promise<Pass>,
 ): Promise<Pass> => {
+  // The slack keeps a rounded short side from enlarging a panorama's long one.
+  const scaleFor = (side: keyof Size): number =>
+    (needed[side] - 0.49) / item[side];
   const scale = Math.min(
-    Math.max(needed.width / item.width, needed.height / item.height),
+    Math.max(scaleFor('width'), scaleFor('height')),
     isHuge(item) ? limits.side / longestSide(item) : 1,
   );
   const picture = await loadPicture(device, item, { ...plan, scale });

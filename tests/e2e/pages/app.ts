@@ -38,32 +38,30 @@ export class App extends Screen {
    * the page's own clock. Throws what the form says if it refuses.
    */
   async process(button = 'Process') {
-    const watching = await this.page.evaluateHandle(() => ({
-      outcome: new Promise((resolve) => {
-        let pressed;
-        addEventListener(
-          'pointerup',
-          () => (pressed ??= performance.now()),
-          true,
-        );
-        const look = () => {
-          const refusal = document.querySelector(
-            '[data-testid=field-error], [data-testid=refusal]',
-          );
-          if (pressed && refusal) resolve({ refusal: refusal.textContent });
-          else if (
-            document.querySelector(
-              '[data-testid=result-0], [data-testid=pages]',
-            )
-          ) {
-            resolve({ ms: Math.round(performance.now() - pressed) });
-          } else requestAnimationFrame(look);
-        };
-        look();
-      }),
-    }));
-    await this.button(button).click();
-    const { ms, refusal } = await watching.evaluate(({ outcome }) => outcome);
+    const refused = '[data-testid=field-error], [data-testid=refusal]';
+    const shown = '[data-testid=result-0], [data-testid=pages]';
+    const clock = await this.page.evaluateHandle(() => {
+      const times = {};
+      addEventListener(
+        'pointerup',
+        () => (times.pressed ??= performance.now()),
+        true,
+      );
+      return times;
+    });
+    const outcome = this.page.waitForFunction(
+      ([times, refused, shown]) => {
+        const refusal = document.querySelector(refused)?.textContent;
+        if (!times.pressed || !(refusal || document.querySelector(shown))) {
+          return null;
+        }
+        return { refusal, ms: Math.round(performance.now() - times.pressed) };
+      },
+      [clock, refused, shown],
+      { timeout: 0 },
+    );
+    const [seen] = await Promise.all([outcome, this.button(button).click()]);
+    const { ms, refusal } = await seen.jsonValue();
     if (refusal) throw new Error(refusal);
     return ms;
   }

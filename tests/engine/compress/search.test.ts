@@ -1,0 +1,100 @@
+import {
+  assert,
+  asyncProperty,
+  constantFrom,
+  double,
+  integer,
+} from 'fast-check';
+import { expect, test } from 'vitest';
+import { fitByAuto, fitBySteps } from '@/engine/compress/fitTarget';
+import { isWithin, targetWindow } from '@/engine/compress/window';
+import { boundSize } from '@/engine/picture';
+
+// Relative size by quality, in the shapes of different encoders.
+const curves = {
+  libjpeg: (q) => (q < 50 ? 50 / q : (100 - q) / 50) ** -0.6,
+  ios: (q) => 0.45 + 4.5 / (1 + Math.exp((62 - q) / 13)),
+  webp: (q) => 0.35 + q / 110 + Math.exp((q - 88) / 8),
+  linear: (q) => q / 50,
+};
+const picture = { width: 4000, height: 3000 };
+
+const encoder = (curve, weight, power = 0.85) => {
+  const passes = [];
+  const bytesAt = (size, quality) =>
+    Math.round(
+      300 + weight * (size.width * size.height) ** power * curve(quality),
+    );
+  const encode = async (size, quality) => {
+    passes.push({ size, quality });
+    return { bytes: { length: bytesAt(size, quality) }, size, quality };
+  };
+  return { passes, bytesAt, encode, hasQuality: true };
+};
+
+const anyCurve = constantFrom(...Object.values(curves));
+const between = (min, max) => double({ min, max, noNaN: true });
+
+test('the window passes however a portal counts a KB', () => {
+  expect(targetWindow(100)).toEqual({ min: 92_160, max: 100_000 });
+});
+
+test('at one size, lands in the window within 8 passes whenever a quality does', () =>
+  assert(
+    asyncProperty(
+      anyCurve,
+      between(0.1, 3),
+      integer({ min: 10, max: 10_000 }),
+      async (curve, weight, targetKB) => {
+        const target = {
+          ...encoder(curve, weight),
+          window: targetWindow(targetKB),
+        };
+        const { bytes } = await fitBySteps(target, picture, 0);
+        const sizes = Array.from({ length: 86 }, (_, step) =>
+          target.bytesAt(picture, 10 + step),
+        );
+        const fitting = sizes.filter((size) => size <= target.window.max);
+        expect(target.passes.length).toBeLessThanOrEqual(8);
+        if (sizes.some((size) => isWithin(size, target.window))) {
+          expect(isWithin(bytes.length, target.window)).toBe(true);
+        } else {
+          expect(bytes.length).toBe(fitting.at(-1) ?? sizes[0]);
+        }
+      },
+    ),
+    { numRuns: 2000 },
+  ));
+
+test('shrinks by 0.85 five times at most, and keeps the smallest result', async () => {
+  const target = { ...encoder(curves.libjpeg, 5), window: targetWindow(10) };
+  const best = await fitBySteps(target, picture, 5);
+  const widths = [...new Set(target.passes.map(({ size }) => size.width))];
+  expect(widths).toEqual([4000, 3400, 2890, 2456, 2088, 1775]);
+  expect(best).toMatchObject({ quality: 10, size: { width: 1775 } });
+});
+
+test('Auto lands in the window at quality 50 or more, from any first guess', () =>
+  assert(
+    asyncProperty(
+      anyCurve,
+      between(0.5, 3),
+      between(0.8, 1),
+      integer({ min: 10, max: 200 }),
+      integer({ min: 100, max: 4000 }),
+      async (curve, weight, power, targetKB, guessed) => {
+        const window = targetWindow(targetKB);
+        const target = { ...encoder(curve, weight, power), window };
+        const guess = boundSize(picture, guessed);
+        const best = await fitByAuto(target, {
+          guess,
+          largest: picture,
+          picture,
+        });
+        expect(isWithin(best.bytes.length, window)).toBe(true);
+        expect(best.quality).toBeGreaterThanOrEqual(50);
+        expect(target.passes.length).toBeLessThanOrEqual(6);
+      },
+    ),
+    { numRuns: 1000 },
+  ));

@@ -1,0 +1,74 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { importPhoto } from '@/engine/intake/importPhoto';
+import { namedFiles, runOn } from '../../support/jobs';
+import { photoJpeg } from '../../support/photos';
+import { withTags } from '../../support/taggedImages';
+import { testDevice } from '../../support/testDevice';
+
+const photo = await photoJpeg({ width: 640, height: 480 });
+const closedEarly = (jpeg) =>
+  Buffer.concat([jpeg.subarray(0, jpeg.length / 2), Buffer.from([0xff, 0xd9])]);
+const take = (device, bytes) =>
+  importPhoto(device, 'job', device.picked('a.jpg', bytes));
+
+test('bad files fail alone with their reasons, and other types are skipped', async () => {
+  const { record, images, device } = await runOn([
+    ['empty.jpg', new Uint8Array()],
+    ['cut.jpg', photo.subarray(0, 9000)],
+    ['good.png', photo],
+    ['gif.jpg', await sharp(photo).gif().toBuffer()],
+  ]);
+  expect(record.items.map(({ name, error }) => [name, error])).toEqual([
+    ['empty.jpg', expect.stringMatching(/empty/)],
+    ['cut.jpg', expect.stringMatching(/cut off/)],
+    ['good.png', null],
+  ]);
+  expect(images.map(({ name }) => name)).toEqual(['good_small.jpg']);
+  expect(record.job.status).toBe('done');
+  expect(device.storedFiles()).toEqual(namedFiles(record));
+});
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'a JPEG that would decode half grey is refused in orientation %i',
+  async (orientation) => {
+    const source = closedEarly(withTags(photo, `-Orientation=${orientation}`));
+    const item = await take(testDevice(), source);
+    expect(item.error).toMatch(/missing|damaged/);
+  },
+);
+
+test('a JPEG with a stretch of zeros written over its picture is refused', async () => {
+  const item = await take(
+    testDevice(),
+    Buffer.from(photo).fill(0, 20_000, 28_192),
+  );
+  expect(item.error).toMatch(/missing|damaged/);
+});
+
+test.each(['#808080', '#000000', '#ffffff'])(
+  'a picture that really is all %s is accepted',
+  async (background) => {
+    const plain = sharp({
+      create: { width: 3000, height: 2000, channels: 3, background },
+    });
+    const item = await take(testDevice(), await plain.jpeg().toBuffer());
+    expect(item.error).toBeNull();
+  },
+);
+
+test('a source past a limit is refused before it is decoded', async () => {
+  const device = testDevice();
+  const heavy = { ...device.picked('a.jpg', photo), bytes: 200_000_001 };
+  const wide = Buffer.from(photo);
+  const frame = wide.indexOf(Buffer.from([0xff, 0xc0]));
+  wide.writeUInt16BE(16_000, frame + 5);
+  wide.writeUInt16BE(16_000, frame + 7);
+
+  expect((await importPhoto(device, 'job', heavy)).error).toMatch(
+    /limit of 200 MB/,
+  );
+  expect((await take(device, wide)).error).toMatch(/limit of 250 megapixels/);
+  expect(device.calls.decode).toEqual([]);
+  expect(device.storedFiles()).toEqual([]);
+});

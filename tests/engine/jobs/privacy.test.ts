@@ -1,0 +1,122 @@
+import sharp from 'sharp';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import * as metadata from '@/engine/metadata';
+import { privateTags, readTags } from '../../support/exiftool';
+import { namedFiles, runOn, runOne } from '../../support/jobs';
+import { lookDifference } from '../../support/photos';
+import { invented, taggedImage } from '../../support/taggedImages';
+import { testDevice } from '../../support/testDevice';
+
+vi.mock('@/engine/metadata', { spy: true });
+afterEach(() => vi.resetAllMocks());
+
+const size = { width: 800, height: 600, orientation: 6 };
+const sources = {
+  jpeg: await taggedImage('jpeg', size),
+  png: await taggedImage('png', size),
+  webp: await taggedImage('webp', size),
+};
+
+const waysOut = {
+  'Clean only': { action: 'clean' },
+  'exact pixels': { action: 'clean', keepPixels: true },
+  quality: { quality: 60 },
+  'already optimal': { targetKB: 9000 },
+  'a missed target': {
+    targetKB: 10,
+    resize: 'exact',
+    width: 3000,
+    height: 3000,
+  },
+  'a ZIP': { output: 'zip' },
+};
+
+describe.each(Object.entries(waysOut))('through %s', (_, settings) => {
+  test('nothing private is left, and the picture is upright', async () => {
+    const { saved, images, device } = await runOn(
+      Object.entries(sources),
+      settings,
+    );
+    expect(privateTags(saved)).toEqual([[], [], []]);
+    expect(images.every(({ metaStripped }) => metaStripped)).toBe(true);
+    for (const output of saved) {
+      expect(await lookDifference(output, sources.png)).toBeLessThan(4);
+    }
+    expect([...device.store.values.values()].join()).not.toContain(
+      invented.make,
+    );
+  });
+});
+
+describe.each(Object.entries({ ...waysOut, 'a PDF': { output: 'pdf' } }))(
+  'a leak on the way to %s fails the item and deletes the file',
+  (_, settings) => {
+    const expectRefusal = async (device) => {
+      const { record, item } = await runOne(sources.jpeg, settings, device);
+      expect(item.error).toMatch(/check/i);
+      expect(record).toMatchObject({
+        job: { status: 'failed' },
+        images: [],
+        bundle: null,
+      });
+      expect(device.storedFiles()).toEqual(namedFiles(record));
+    };
+
+    test('from an encoder and a filter that both leak', async () => {
+      metadata.keepOnlyPicture.mockImplementation((bytes) => bytes);
+      await expectRefusal(testDevice());
+    });
+
+    test('from a storage that leaks', async () => {
+      const device = testDevice();
+      const { write } = device.files;
+      device.files.write = (path, bytes) =>
+        write(path, /\.(picked|thumb)/.test(path) ? bytes : sources.jpeg);
+      await expectRefusal(device);
+    });
+  },
+);
+
+test('a capture date in the name goes only in privacy mode', async () => {
+  const named = [['IMG-20240131-WA0007.jpg', sources.jpeg]];
+  expect((await runOn(named)).images[0].name).not.toContain('2024');
+  expect((await runOn(named, { stripMeta: false })).images[0].name).toContain(
+    '20240131',
+  );
+});
+
+test.each([
+  ['jpeg', { targetKB: 20 }],
+  ['jpeg', { targetKB: 20, format: 'webp' }],
+  ['png', { targetKB: 200 }],
+])(
+  'with privacy off, a %s keeps its Exif inside the target %j',
+  async (format, settings) => {
+    const { output, image } = await runOne(sources[format], {
+      ...settings,
+      stripMeta: false,
+    });
+    const [tags] = readTags([output]);
+    expect(tags).toMatchObject({
+      'IFD0:Make': invented.make,
+      'ExifIFD:DateTimeOriginal': invented.date,
+      'GPS:GPSLongitude': invented.longitude,
+    });
+    expect((await sharp(output).metadata()).orientation ?? 1).toBe(1);
+    expect(image).toMatchObject({ metaStripped: false, targetMet: true });
+    expect(image.exifBytes).toBeGreaterThan(0);
+    expect(output.length).toBeLessThanOrEqual(settings.targetKB * 1000);
+    expect(output.length).toBeGreaterThanOrEqual(settings.targetKB * 921.6);
+  },
+);
+
+test('with privacy off, an untouched picture keeps its orientation', async () => {
+  const { output } = await runOne(sources.jpeg, {
+    targetKB: 9000,
+    stripMeta: false,
+  });
+  expect(readTags([output])[0]).toMatchObject({
+    'IFD0:Orientation': 6,
+    'IFD0:Make': invented.make,
+  });
+});

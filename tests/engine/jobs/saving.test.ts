@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { diskFull } from '@/engine/failure';
+import { orderedImages } from '@/engine/jobs/lookups';
+import { saveToFolder, saveToGallery } from '@/engine/jobs/saving';
+import { runOn } from '../../support/jobs';
+import { photoJpeg } from '../../support/photos';
+
+const photo = await photoJpeg({ width: 64, height: 48 });
+
+const saveWith = async (save, outlet) => {
+  const { ledger, images } = await runOn([
+    ['a.jpg', photo],
+    ['b.jpg', photo],
+  ]);
+  const shared = [];
+  const share = async (files) => shared.push(...files.map(({ name }) => name));
+  const report = await save({ ...outlet, share }, ledger, images).catch(
+    (error) => error,
+  );
+  const places = orderedImages(ledger.record).map(({ savedTo }) => savedTo);
+  return { report, places, shared };
+};
+
+test('a folder keeps what it holds, whatever its letter case', async () => {
+  const added = [];
+  const folder = {
+    takenNames: async () => ['A_SMALL.JPG'],
+    add: async ({ name }) => added.push(name),
+  };
+  const { places } = await saveWith(saveToFolder, {
+    chooseFolder: async () => folder,
+  });
+  expect(added).toEqual(['a_small_2.jpg', 'b_small.jpg']);
+  expect(places).toEqual(['files', 'files']);
+});
+
+test('only what really reached the folder counts as saved', async () => {
+  const folder = {
+    takenNames: async () => [],
+    add: async ({ name }) =>
+      name === 'b_small.jpg' && Promise.reject(diskFull()),
+  };
+  expect(
+    await saveWith(saveToFolder, { chooseFolder: async () => folder }),
+  ).toMatchObject({
+    report: { code: 'diskFull' },
+    places: ['files', 'none'],
+  });
+  const dismissed = await saveWith(saveToFolder, {
+    chooseFolder: async () => null,
+  });
+  expect(dismissed.places).toEqual(['none', 'none']);
+});
+
+test('a denied gallery falls back to Share, which is not a save', async () => {
+  const gallery = { requestAccess: async () => false };
+  expect(await saveWith(saveToGallery, { gallery })).toEqual({
+    report: { saved: 0, shared: 2 },
+    places: ['none', 'none'],
+    shared: ['a_small.jpg', 'b_small.jpg'],
+  });
+});
+
+test('a file that the gallery refuses is shared, and the rest are saved', async () => {
+  const gallery = {
+    requestAccess: async () => true,
+    add: async ({ name }) =>
+      name === 'a_small.jpg' && Promise.reject(new Error('3302')),
+  };
+  expect(await saveWith(saveToGallery, { gallery })).toMatchObject({
+    places: ['none', 'gallery'],
+    shared: ['a_small.jpg'],
+  });
+});
