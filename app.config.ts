@@ -44,7 +44,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDev }],
     [
       'expo-splash-screen',

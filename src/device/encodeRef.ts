@@ -1,7 +1,8 @@
-import { Buffer } from 'buffer';
+import type { Buffer } from 'buffer';
 import { File } from 'expo-file-system';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { diskFull } from '@/engine/failure';
+import { bufferOf } from '@/engine/metadata/bytes';
 import type { ImageFormat } from '@/engine/picture';
 import { deleteIfPresent } from './cacheFolders';
 import { onDisk } from './onDisk';
@@ -49,8 +50,6 @@ export const encodeRef = (
     if (bytes.length < shortestImage) {
       throw new Error('This device could not encode the picture.');
     }
-    if (!isWhole(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length))) {
-      throw diskFull();
-    }
+    if (!isWhole(bufferOf(bytes))) throw diskFull();
     return bytes;
   });

@@ -1,30 +1,38 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { serve } from '../../scripts/staticServer.mjs';
+import { watchForFaults } from './fixtures';
 
-const env = {
-  ...process.env,
-  APP_DIST: 'build/deviceCheck',
-  EXPO_PUBLIC_APP_VARIANT: 'development',
-  PORT: '0',
-};
-let server: ChildProcess;
-let origin: string;
+const APP_DIST = 'build/deviceCheck';
+let server;
+let faults: string[];
 
-test.describe.configure({ mode: 'default', timeout: 180_000 });
+// One worker, so that the development variant is built once.
+test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
   test.setTimeout(600_000);
-  execFileSync(process.execPath, ['scripts/buildWeb.mjs'], { env });
-  server = spawn(process.execPath, ['scripts/serve.mjs'], { env });
-  const [greeting] = await once(server.stdout, 'data');
-  [origin] = /http:\S+/.exec(greeting);
+  execFileSync(process.execPath, ['scripts/buildWeb.mjs'], {
+    env: { ...process.env, APP_DIST, EXPO_PUBLIC_APP_VARIANT: 'development' },
+    stdio: 'pipe',
+  });
+  server = await serve(APP_DIST);
 });
 
-test.afterAll(() => server?.kill());
+test.afterAll(() => server?.close());
 
-test.beforeEach(({ page }) => page.goto(`${origin}/device-check`));
+test.beforeEach(async ({ page }) => {
+  faults = watchForFaults(page, server.url);
+  await page.goto(`${server.url}/device-check`);
+});
+
+// Chromium's PDF viewer loads its own parts from chrome: addresses.
+test.afterEach(() =>
+  expect(
+    faults.filter((fault) => !/^chrome(-extension)?:/.test(fault)),
+  ).toEqual([]),
+);
 
 const rows = (page: Page) => page.getByTestId('check');
 

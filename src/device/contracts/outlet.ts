@@ -1,7 +1,7 @@
 import type { NamedFile } from '@/engine/ports';
 import { contract, type Workbench } from './contract';
 import { ensure, ensureBytes } from './ensure';
-import { a4, samplePdf } from './pdfRenderer';
+import { samplePdf } from './pdfRenderer';
 import { quadrantsJpeg } from './pictures';
 
 const storedPicture = async ({
@@ -66,10 +66,8 @@ export const outletContract = contract('Saving and sharing', [
     title: 'A PDF opens',
     instruction: 'A PDF of one page is shown or offered. Close it.',
     async run(bench) {
-      const path = bench.at('document');
-      await bench.files.write(path, await samplePdf(bench, a4, 1));
       await bench.outlet.open({
-        path,
+        path: await samplePdf(bench, 1),
         name: 'Check.pdf',
         mime: 'application/pdf',
       });

@@ -1,22 +1,34 @@
+import { buildPdf } from '@/engine/pdf';
 import { loadPdfLib } from '@/engine/pdf/loadPdfLib';
-import type { Size } from '@/engine/picture';
 import { contract, type Workbench } from './contract';
-import { ensure } from './ensure';
+import { ensure, ensureEqual, ensureNear } from './ensure';
 import { quadrantsSize, sample } from './pictures';
 
-export const a4: Size = { width: 595.28, height: 841.89 };
+const storedPage = async ({ files, at }: Workbench): Promise<string> => {
+  await files.write(at('page.jpg'), sample('quadrantsJpeg'));
+  return at('page.jpg');
+};
 
+/** Builds an A4 document as a job would, with its privacy check. Gives its path. */
 export const samplePdf = async (
-  { files, pdfRenderer, at }: Workbench,
-  page: Size,
-  count: number,
-): Promise<Uint8Array> => {
-  const path = at('page.jpg');
-  await files.write(path, sample('quadrantsJpeg'));
-  const image = { x: 20, y: 20, ...quadrantsSize };
-  return pdfRenderer.render(
-    Array.from({ length: count }, () => ({ path, page, image })),
+  bench: Workbench,
+  pages: number,
+): Promise<string> => {
+  const image = { path: await storedPage(bench), ...quadrantsSize };
+  const path = bench.at('document');
+  await buildPdf(
+    bench,
+    Array.from({ length: pages }, () => image),
+    path,
+    {
+      pageSize: 'a4',
+      marginMm: 10,
+      privacy: true,
+      signal: new AbortController().signal,
+      onProgress() {},
+    },
   );
+  return path;
 };
 
 export const pdfRendererContract = contract('PDF', [
@@ -24,27 +36,37 @@ export const pdfRendererContract = contract('PDF', [
     title: 'Every page of a run has room and a picture',
     async run(bench) {
       const { PDFDocument, PDFName } = loadPdfLib();
-      const count = Math.min(3, bench.pdfRenderer.pagesPerRun);
-      for (const size of [a4, { width: 400, height: 200 }]) {
-        const pdf = await PDFDocument.load(await samplePdf(bench, size, count));
-        const pages = pdf.getPages().slice(0, count);
+      const path = await storedPage(bench);
+      const page = quadrantsSize;
+      const run = Array.from(
+        { length: Math.min(3, bench.pdfRenderer.pagesPerRun) },
+        () => ({ path, page, image: { x: 0, y: 0, ...page } }),
+      );
+      const pdf = await PDFDocument.load(await bench.pdfRenderer.render(run));
+      const sheets = pdf.getPages().slice(0, run.length);
+      ensureEqual(sheets.length, run.length);
+      for (const [at, sheet] of sheets.entries()) {
+        // The engine cuts a larger sheet to size.
         ensure(
-          pages.length === count,
-          `Only ${pages.length} of ${count} pages.`,
+          sheet.getWidth() >= page.width && sheet.getHeight() >= page.height,
+          `Page ${at + 1} is too small.`,
         );
-        for (const [at, page] of pages.entries()) {
-          const { width, height } = page.getSize();
-          // The engine cuts a larger sheet to size.
-          ensure(
-            width >= size.width && height >= size.height,
-            `Page ${at + 1} is only ${width}×${height} points.`,
-          );
-          ensure(
-            page.node.Resources()?.has(PDFName.of('XObject')),
-            `Page ${at + 1} is blank.`,
-          );
-        }
+        ensure(
+          sheet.node.Resources()?.has(PDFName.of('XObject')),
+          `Page ${at + 1} is blank.`,
+        );
       }
+    },
+  },
+  {
+    title: 'Rendered pages join into a document that passes its check',
+    async run(bench) {
+      const bytes = await bench.files.read(await samplePdf(bench, 2));
+      const pdf = await loadPdfLib().PDFDocument.load(bytes);
+      ensureEqual(pdf.getPageCount(), 2);
+      const { width, height } = pdf.getPage(1).getSize();
+      const sides = [Math.min(width, height), Math.max(width, height)];
+      ensureNear(sides, [595.28, 841.89], 0.1);
     },
   },
 ]);
