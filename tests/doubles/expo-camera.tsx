@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { Component } from 'react';
 import { View } from 'react-native';
 import { temporaryPlace, uriOf, writeToDisk } from '../phone/disk';
@@ -33,11 +34,14 @@ export class CameraView extends Component<{
   private taking = false;
 
   componentDidMount() {
-    setTimeout(() => {
-      this.bound = lens.starts && lens.allowed;
-      if (this.bound) this.props.onCameraReady();
-      else this.props.onMountError({ message: 'Camera could not be started' });
-    });
+    setTimeout(() =>
+      act(() => {
+        this.bound = lens.starts && lens.allowed;
+        if (this.bound) this.props.onCameraReady();
+        else
+          this.props.onMountError({ message: 'Camera could not be started' });
+      }),
+    );
   }
 
   async takePictureAsync({ pictureRef = false, shutterSound = true }) {

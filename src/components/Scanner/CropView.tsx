@@ -62,15 +62,11 @@ export const CropView = ({ page, onRetake, onKeep }: Props): ReactNode => {
       >
         {(size) => (
           <>
-            <View
-              accessible
-              role="img"
-              aria-label="Captured page"
-              style={[StyleSheet.absoluteFill, styles.centred]}
-            >
+            <View style={[StyleSheet.absoluteFill, styles.centred]}>
               <Image
                 source={page.uri}
-                alt=""
+                accessible
+                accessibilityLabel="Captured page"
                 cachePolicy="none"
                 contentFit="fill"
                 style={[

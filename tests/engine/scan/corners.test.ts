@@ -4,6 +4,7 @@ import {
   cornersAreSound,
   frameCorners,
   moveCorner,
+  rotateCorners,
   straightenedSize,
 } from '@/engine/scan';
 
@@ -29,6 +30,13 @@ test('a corner dragged across the page stops just short of folding it', () => {
 
 test('mirrored corners are refused', () => {
   expect(cornersAreSound(frameCorners.toReversed())).toBe(false);
+});
+
+test('a quarter turn takes the top left corner to the top right', () => {
+  const corners = frameCorners.with(0, { x: 0.25, y: 0.5 });
+  const turned = rotateCorners(corners, 90);
+  expect(turned).toEqual(frameCorners.with(1, { x: 0.5, y: 0.25 }));
+  expect(rotateCorners(turned, 270)).toEqual(corners);
 });
 
 test('no run of drags crosses the sides or leaves the frame', () => {
