@@ -37,7 +37,7 @@ export interface Files {
   freeBytes(): Promise<number>;
   /** An address that an image view can show until it is released. */
   link(path: string): Promise<{ uri: string; release(): void }>;
-  /** Deletes what the device's libraries left behind. For start-up only. */
+  /** Deletes what the device's libraries left behind. Not while a pick is open. */
   sweepTemporaries(): Promise<void>;
 }
 
@@ -117,7 +117,10 @@ export interface PdfPage {
 export interface PdfRenderer {
   /** How many pages one call may be given. */
   readonly pagesPerRun: number;
-  /** Draws a run of pages of one size; extra blank pages may follow them. */
+  /**
+   * Draws a run of pages of one size. Blank pages may follow them, and a sheet
+   * may be larger than its page: the engine cuts it from the top left.
+   */
   render(run: PdfPage[]): Promise<Uint8Array>;
 }
 

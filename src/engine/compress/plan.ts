@@ -50,12 +50,12 @@ export const planPhoto = (
   const format = outputFormat(item, settings);
   const frame = frameFor(item, settings);
 
-  // A PDF reader knows nothing of a JPEG's orientation or profile.
+  // A PDF reader knows nothing of a JPEG's orientation.
   const mayKeep =
     item.kind === 'photo' &&
     format === facts.format &&
     sameSize(frame.size, item) &&
-    !(forPdf && (facts.orientation !== 1 || facts.colour !== 'srgb'));
+    !(forPdf && facts.orientation !== 1);
   const wouldLose =
     facts.animated || isHuge(item) || (facts.lossless && format === 'webp');
   const mustKeep = cleaning && (settings.keepPixels || wouldLose);
@@ -68,6 +68,6 @@ export const planPhoto = (
     original: !mayKeep ? 'never' : mustKeep ? 'always' : 'ifSmaller',
     enhance: settings.enhance,
     keepExif: !settings.stripMeta && !forPdf,
-    wideGamut: facts.colour === 'profiled' && !forPdf,
+    wideGamut: facts.colour === 'profiled',
   };
 };

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import type { PDFRef } from 'pdf-lib';
 import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
-import type { Breathe } from '../zip/pacer';
+import type { Breathe } from '../pacer';
 import { drawnPages } from './drawnPages';
 import { splitIntoRuns } from './layout';
 import { loadPdfLib } from './loadPdfLib';

@@ -1,10 +1,10 @@
 import type { Files } from '../ports';
 import { checkZip } from './checkZip';
 import type { ZipEntry } from './layout';
-import { createPacer } from './pacer';
+import { createPacer } from '../pacer';
 import { planZip } from './planZip';
 import type { ZipWork } from './readSlices';
-import { writeChecked } from './writeChecked';
+import { writeChecked } from '../writeChecked';
 import { writeZip } from './writeZip';
 
 export { zipOverheadBytes } from './layout';

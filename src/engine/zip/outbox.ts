@@ -1,6 +1,6 @@
 import type { FileWriter } from '../ports';
 import { utf8Flag, type ZipLayout } from './layout';
-import type { Breathe } from './pacer';
+import type { Breathe } from '../pacer';
 import { blockBytes } from './readSlices';
 
 const follows = (first: Uint8Array, second: Uint8Array): boolean =>

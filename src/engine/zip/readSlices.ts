@@ -1,6 +1,6 @@
 import { Failure } from '../failure';
 import type { Files } from '../ports';
-import type { Breathe } from './pacer';
+import type { Breathe } from '../pacer';
 
 // Most photos in one call, since each call to a browser's storage is slow.
 export const blockBytes = 1 << 22;

@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '../failure';
+import { throwIfCancelled } from './failure';
 
 const sliceMs = 12;
 

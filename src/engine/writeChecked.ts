@@ -1,4 +1,4 @@
-import type { Files, FileWriter } from '../ports';
+import type { Files, FileWriter } from './ports';
 
 interface Steps<T> {
   write(writer: FileWriter): Promise<T>;
