@@ -57,9 +57,3 @@ export const runOne = async (bytes, settings = {}, device = testDevice()) => {
   const [item] = run.record.items;
   return { ...run, item, image: run.images[0], output: run.saved[0] };
 };
-
-/** Every file that these records name. */
-export const namedFiles = (...records) =>
-  [...JSON.stringify(records).matchAll(/"(jobs\/[^"]+)"/g)]
-    .map(([, name]) => name)
-    .sort();

@@ -63,13 +63,17 @@ export const colourAt = async (image, left: number, top: number) => [
     .toBuffer()),
 ];
 
-const asSeen = (image) =>
-  sharp(image, { autoOrient: true })
+// Decoded whole first, as sharp's reduced decodes shift the picture a little.
+const asSeen = async (image) => {
+  const { data, info } = await sharp(image, { autoOrient: true })
     .flatten({ background: 'white' })
-    .resize(24, 24, { fit: 'fill' })
     .toColourspace('srgb')
     .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: info })
+    .resize(16, 16, { fit: 'fill', kernel: 'linear' })
     .toBuffer();
+};
 
 /** The mean difference, out of 255, between two pictures as a viewer shows them. */
 export const lookDifference = async (first, second) => {

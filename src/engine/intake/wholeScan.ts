@@ -3,6 +3,8 @@ import { consume } from '../compress/loadPicture';
 import { Failure } from '../failure';
 import { jpegScanIsComplete } from '../metadata';
 import { join } from '../metadata/bytes';
+import { hasBlankStretch } from '../metadata/jpeg/blankStretch';
+import { readJpeg } from '../metadata/jpeg/read';
 import { readPng } from '../metadata/png/read';
 import type { ImageFacts } from '../picture';
 import type { Codec, Raster } from '../ports';
@@ -39,7 +41,8 @@ const endsInGrey = async (
 
 /**
  * Decoders paint a JPEG's missing blocks mid-grey and report nothing. Counting the
- * blocks is slow, so it is done only where the last one came out that grey.
+ * blocks is slow, so it is done only where the last one came out that grey or
+ * the data has a blank stretch.
  */
 export const assertWholeScan = async (
   codec: Codec,
@@ -47,7 +50,12 @@ export const assertWholeScan = async (
   facts: ImageFacts,
   source: Uint8Array,
 ): Promise<void> => {
-  if ((await endsInGrey(codec, raster, facts)) && !jpegScanIsComplete(source)) {
+  const suspect =
+    (await endsInGrey(codec, raster, facts)) ||
+    readJpeg(source).segments.some(
+      ({ scan }) => scan && hasBlankStretch(scan.coded),
+    );
+  if (suspect && !jpegScanIsComplete(source)) {
     throw new Failure(
       'truncated',
       'Part of this picture is missing from the file.',

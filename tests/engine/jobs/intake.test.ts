@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { importPhoto } from '@/engine/intake/importPhoto';
-import { namedFiles, runOn } from '../../support/jobs';
+import { runOn } from '../../support/jobs';
+import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { withTags } from '../../support/taggedImages';
 import { testDevice } from '../../support/testDevice';
@@ -38,13 +39,14 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   },
 );
 
-test('a JPEG with a stretch of zeros written over its picture is refused', async () => {
-  const item = await take(
-    testDevice(),
-    Buffer.from(photo).fill(0, 20_000, 28_192),
-  );
-  expect(item.error).toMatch(/missing|damaged/);
-});
+test.each([30, 60, 90, 100])(
+  'a JPEG of quality %i with zeros written over its picture is refused',
+  async (quality) => {
+    const sound = await sharp(photo).jpeg({ quality }).toBuffer();
+    const item = await take(testDevice(), sound.fill(0, 4096, 8192));
+    expect(item.error).toMatch(/missing|damaged/);
+  },
+);
 
 test.each(['#808080', '#000000', '#ffffff'])(
   'a picture that really is all %s is accepted',

@@ -1,4 +1,5 @@
 import { u8 } from '../bytes';
+import { hasBlankStretch } from './blankStretch';
 import { unitCount } from './frame';
 import type { Jpeg, Scan } from './read';
 import { isRestart, markers } from './segments';
@@ -18,6 +19,8 @@ const lookupOf = (table: Uint8Array): Uint16Array => {
   }
   return lookup;
 };
+
+const paddingBytes = 16;
 
 interface BlockTables {
   dc: Uint16Array;
@@ -78,7 +81,9 @@ const walkUnits = (
     }
     if (held < borrowed) return false;
   }
-  return true;
+  // Zeros written over the picture can also make it end before its data does.
+  const unread = coded.subarray(at + paddingBytes);
+  return !(hasBlankStretch(coded.subarray(0, at)) && unread.some(Boolean));
 };
 
 const scanHoldsAllBlocks = (
