@@ -56,8 +56,8 @@ const api = {
   orient: (id: number, orientation: Orientation): SurfaceHandle =>
     hold(oriented(held(id), orientation)),
 
-  resize: (id: number, size: Size, crop?: Rect): SurfaceHandle =>
-    hold(scaled(held(id), size, crop)),
+  resize: (id: number, size: Size, crop?: Rect): Promise<SurfaceHandle> =>
+    scaled(held(id), size, crop).then(hold),
 
   async encode(
     id: number,

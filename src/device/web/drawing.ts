@@ -52,14 +52,21 @@ export const hasTransparentPixel = (surface: Surface): boolean => {
   return false;
 };
 
-export const scaled = (surface: Surface, size: Size, crop?: Rect): Surface => {
+// Unlike drawImage, this filters a wide-gamut picture as well as any other.
+export const scaled = async (
+  surface: Surface,
+  size: Size,
+  crop?: Rect,
+): Promise<Surface> => {
   const { image } = surface;
   const from = crop ?? { x: 0, y: 0, width: image.width, height: image.height };
-  const pen = penFor(size, surface);
-  pen.imageSmoothingQuality = 'high';
   const { x, y, width, height } = from;
-  pen.drawImage(image, x, y, width, height, 0, 0, size.width, size.height);
-  return { ...surface, image: pen.canvas };
+  const bitmap = await createImageBitmap(image, x, y, width, height, {
+    resizeWidth: size.width,
+    resizeHeight: size.height,
+    resizeQuality: 'high',
+  }).catch(() => Promise.reject(outOfMemory()));
+  return { ...surface, image: bitmap };
 };
 
 const uprightMatrices = {
