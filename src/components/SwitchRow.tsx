@@ -26,10 +26,8 @@ export const SwitchRow = ({
   return (
     <Tappable
       role="switch"
-      aria-label={label}
       aria-checked={value}
       aria-disabled={!onChange}
-      accessibilityHint={hint}
       onPress={() => onChange?.(!value)}
       style={styles.row}
     >

@@ -13,7 +13,7 @@ const StoredImage = ({ path }: { path: string }): ReactNode => {
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={uri}
       recyclingKey={path}
       cachePolicy="memory"

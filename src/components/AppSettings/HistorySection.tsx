@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { workshop } from '@/atoms/jobs';
+import { device } from '@/device';
 import { attempt, toast } from '@/helpers/toasts';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -8,6 +9,7 @@ import { Section } from '../Section';
 
 const clear = async (): Promise<void> => {
   await workshop.clear();
+  await device.files.sweepTemporaries();
   toast('good', 'Job history cleared.');
 };
 

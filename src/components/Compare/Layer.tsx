@@ -29,7 +29,7 @@ export const Layer = ({ name, file, shown }: Props): ReactNode => {
         />
       ) : (
         <Image
-          alt={name}
+          accessibilityLabel={name}
           source={uri}
           contentFit="contain"
           cachePolicy="none"

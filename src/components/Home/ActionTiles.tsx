@@ -36,7 +36,7 @@ export const ActionTiles = (): ReactNode => {
         return (
           <Tappable
             key={action}
-            aria-label={title}
+            aria-describedby={`${action}-hint`}
             accessibilityHint={hint}
             onPress={() => attempt(begin(action))}
             style={[
@@ -53,7 +53,12 @@ export const ActionTiles = (): ReactNode => {
             >
               {title}
             </Heading>
-            <Label small tone={lead ? 'onAccent' : 'muted'}>
+            <Label
+              aria-hidden
+              id={`${action}-hint`}
+              small
+              tone={lead ? 'onAccent' : 'muted'}
+            >
               {hint}
             </Label>
           </Tappable>

@@ -22,7 +22,6 @@ export const ActionSheet = ({ current, onClose }: Props): ReactNode => (
         <Tappable
           key={action}
           role="radio"
-          aria-label={choice}
           aria-checked={action === current}
           onPress={() => {
             openDraft(action);
