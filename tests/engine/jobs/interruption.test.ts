@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { diskFull } from '@/engine/failure';
-import { draftJob, namedFiles, openWorkshop, runOn } from '../../support/jobs';
+import { draftJob, openWorkshop, runOn } from '../../support/jobs';
+import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
 import { extractZip } from '../../support/zipReaders';
