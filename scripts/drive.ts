@@ -4,14 +4,16 @@ import sharp from 'sharp';
 import { openApp } from '../tests/e2e/browser';
 import { doJob } from '../tests/e2e/doJob';
 
-// Chromium's fake camera takes only baseline 4:2:0 JPEG, and ignores its orientation.
-const asCameraFeed = (file: string): Promise<Buffer> =>
-  sharp(file)
-    .autoOrient()
+// Chromium's fake camera takes only upright 4:2:0 JPEG with even sides.
+const asCameraFeed = async (file: string): Promise<Buffer> => {
+  const { width, height } = (await sharp(file).metadata()).autoOrient;
+  return sharp(file, { autoOrient: true })
+    .resize(width & ~1, height & ~1, { fit: 'fill' })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .jpeg({ quality: 95 })
     .toBuffer();
+};
 
 const drive = async (jobFile: string | undefined): Promise<void> => {
   if (!jobFile) throw new Error('Usage: npm run -s drive -- job.json');

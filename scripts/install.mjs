@@ -31,7 +31,10 @@ const groups = {
     program('7z', 'p7zip-full', 'p7zip'),
     program('bsdtar', 'libarchive-tools', 'libarchive'),
     program('python3', 'python3'),
+    program('identify', 'imagemagick'),
+    program('fc-match', 'fontconfig'),
   ],
+  bench: [program('butteraugli_main', 'libjxl-devtools', 'jpeg-xl')],
   native: [
     program('g++', 'g++'),
     program('pkg-config', 'pkg-config'),

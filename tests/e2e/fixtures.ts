@@ -12,8 +12,9 @@ export const watchForFaults = (page: Page, origin: string) => {
   });
   page.context().on('request', (request) => {
     const url = new URL(request.url());
-    if (url.protocol !== 'data:' && url.origin !== origin)
-      faults.push(url.href);
+    // Chromium's PDF viewer loads its own parts from chrome: addresses.
+    const local = /^(data|chrome(-extension)?):$/.test(url.protocol);
+    if (!local && url.origin !== origin) faults.push(url.href);
   });
   return faults;
 };

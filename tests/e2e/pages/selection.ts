@@ -57,7 +57,7 @@ export class Selection extends Screen {
   async choose(action: string) {
     if (await this.button(`Action: ${action}`).isVisible()) return;
     await this.button(/^Action: /).click();
-    await this.pill(action).click();
+    await this.pill(new RegExp(`^${action} `)).click();
     await this.page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 }
