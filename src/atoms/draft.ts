@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import pLimit from 'p-limit';
 import { device } from '@/device';
 import { importPhoto } from '@/engine/intake/importPhoto';
-import type { ScanCrop } from '@/engine/intake/importPhoto';
+import type { Incoming } from '@/engine/intake/importPhoto';
 import { filesOfItem } from '@/engine/jobs/lookups';
 import type { Draft } from '@/engine/jobs/newRecord';
 import { jobFolder } from '@/engine/jobs/paths';
@@ -38,17 +38,15 @@ export const openDraft = (action: DraftAction): OpenDraft => {
 };
 
 /** Adds files in the order given. Resolves with those of another type. */
-export const addFiles = async (
-  picked: PickedFile[],
-  crop?: ScanCrop,
-): Promise<PickedFile[]> => {
-  const { id } = store.get(draftAtom) ?? openDraft(crop ? 'pdf' : 'compress');
+export const addFiles = async (picked: Incoming[]): Promise<PickedFile[]> => {
+  const { id } =
+    store.get(draftAtom) ?? openDraft(picked[0]?.crop ? 'pdf' : 'compress');
   const abandoned = (): boolean => store.get(draftAtom)?.id !== id;
   change(id, ({ arriving }) => ({ arriving: arriving + picked.length }));
   const imports = picked.map((file) => ({
     file,
     result: inLane(async () =>
-      abandoned() ? file.discard() : importPhoto(device, id, file, crop),
+      abandoned() ? file.discard() : importPhoto(device, id, file),
     ),
   }));
 
@@ -69,7 +67,8 @@ export const addScan = async (
   picked: PickedFile,
   corners: Corners,
   rotation: Rotation,
-): Promise<void> => void (await addFiles([picked], { corners, rotation }));
+): Promise<void> =>
+  void (await addFiles([{ ...picked, crop: { corners, rotation } }]));
 
 export const reorderDraft = (id: string, order: SourceItem[]): void =>
   change(id, ({ items }) => {

@@ -70,7 +70,7 @@ test('check 3: a tiny 4000 px file meets 10 KB, or says how near it came', async
     ...target,
     resize: 'none',
   });
-  const smallest = Math.ceil(missed.saved[0].length / 1000);
+  const smallest = Math.max(11, Math.round(missed.saved[0].length / 1000));
   await expect(
     app.text(`Couldn't reach 10 KB; smallest is ${smallest} KB`),
   ).toBeVisible();

@@ -68,6 +68,22 @@ test('Back during a job leaves it running, and Home reopens it', async ({
   });
 });
 
+test('Use again selects the same sources, and the first job keeps its own', async ({
+  app,
+}) => {
+  await run(app, 'compress', await photosOnDisk(2), {
+    resize: 'longest',
+    longestPx: 100,
+  });
+  await app.button('Use again').click();
+  await app.button('Continue').click();
+  await app.process();
+  await expect(app.results.row(1)).toContainText(/photo 2_small.*1200 × 900/);
+  const records = await storedRecords(app.page);
+  expect(records).toHaveLength(2);
+  expect(await storedFiles(app.page)).toEqual(namedFiles(...records));
+});
+
 test('files that the system purged show as gone', async ({ app }) => {
   await run(app, 'compress', await photosOnDisk(1));
   await app.page.evaluate(async () =>

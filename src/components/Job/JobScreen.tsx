@@ -2,10 +2,12 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useJob } from '@/hooks/useJob';
 import { Results } from '../Results/Results';
+import { Row } from '../Row';
 import { GoHome } from '../Shell/GoHome';
 import { TextResult } from '../Text/TextResult';
 import { Progress } from './Progress';
 import { StatusNotice } from './StatusNotice';
+import { UseAgainButton } from './UseAgainButton';
 
 /** Progress while the job runs, then its results in the same place. */
 export const JobScreen = (): ReactNode => {
@@ -26,6 +28,9 @@ export const JobScreen = (): ReactNode => {
       {!running && reading && (
         <TextResult record={record} errorOf={({ error }) => error}>
           <StatusNotice record={record} />
+          <Row>
+            <UseAgainButton record={record} />
+          </Row>
         </TextResult>
       )}
     </>

@@ -15,7 +15,7 @@ const photoSizes = pillsFor([20, 50, 100, 200, 500, 1000, 2000]);
 const archiveSizes = pillsFor([5000, 10_000, 18_000]);
 
 export const ModeSection = (): ReactNode => {
-  const { setValue, clearErrors } = useFormContext<SettingsFields>();
+  const { setValue } = useFormContext<SettingsFields>();
   const fields = useFields();
   const wholeZip = limitsWholeZip(fields);
   return (
@@ -50,7 +50,6 @@ export const ModeSection = (): ReactNode => {
             name="targetKB"
             label="Common limits"
             options={wholeZip ? archiveSizes : photoSizes}
-            onChange={() => clearErrors('targetKB')}
           />
         </>
       )}

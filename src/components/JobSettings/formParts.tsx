@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { FieldPathByValue } from 'react-hook-form';
 import type { SettingsFields } from '@/engine/jobs/settingsForm';
 import { Field } from '../Field';
@@ -18,12 +18,15 @@ export const FormPills = <Name extends keyof SettingsFields>({
   onChange?: (value: SettingsFields[Name]) => void;
 }): ReactNode => {
   const { field } = useController({ name });
+  const { clearErrors } = useFormContext();
   return (
     <PillGroup
       {...props}
       value={field.value as SettingsFields[Name]}
       onChange={(value) => {
         field.onChange(value);
+        // A choice can change another field's range, or hide it.
+        clearErrors();
         onChange?.(value);
       }}
     />

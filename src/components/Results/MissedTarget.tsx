@@ -11,6 +11,10 @@ interface Props {
   output: OutputFile;
 }
 
+// A near miss must not round down to the target itself.
+const shownKB = (bytes: number, targetKB: number): number =>
+  Math.max(Math.round(bytes / kilobyte), targetKB + 1);
+
 export const MissedTarget = ({
   record: { job, settings },
   output,
@@ -18,7 +22,7 @@ export const MissedTarget = ({
   output.targetMet === false && (
     <Notice
       tone="warning"
-      message={`Couldn't reach ${settings.targetKB} KB; smallest is ${Math.ceil(output.bytes / kilobyte)} KB`}
+      message={`Couldn't reach ${settings.targetKB} KB; smallest is ${shownKB(output.bytes, settings.targetKB ?? 0)} KB`}
     >
       {(settings.resize === 'none' || settings.resize === 'longest') && (
         <Button

@@ -8,6 +8,7 @@ import type { JobRecord } from '@/engine/jobs/record';
 import { asNamedFile } from '@/engine/jobs/saving';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
+import { UseAgainButton } from '../Job/UseAgainButton';
 import { Row } from '../Row';
 import { ShareZipSheet } from './ShareZipSheet';
 import type { Saving } from './useSaving';
@@ -54,6 +55,7 @@ export const MoreActions = ({ record, saving }: Props): ReactNode => {
           router.navigate({ pathname: '/text', params: { job: job.id } })
         }
       />
+      <UseAgainButton record={record} />
       {zipping && (
         <ShareZipSheet jobId={job.id} onClose={() => setZipping(false)} />
       )}

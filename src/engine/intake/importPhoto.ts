@@ -10,7 +10,10 @@ import { straightenedSize } from '../scan';
 import { formatBytes } from '../units';
 import { makeThumbnail } from './thumbnail';
 
-export type ScanCrop = Pick<Picture, 'corners' | 'rotation'>;
+type ScanCrop = Pick<Picture, 'corners' | 'rotation'>;
+
+/** A picked photo, or a captured page with its crop. */
+export type Incoming = PickedFile & { crop?: ScanCrop };
 
 const acceptedFacts = (device: Device, bytes: Uint8Array): ImageFacts => {
   const facts = inspectImage(bytes);
@@ -71,9 +74,9 @@ const keptPicture = async (
 export const importPhoto = async (
   device: Device,
   jobId: string,
-  picked: PickedFile,
-  crop: ScanCrop = { corners: null, rotation: 0 },
+  picked: Incoming,
 ): Promise<SourceItem | null> => {
+  const { crop = { corners: null, rotation: 0 } } = picked;
   const id = device.newId();
   const kind = crop.corners ? 'scan' : 'photo';
   const item = { id, kind, name: picked.name, order: 0 } as const;

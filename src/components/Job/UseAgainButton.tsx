@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { JobRecord } from '@/engine/jobs/record';
+import { selectAgain } from '@/helpers/selectAgain';
+import { attempt } from '@/helpers/toasts';
+import { Button } from '../Button';
+
+export const UseAgainButton = ({
+  record,
+}: {
+  record: JobRecord;
+}): ReactNode => (
+  <Button
+    kind="quiet"
+    icon="options-outline"
+    label="Use again"
+    accessibilityHint="Selects the same pictures for other settings"
+    onPress={() => attempt(selectAgain(record))}
+  />
+);
