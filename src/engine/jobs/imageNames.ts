@@ -17,6 +17,7 @@ export const imageNames = ({
     readable.map((item) => ({
       name: item.name ?? (item.kind === 'scan' ? 'scan' : null),
       extension: extensionOf(outputFormat(item, settings)),
+      position: item.order + 1,
     })),
     { pattern: job.namePattern, dropDates: settings.stripMeta },
   );

@@ -15,14 +15,16 @@ const stemOf = (name: string): string =>
 
 /** A safe name for each source, in order, distinct on any disk. */
 export const nameOutputs = (
-  sources: { name: string | null; extension: string }[],
+  sources: { name: string | null; extension: string; position?: number }[],
   { pattern, dropDates }: { pattern: string; dropDates: boolean },
 ): GivenName[] => {
-  const wanted = sources.map(({ name, extension }, index) => {
+  const wanted = sources.map(({ name, extension, position }, index) => {
     const stem = stemOf(name ?? '');
     const own = safeText(dropDates ? withoutDates(stem) : stem) || 'photo';
     return {
-      stem: safeText(applyPattern(stemOf(pattern), own, index + 1)) || own,
+      stem:
+        safeText(applyPattern(stemOf(pattern), own, position ?? index + 1)) ||
+        own,
       ending: `.${extension}`,
     };
   });
