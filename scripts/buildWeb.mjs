@@ -1,9 +1,9 @@
 // Exports the browser build to APP_DIST (default: dist), unless it is up to date.
 import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
+import { hashOf } from './hashOf.mjs';
 import { appDist as dist } from './staticServer.mjs';
 
 const stamp = path.join(dist, '.source-hash');
@@ -18,27 +18,14 @@ const inputs = [
   'package-lock.json',
 ];
 
-const filesIn = (input) =>
-  fs.statSync(input).isDirectory()
-    ? fs.readdirSync(input).flatMap((name) => filesIn(path.join(input, name)))
-    : [input];
-
-const sourceHash = () => {
-  const hash = createHash('sha256');
-  hash.update(process.env.EXPO_PUBLIC_APP_VARIANT ?? 'release');
-  for (const file of inputs.flatMap(filesIn)) {
-    hash.update(file).update(fs.readFileSync(file));
-  }
-  return hash.digest('hex');
-};
-
 const node = (...args) =>
   execFileSync(process.execPath, args, {
     stdio: ['ignore', 2, 2],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 
-const wanted = sourceHash();
+const variant = process.env.EXPO_PUBLIC_APP_VARIANT ?? 'release';
+const wanted = `${variant} ${hashOf(inputs)}`;
 if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== wanted) {
   node('scripts/vendorAssets.mjs');
   node(

@@ -1,4 +1,5 @@
 // Redraws the app's icons in assets/: a picture pressed between two corners.
+import { Buffer } from 'node:buffer';
 import sharp from 'sharp';
 
 const teal = '#1C4B4F';

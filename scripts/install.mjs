@@ -1,7 +1,7 @@
 // Installs what is missing. It has to run before any package is installed.
 import { execFileSync, spawnSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { isInstalled } from './installStamp.mjs';
 
 const onPath = (command) =>
   spawnSync('sh', ['-c', `command -v ${command}`]).status === 0;
@@ -54,15 +54,8 @@ const run = (command, ...args) =>
   });
 
 const installPackages = () => {
-  const stamp = 'node_modules/.installed';
-  const hash = createHash('sha256').update(readFileSync('package-lock.json'));
-  for (const patch of readdirSync('patches')) {
-    hash.update(readFileSync(`patches/${patch}`));
-  }
-  const wanted = hash.digest('hex');
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
-  run('npm', 'ci', '--include=dev', '--no-audit', '--no-fund');
-  writeFileSync(stamp, wanted);
+  if (!isInstalled())
+    run('npm', 'ci', '--include=dev', '--no-audit', '--no-fund');
 };
 
 const installPrograms = (needs) => {
