@@ -11,11 +11,11 @@ export const fileAt = (path: string): File =>
 export const folderAt = (path: string): Directory =>
   new Directory(Paths.cache, stored, path);
 
-export const outboxFolder = (name: string): Directory =>
-  new Directory(Paths.cache, outbox, name);
+export const outboxFolder = (...below: string[]): Directory =>
+  new Directory(Paths.cache, outbox, ...below);
 
-export const temporaryFolders = (): Directory[] =>
-  [outbox, ...ofLibraries].map((name) => new Directory(Paths.cache, name));
+export const libraryFolders = (): Directory[] =>
+  ofLibraries.map((name) => new Directory(Paths.cache, name));
 
 export const existing = (file: File): File => {
   if (!file.exists) throw missingFile();

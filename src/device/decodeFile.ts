@@ -1,5 +1,7 @@
-import { Image } from 'expo-image';
+import { randomUUID } from 'expo-crypto';
+import { Image, type ImageSource } from 'expo-image';
 import type { ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { outOfMemory } from '@/engine/failure';
 import { limits } from '@/engine/limits';
 import { longestSide, type Size } from '@/engine/picture';
@@ -8,7 +10,6 @@ import { renderRef } from './rasters';
 
 const cacheWriteMs = 2000;
 const probeSide = 64;
-let decodes = 0;
 
 /**
  * Decoders reduce by powers of two almost for free, which leaves one resampling
@@ -27,10 +28,18 @@ const sideToDecode = (whole: Size, atLeast: Size): number => {
   );
 };
 
+/**
+ * The loader caches by address, and a path can hold another picture by now.
+ * Android ignores a file's cache key, and opens it by its path alone.
+ */
+const uncached = (uri: string): ImageSource =>
+  Platform.OS === 'android'
+    ? { uri: `${uri}?decode=${randomUUID()}` }
+    : { uri, cacheKey: randomUUID() };
+
 const decodeWithin = async (uri: string, side: number): Promise<ImageRef> => {
   try {
-    // The loader caches by address, and a path can hold another picture by now.
-    const image = await Image.loadAsync(`${uri}?decode=${decodes++}`, {
+    const image = await Image.loadAsync(uncached(uri), {
       maxWidth: side,
       maxHeight: side,
     });

@@ -6,13 +6,16 @@ import {
   existing,
   fileAt,
   folderAt,
-  temporaryFolders,
+  libraryFolders,
+  outboxFolder,
   withFolderMade,
 } from './cacheFolders';
 import { fileWriter } from './fileWriter';
 import { onDisk } from './onDisk';
 
 export { fileAt };
+
+let hasSwept = false;
 
 export const files: Files = {
   async read(path, range) {
@@ -69,7 +72,10 @@ export const files: Files = {
   link: async (path) => ({ uri: existing(fileAt(path)).uri, release() {} }),
 
   async sweepTemporaries() {
-    temporaryFolders().forEach(deleteIfPresent);
+    // After start-up these hold only what is in use, such as a pick being read.
+    if (!hasSwept) libraryFolders().forEach(deleteIfPresent);
+    hasSwept = true;
+    deleteIfPresent(outboxFolder());
     await Image.clearDiskCache();
   },
 };

@@ -24,7 +24,7 @@ const shareOne = (uri: string, mimeType: string): Promise<void> =>
     if (!hasCode(error, 'ERR_SHARING_IN_PROGRESS')) throw error;
   });
 
-// The other app reads a copy after the sheet closes, so it stays until the next start.
+// The other app reads a copy after the sheet closes, so it stays until a sweep.
 const share = async (files: NamedFile[]): Promise<void> => {
   const [first] = files;
   if (!first) return;

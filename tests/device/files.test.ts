@@ -47,7 +47,7 @@ test('moving a file onto itself keeps it', async () => {
   expect(await files.size('a')).toBe(3);
 });
 
-test('the sweep removes every temporary and nothing stored', async () => {
+test('a sweep spares what is stored, and after the first what is in use', async () => {
   await files.write('jobs/1/out', bytes(3));
   await outlet.share([
     { path: 'jobs/1/out', name: 'a.jpg', mime: 'image/jpeg' },
@@ -61,4 +61,8 @@ test('the sweep removes every temporary and nothing stored', async () => {
 
   expect(cacheFiles()).toEqual(['Stored/jobs/1/out']);
   expect(phone.imageCache.size).toBe(0);
+
+  writeFileSync(temporaryPlace('ImagePicker', '.jpg'), 'still to be read');
+  await files.sweepTemporaries();
+  expect(cacheFiles()).toHaveLength(2);
 });

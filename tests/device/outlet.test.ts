@@ -74,6 +74,28 @@ describe('a folder', () => {
     },
   );
 
+  test.each(['externalstorage', 'downloads'])(
+    'of the provider %s keeps no part of a file when the disk fills',
+    async (provider) => {
+      phone.folderProvider = provider;
+      writeFileSync(path.join(phone.folder, 'theirs.jpg'), 'theirs');
+      const folder = await outlet.chooseFolder();
+      await folder.takenNames();
+      await folder.add(named('a.jpg'));
+
+      leaveFree(bytes.length + 5);
+      await expect(folder.add(named('b.jpg'))).rejects.toMatchObject({
+        code: 'diskFull',
+      });
+      await expect(folder.add(named('theirs.jpg'))).rejects.toThrow();
+
+      expect(folderFiles()).toEqual([
+        seen('a.jpg'),
+        { name: 'theirs.jpg', bytes: Buffer.from('theirs') },
+      ]);
+    },
+  );
+
   test('on a full disk says so', async () => {
     const folder = await outlet.chooseFolder();
     leaveFree(5);

@@ -4,7 +4,7 @@ import { Image as NativeView } from 'react-native';
 import sharp from 'sharp';
 import { placeOf } from '../phone/disk';
 import { decodePixels, NativeImage } from '../phone/nativeImage';
-import { phone } from '../phone/phone';
+import { isAndroid, phone } from '../phone/phone';
 
 const cacheWriteMs = 20;
 
@@ -15,15 +15,17 @@ export const Image = ({ source, ...props }) =>
   });
 
 /** It trusts its cache, which it fills only after it has answered. */
-Image.loadAsync = async (uri: string, { maxWidth, maxHeight } = {}) => {
+Image.loadAsync = async ({ uri, cacheKey }, { maxWidth, maxHeight } = {}) => {
   const { imageCache } = phone;
-  const bytes = imageCache.get(uri) ?? readFileSync(placeOf(uri));
+  // Android reads a cache key only for a network address.
+  const key = isAndroid ? uri : (cacheKey ?? uri);
+  const bytes = imageCache.get(key) ?? readFileSync(placeOf(uri));
   const bounds = { width: maxWidth, height: maxHeight };
   const pixels = await decodePixels(bytes, bounds);
   const { pages = 1 } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => ({}));
-  setTimeout(() => imageCache.set(uri, bytes), cacheWriteMs);
+  setTimeout(() => imageCache.set(key, bytes), cacheWriteMs);
   return Object.assign(new NativeImage(pixels), { isAnimated: pages > 1 });
 };
 

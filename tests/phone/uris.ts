@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { placeOf, uriOf } from './disk';
 import { isAndroid, phone } from './phone';
@@ -17,7 +17,7 @@ export const childUri = (folder: string, name: string) => {
   if (folder.startsWith('file:')) return folder + encodeURIComponent(name);
   const id =
     folder === trees.downloads
-      ? `msf:${readdirSync(phone.folder).indexOf(name)}`
+      ? `msf:${statSync(path.join(phone.folder, name)).ino}`
       : `primary:Docs/${name}`;
   return `${folder}document/${encodeURIComponent(id)}`;
 };
@@ -25,6 +25,12 @@ export const childUri = (folder: string, name: string) => {
 /** Where an address leads on disk, as expo-file-system parses it. */
 export const resolveUri = (uri: string) => {
   if (Object.values(trees).includes(uri)) return phone.folder;
+  const tree = Object.values(trees).find((start) => uri.startsWith(start));
+  if (tree) {
+    const names = readdirSync(phone.folder);
+    const name = names.find((each) => childUri(tree, each) === uri);
+    return path.join(phone.folder, name ?? 'deleted');
+  }
   if (uri.startsWith('content://media/')) {
     return path.join(phone.root, path.basename(uri));
   }
