@@ -1,7 +1,13 @@
-import { Stack, router } from 'expo-router';
+import {
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  router,
+  type Theme,
+} from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { fonts, space, typeScale } from '@/constants';
+import { fonts, palettes, space, typeScale, type Palette } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import { IconButton } from '../IconButton';
 
@@ -35,32 +41,47 @@ const WebBackButton = ({ canGoBack }: { canGoBack?: boolean }): ReactNode =>
     />
   );
 
+// iOS styles the header's own buttons by the theme, not by the system's setting.
+const themeOf = (palette: Palette): Theme => ({
+  ...DefaultTheme,
+  dark: palette === palettes.dark,
+  colors: {
+    ...DefaultTheme.colors,
+    background: palette.ground,
+    card: palette.ground,
+    primary: palette.accent,
+    text: palette.text,
+  },
+});
+
 export const Navigator = (): ReactNode => {
   const palette = usePalette();
   return (
-    <Stack
-      screenOptions={{
-        headerStyle: { backgroundColor: palette.ground },
-        headerShadowVisible: false,
-        headerTintColor: palette.accent,
-        headerTitleStyle: {
-          color: palette.text,
-          fontFamily: fonts.heading,
-          fontSize: typeScale.subhead,
-        },
-        headerBackButtonDisplayMode: 'minimal',
-        headerLeft: Platform.select({ web: WebBackButton }),
-        contentStyle: { backgroundColor: palette.ground },
-      }}
-    >
-      <Stack.Screen
-        name="index"
-        options={{ title: 'Compressor', headerRight: SettingsButton }}
-      />
-      {Object.entries(titles).map(([name, title]) => (
-        <Stack.Screen key={name} name={name} options={{ title }} />
-      ))}
-    </Stack>
+    <ThemeProvider value={themeOf(palette)}>
+      <Stack
+        screenOptions={{
+          headerShadowVisible: false,
+          headerTintColor: palette.accent,
+          headerTitleStyle: {
+            color: palette.text,
+            fontFamily: fonts.heading,
+            fontSize: typeScale.subhead,
+          },
+          headerBackButtonDisplayMode: 'minimal',
+          headerLeft: Platform.select({ web: WebBackButton }),
+          // From iOS 26 any drag to the right goes back, also on a slider or a corner.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen
+          name="index"
+          options={{ title: 'Compressor', headerRight: SettingsButton }}
+        />
+        {Object.entries(titles).map(([name, title]) => (
+          <Stack.Screen key={name} name={name} options={{ title }} />
+        ))}
+      </Stack>
+    </ThemeProvider>
   );
 };
 

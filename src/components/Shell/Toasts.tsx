@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfigParams } from 'react-native-toast-message';
@@ -7,16 +7,31 @@ import { radius, space } from '@/constants';
 import type { ToastTone } from '@/helpers/toasts';
 import { Notice } from '../Notice';
 
+// A phone's screen reader does not speak an alert that merely appears.
+const Card = ({
+  tone,
+  message,
+}: {
+  tone: ToastTone;
+  message: string;
+}): ReactNode => {
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(message),
+    [message],
+  );
+  return (
+    <View style={styles.card}>
+      <Notice tone={tone} message={message} />
+    </View>
+  );
+};
+
 const card = ({
   type,
   text1,
   isVisible,
 }: ToastConfigParams<unknown>): ReactNode =>
-  isVisible && (
-    <View style={styles.card}>
-      <Notice tone={type as ToastTone} message={text1 ?? ''} />
-    </View>
-  );
+  isVisible && <Card tone={type as ToastTone} message={text1 ?? ''} />;
 
 const config = { success: card, good: card, warning: card, danger: card };
 
