@@ -14,9 +14,9 @@ export const prebuild = async () => {
   return (file: string) => readFileSync(path.join(copy, file), 'utf8');
 };
 
-const autolinking = async (command: string) => {
+const autolinking = async (command: string, platform = 'android') => {
   const program = installed('.bin/expo-modules-autolinking');
-  return JSON.parse(await run(program, [command, '-p', 'android', '--json']));
+  return JSON.parse(await run(program, [command, '-p', platform, '--json']));
 };
 
 /** The manifests that Gradle merges into a release, by path. */
@@ -34,6 +34,21 @@ export const libraryManifests = async () => {
       ),
     )
     .filter(existsSync);
+};
+
+export const linkedPodspecs = async (): Promise<string[]> => {
+  const { modules } = await autolinking('resolve', 'apple');
+  const { dependencies } = await autolinking('react-native-config', 'ios');
+  return [
+    ...modules
+      .flatMap(({ pods }) => pods)
+      .map(({ podspecDir, podName }) =>
+        path.join(podspecDir, `${podName}.podspec`),
+      ),
+    ...Object.values(dependencies).map(
+      ({ platforms }) => platforms.ios.podspecPath,
+    ),
+  ];
 };
 
 export const permissionsIn = (manifest: string) =>
