@@ -16,12 +16,29 @@ const doubles = Object.fromEntries(
 
 // Metro takes these builds where Node would take others.
 const asOnPhones = {
+  '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   '^buffer$': '<rootDir>/node_modules/buffer/index.js',
   '^jszip$': '<rootDir>/node_modules/jszip/dist/jszip.min.js',
 };
 
 const shippedAsModules =
   'p-limit|p-timeout|yocto-queue|@likashefqet|@gorhom|@shopify';
+
+const withReactCompiler = (transform) =>
+  Object.fromEntries(
+    Object.entries(transform).map(([files, tool]) => [
+      files,
+      tool[0] === 'babel-jest'
+        ? [
+            tool[0],
+            {
+              ...tool[1],
+              caller: { ...tool[1].caller, supportsReactCompiler: true },
+            },
+          ]
+        : tool,
+    ]),
+  );
 
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
@@ -30,10 +47,12 @@ const project = (platform) => {
   const [packages, ...neverTransformed] = preset.transformIgnorePatterns;
   return {
     ...preset,
+    displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/{device,screens}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { ...doubles, ...asOnPhones, ...preset.moduleNameMapper },
+    transform: withReactCompiler(preset.transform),
     transformIgnorePatterns: [
       packages.replace('(?!(', `(?!(${shippedAsModules}|`),
       ...neverTransformed,

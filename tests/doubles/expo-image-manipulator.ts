@@ -10,7 +10,7 @@ import {
   sharpOf,
   type Pixels,
 } from '../phone/nativeImage';
-import { isAndroid } from '../phone/phone';
+import { isAndroid, phone } from '../phone/phone';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 export const FlipType = { Vertical: 'vertical', Horizontal: 'horizontal' };
@@ -18,6 +18,8 @@ export const FlipType = { Vertical: 'vertical', Horizontal: 'horizontal' };
 class ImageRef extends NativeImage {
   async saveAsync({ format = 'jpeg', compress = 1, base64 = false } = {}) {
     const { pixels, width, height } = this;
+    const { at, until } = phone.encoderPause;
+    if (phone.encodes.length >= at) await until;
     const extension = format === 'jpeg' ? '.jpg' : `.${format}`;
     const place = temporaryPlace('ImageManipulator', extension);
     const bytes = await encodePixels(pixels, format, compress).catch(() => {

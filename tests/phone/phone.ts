@@ -32,6 +32,8 @@ const freshState = () => ({
   capacity: Infinity,
   /** The largest picture that fits in memory. */
   memoryPixels: Infinity,
+  /** See `pauseEncoderAfter`. */
+  encoderPause: { at: Infinity, until: Promise.resolve() },
 
   // What happened.
   gallery: [] as Seen[],

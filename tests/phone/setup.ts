@@ -1,7 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import '../support/seed';
 import { configure } from '@testing-library/react-native/pure';
+import { Buffer } from 'buffer/';
 import { Platform } from 'react-native';
+import { stopTimers, watchTimers } from './clock';
 import { isAndroid, phone, resetPhone, wipePhone } from './phone';
 
 // The router's testing library would swap in a mock that is too thin for the grid.
@@ -12,6 +14,12 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// Without native views, the grid and the sheets warn that they have none.
+const { warn } = console;
+console.warn = (message, ...rest) =>
+  /animatedRef is not initialized|scrollable node handle/.test(message) ||
+  warn(message, ...rest);
+
 // Tests wait for real encoders, on machines of any speed.
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -20,18 +28,21 @@ Object.defineProperty(Platform, 'Version', {
   get: () => (isAndroid ? phone.androidApi : '18.0'),
 });
 
-// A phone's timers end with the app; Node's would outlive the test file.
-const timers = new Set<NodeJS.Timeout>();
-const nodeSetTimeout = setTimeout;
-globalThis.setTimeout = (...args) => {
-  const timer = nodeSetTimeout(...args);
-  timers.add(timer);
-  return timer;
+// Hermes gives a part of a Buffer as a plain array, without Buffer's methods.
+Buffer.prototype.subarray = function (start, end) {
+  const { buffer, byteOffset, length } = this;
+  return new Uint8Array(buffer, byteOffset, length).subarray(start, end);
 };
 
+watchTimers();
 resetPhone();
-beforeEach(resetPhone);
+beforeEach(() => {
+  resetPhone();
+  // Jobs go on between taps, so an update outside `act` is no mistake.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 afterAll(() => {
-  timers.forEach(clearTimeout);
+  // A phone's timers end with the app; Node's would outlive the test file.
+  stopTimers();
   wipePhone();
 });
