@@ -8,7 +8,14 @@ const fence = (files, ignores, ...patterns) => ({
 });
 
 const browserOnly = {
-  group: ['@techstark/*', 'tesseract.js', 'comlink', '*.web', '*.worker'],
+  group: [
+    '@techstark/*',
+    'tesseract.js',
+    'comlink',
+    'pica/*',
+    '*.web',
+    '*.worker',
+  ],
   message: 'Browser-only code belongs in a .web.ts adapter or in device/web.',
 };
 const upward = {

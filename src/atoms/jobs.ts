@@ -11,15 +11,24 @@ export const anyRunningAtom = atom((get) =>
 );
 
 /** By job, then by item id or `bundle`: how far each part in hand has got. */
-export const progressAtom = atom<
-  Record<string, Record<string, number | null> | undefined>
->({});
+type Progress = Record<string, Record<string, number | null> | undefined>;
+
+export const progressAtom = atom<Progress>({});
+
+// Drawing every report would take processor time from the job itself.
+const redrawMs = 100;
+let unshown: Progress | null = null;
+
+const showProgress = (): void => {
+  store.set(progressAtom, unshown ?? {});
+  unshown = null;
+};
 
 export const workshop = new Workshop(device, {
   onJobs: (records) => store.set(jobsAtom, records),
-  onProgress: (jobId, id, fraction) =>
-    store.set(progressAtom, (all) => ({
-      ...all,
-      [jobId]: { ...all[jobId], [id]: fraction },
-    })),
+  onProgress(jobId, id, fraction) {
+    if (!unshown) setTimeout(showProgress, redrawMs);
+    const all = unshown ?? store.get(progressAtom);
+    unshown = { ...all, [jobId]: { ...all[jobId], [id]: fraction } };
+  },
 });

@@ -32,6 +32,8 @@ export const processDraft = async (
   const { namePattern, lastTargetKB } = store.get(prefsAtom);
   const record = newRecord(draft, settings, namePattern);
   if (!(await workshop.start(record))) return false;
+  // Lets the first photos reach the codec before the next screen is drawn.
+  await new Promise((resolve) => setTimeout(resolve));
   store.set(draftAtom, null);
   if (draft.action === 'compress') {
     const { mode, targetKB, targetScope } = settings;

@@ -31,7 +31,11 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    const modal = sheet.current;
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;

@@ -38,7 +38,7 @@ export const SliderRow = ({
           onPress={() => onChange(value - 1)}
         />
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

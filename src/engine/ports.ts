@@ -37,7 +37,7 @@ export interface Files {
   freeBytes(): Promise<number>;
   /** An address that an image view can show until it is released. */
   link(path: string): Promise<{ uri: string; release(): void }>;
-  /** Deletes what the device's libraries left behind. Not while a pick is open. */
+  /** Deletes what the device's libraries left behind. */
   sweepTemporaries(): Promise<void>;
 }
 

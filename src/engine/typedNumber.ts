@@ -29,19 +29,20 @@ export const readTypedNumber = (
   typed: string,
   { min, max, unit }: NumberRule,
 ): number | string => {
-  const range = `from ${withCommas(min)} to ${withCommas(max)} ${unit}`;
+  const range = (): string =>
+    `from ${withCommas(min)} to ${withCommas(max)} ${unit}`;
   const [, digits = '', suffix = ''] =
     /^(.*?)\s*([a-z]*)$/.exec(latinDigits(typed).trim().toLowerCase()) ?? [];
   const multiplier = multipliers[unit][suffix];
   // "1.500" is fifteen hundred, but "1.500 MB" is one and a half.
   const isGrouped = multiplier === 1 && grouped.test(digits);
   if (typeof multiplier !== 'number' || !(isGrouped || decimal.test(digits))) {
-    return `Enter a number ${range}.`;
+    return `Enter a number ${range()}.`;
   }
   const plain = isGrouped
     ? digits.replace(/\D/g, '')
     : digits.replace(',', '.');
   const value = Number((Number(plain) * multiplier).toFixed(6));
-  if (value < min || value > max) return `Choose ${range}.`;
+  if (value < min || value > max) return `Choose ${range()}.`;
   return Number.isInteger(value) ? value : `Use a whole number of ${unit}.`;
 };

@@ -10,11 +10,11 @@ import {
   penFor,
   penOf,
   pixelsIn,
-  scaled,
 } from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
+import { resized } from './resize';
 
 export interface SurfaceHandle extends Size {
   id: number;
@@ -57,7 +57,7 @@ const api = {
     hold(oriented(held(id), orientation)),
 
   resize: (id: number, size: Size, crop?: Rect): Promise<SurfaceHandle> =>
-    scaled(held(id), size, crop).then(hold),
+    resized(held(id), size, crop).then(hold),
 
   async encode(
     id: number,

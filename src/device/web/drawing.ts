@@ -1,6 +1,6 @@
 import { outOfMemory } from '@/engine/failure';
 import { orientSize } from '@/engine/picture';
-import type { Orientation, Rect, Size } from '@/engine/picture';
+import type { Orientation, Size } from '@/engine/picture';
 
 export interface Surface {
   image: ImageBitmap | OffscreenCanvas;
@@ -50,23 +50,6 @@ export const hasTransparentPixel = (surface: Surface): boolean => {
     if (data[at] !== 255) return true;
   }
   return false;
-};
-
-// Unlike drawImage, this filters a wide-gamut picture as well as any other.
-export const scaled = async (
-  surface: Surface,
-  size: Size,
-  crop?: Rect,
-): Promise<Surface> => {
-  const { image } = surface;
-  const from = crop ?? { x: 0, y: 0, width: image.width, height: image.height };
-  const { x, y, width, height } = from;
-  const bitmap = await createImageBitmap(image, x, y, width, height, {
-    resizeWidth: size.width,
-    resizeHeight: size.height,
-    resizeQuality: 'high',
-  }).catch(() => Promise.reject(outOfMemory()));
-  return { ...surface, image: bitmap };
 };
 
 const uprightMatrices = {

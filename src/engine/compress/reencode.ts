@@ -26,7 +26,7 @@ export interface Task {
 const maxSteps = 5;
 const longestWritable = { jpeg: 65_500, webp: 16_383, png: Infinity };
 // Room for Auto's first guess to have been too small.
-const autoHeadroom = 1.3;
+const autoHeadroom = 1.1;
 
 /** Decodes enough pixels to fill `needed`, and lends an encoder for them. */
 const withEncoder = async (

@@ -34,7 +34,6 @@ export const forEachItem = async (
 
   const attempt = async (item: Readable): Promise<void> => {
     throwIfCancelled(run.signal);
-    run.report(item.id, 0.1);
     try {
       await work(item);
     } catch (error) {

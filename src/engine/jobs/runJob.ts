@@ -14,7 +14,10 @@ const doWhatIsLeft = async (run: Run): Promise<void> => {
   const { targetKB, targetScope, output } = record.settings;
   const left = unfinishedItems(record);
   if (record.job.action === 'ocr') {
-    return forEachItem(run, left, 1, (item) => readText(run, item));
+    return forEachItem(run, left, 1, (item) => {
+      run.report(item.id, 0.3);
+      return readText(run, item);
+    });
   }
   const window = targetKB ? targetWindow(targetKB) : null;
   if (window && targetScope === 'archive') await fitArchive(run, window);

@@ -39,6 +39,11 @@ const cutStamps = (stem: string, patterns: RegExp[]): string => {
   return stem;
 };
 
+// Spares a name like IMG_1234 the patterns, which are slow to compile.
+const enoughDigits = /\d{6}|\d\D+\d/;
+
 /** Takes dates and times of day out of a name. A year or month alone stays. */
 export const withoutDates = (stem: string): string =>
-  cutStamps(stem, stampPatterns);
+  enoughDigits.test(withAsciiDigits(stem))
+    ? cutStamps(stem, stampPatterns)
+    : stem;
