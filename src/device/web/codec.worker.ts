@@ -1,16 +1,15 @@
 import { expose, transfer } from 'comlink';
 import { Failure, isFailure, outOfMemory, undecodable } from '@/engine/failure';
-import type { ImageFormat, Orientation, Rect, Size } from '@/engine/picture';
+import type {
+  ImageFacts,
+  ImageFormat,
+  Orientation,
+  Rect,
+  Size,
+} from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { decodeBitmap } from './decode';
-import {
-  discard,
-  hasTransparentPixel,
-  oriented,
-  penFor,
-  penOf,
-  pixelsIn,
-} from './drawing';
+import { discard, canvasOf, surfaceOf, oriented, pixelsIn } from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
@@ -36,6 +35,16 @@ const held = (id: number): Surface => {
   return surface;
 };
 
+const settled = (decoded: Surface, facts: ImageFacts): Surface => {
+  const isJpeg = facts.format === 'jpeg';
+  if (isJpeg && facts.orientation === 1) return decoded;
+  // A bitmap holds its orientation as a flag, which only drawing honours.
+  // Reading the pixels also applies a PNG's gamma, and tells if its alpha is used.
+  const drawn = isJpeg ? oriented(decoded, 1) : surfaceOf(pixelsIn(decoded));
+  discard(decoded);
+  return drawn;
+};
+
 const api = {
   async decode(path: string, request: DecodeRequest): Promise<SurfaceHandle> {
     const image = await fileAt(path)
@@ -49,8 +58,7 @@ const api = {
       colorSpace: request.wideGamut ? 'display-p3' : 'srgb',
       alpha: request.facts.hasAlpha,
     };
-    surface.alpha &&= hasTransparentPixel(surface);
-    return hold(surface);
+    return hold(settled(surface, request.facts));
   },
 
   orient: (id: number, orientation: Orientation): SurfaceHandle =>
@@ -66,8 +74,8 @@ const api = {
   ): Promise<Uint8Array> {
     const type = `image/${format}`;
     // At exactly 1, WebP turns lossless.
-    const blob = await penOf(held(id))
-      .canvas.convertToBlob({ type, quality: Math.min(quality / 100, 0.999) })
+    const blob = await canvasOf(held(id))
+      .convertToBlob({ type, quality: Math.min(quality / 100, 0.999) })
       .catch(() => Promise.reject(outOfMemory()));
     if (blob.type !== type) {
       throw new Failure(
@@ -84,13 +92,7 @@ const api = {
     return transfer(pixels, [pixels.data.buffer]);
   },
 
-  adoptPixels(pixels: ImageData): SurfaceHandle {
-    const look = { colorSpace: pixels.colorSpace, alpha: true };
-    const pen = penFor(pixels, look);
-    pen.putImageData(pixels, 0, 0);
-    const surface = { ...look, image: pen.canvas };
-    return hold({ ...surface, alpha: hasTransparentPixel(surface) });
-  },
+  adoptPixels: (pixels: ImageData): SurfaceHandle => hold(surfaceOf(pixels)),
 
   release(id: number): void {
     const surface = surfaces.get(id);

@@ -1,6 +1,6 @@
 import { outOfMemory } from '@/engine/failure';
 import { orientSize } from '@/engine/picture';
-import type { Orientation, Size } from '@/engine/picture';
+import type { Orientation, Rect, Size } from '@/engine/picture';
 
 export interface Surface {
   image: ImageBitmap | OffscreenCanvas;
@@ -9,6 +9,13 @@ export interface Surface {
 }
 
 type Pen = OffscreenCanvasRenderingContext2D;
+
+export const wholeOf = ({ width, height }: Size): Rect => ({
+  x: 0,
+  y: 0,
+  width,
+  height,
+});
 
 export const penFor = (
   { width, height }: Size,
@@ -29,27 +36,43 @@ export const discard = ({ image }: Surface): void => {
   else image.width = 0;
 };
 
-/** Moves a decoded bitmap onto a canvas the first time that one is needed. */
-export const penOf = (surface: Surface): Pen => {
-  if (surface.image instanceof OffscreenCanvas) {
-    return surface.image.getContext('2d') as Pen;
-  }
-  const pen = penFor(surface.image, surface);
-  pen.drawImage(surface.image, 0, 0);
-  discard(surface);
-  surface.image = pen.canvas;
-  return pen;
+/** Puts a bitmap on a canvas without copying it, the first time that one is needed. */
+export const canvasOf = (surface: Surface): OffscreenCanvas => {
+  const { image, alpha } = surface;
+  if (image instanceof OffscreenCanvas) return image;
+  const canvas = new OffscreenCanvas(image.width, image.height);
+  canvas
+    .getContext('bitmaprenderer', { alpha })
+    ?.transferFromImageBitmap(image);
+  return (surface.image = canvas);
 };
 
-export const pixelsIn = (surface: Surface): ImageData =>
-  penOf(surface).getImageData(0, 0, surface.image.width, surface.image.height);
+/** The pixels in the surface's colour space. */
+export const pixelsIn = (surface: Surface, part?: Rect): ImageData => {
+  const { image } = surface;
+  const { x, y, width, height } = part ?? wholeOf(image);
+  const pen = penFor({ width, height }, surface);
+  pen.drawImage(image, -x, -y);
+  const pixels = pen.getImageData(0, 0, width, height);
+  pen.canvas.width = 0;
+  return pixels;
+};
 
-export const hasTransparentPixel = (surface: Surface): boolean => {
-  const { data } = pixelsIn(surface);
+const hasTransparentPixel = ({ data }: ImageData): boolean => {
   for (let at = 3; at < data.length; at += 4) {
     if (data[at] !== 255) return true;
   }
   return false;
+};
+
+export const surfaceOf = (pixels: ImageData): Surface => {
+  const look = {
+    colorSpace: pixels.colorSpace,
+    alpha: hasTransparentPixel(pixels),
+  };
+  const pen = penFor(pixels, look);
+  pen.putImageData(pixels, 0, 0);
+  return { ...look, image: pen.canvas };
 };
 
 const uprightMatrices = {

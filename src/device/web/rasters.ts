@@ -10,7 +10,8 @@ interface Lane {
   load: number;
 }
 
-export const laneCount = Math.min(navigator.hardwareConcurrency, 6);
+// One more than the cores, as each lane also waits for the storage.
+export const laneCount = Math.min(navigator.hardwareConcurrency + 1, 6);
 
 const lanes: Lane[] = [];
 const homes = new WeakMap<Raster, { lane: Lane; id: number }>();

@@ -2,21 +2,24 @@ import pica from 'pica/pica_main';
 import { outOfMemory } from '@/engine/failure';
 import { pixelCount } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
-import { penFor, penOf } from './drawing';
+import { pixelsIn, surfaceOf, wholeOf } from './drawing';
 import type { Surface } from './drawing';
 
 // A small result is seen enlarged, where the browser's bilinear filter shows.
 // Lanczos costs about four times as much, so larger ones go without.
 const mostPixelsForLanczos = 1_600_000;
 
+// Up to here bilinear skips no pixel, and 'high' would only build unused mipmaps.
+const mostForBilinear = 1.4;
+
 const resizer = pica({ features: ['js', 'wasm'] });
 
 const byLanczos = async (
   surface: Surface,
-  { x, y, width, height }: Rect,
+  from: Rect,
   size: Size,
-): Promise<OffscreenCanvas> => {
-  const { data, colorSpace } = penOf(surface).getImageData(x, y, width, height);
+): Promise<Surface> => {
+  const { data, width, height, colorSpace } = pixelsIn(surface, from);
   const result = new ImageData(size.width, size.height, { colorSpace });
   await resizer.resizeBuffer({
     src: data,
@@ -27,36 +30,32 @@ const byLanczos = async (
     dest: new Uint8Array(result.data.buffer),
     filter: 'lanczos3',
   });
-  const pen = penFor(size, surface);
-  pen.putImageData(result, 0, 0);
-  return pen.canvas;
+  return surfaceOf(result);
 };
 
 // Unlike drawImage, this filters a wide-gamut picture as well as any other.
-const byBrowser = (
-  { image }: Surface,
+const byBrowser = async (
+  surface: Surface,
   { x, y, width, height }: Rect,
   size: Size,
-): Promise<ImageBitmap> =>
-  createImageBitmap(image, x, y, width, height, {
+): Promise<Surface> => {
+  const slight = [width / size.width, height / size.height].every(
+    (ratio) => ratio >= 1 && ratio <= mostForBilinear,
+  );
+  const image = await createImageBitmap(surface.image, x, y, width, height, {
     resizeWidth: size.width,
     resizeHeight: size.height,
-    resizeQuality: 'high',
+    resizeQuality: slight ? 'low' : 'high',
   });
+  return { ...surface, image };
+};
 
-export const resized = async (
+export const resized = (
   surface: Surface,
   size: Size,
-  crop?: Rect,
+  from = wholeOf(surface.image),
 ): Promise<Surface> => {
-  const { width, height } = surface.image;
-  const from = crop ?? { x: 0, y: 0, width, height };
-  const small =
-    Math.max(pixelCount(from), pixelCount(size)) <= mostPixelsForLanczos;
-  const image = await (small ? byLanczos : byBrowser)(
-    surface,
-    from,
-    size,
-  ).catch(() => Promise.reject(outOfMemory()));
-  return { ...surface, image };
+  const most = Math.max(pixelCount(from), pixelCount(size));
+  const resize = most <= mostPixelsForLanczos ? byLanczos : byBrowser;
+  return resize(surface, from, size).catch(() => Promise.reject(outOfMemory()));
 };
