@@ -9,7 +9,7 @@ import type {
 } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { decodeBitmap } from './decode';
-import { discard, canvasOf, surfaceOf, oriented, pixelsIn } from './drawing';
+import { discard, encoded, surfaceOf, oriented, pixelsIn } from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
@@ -74,9 +74,10 @@ const api = {
   ): Promise<Uint8Array> {
     const type = `image/${format}`;
     // At exactly 1, WebP turns lossless.
-    const blob = await canvasOf(held(id))
-      .convertToBlob({ type, quality: Math.min(quality / 100, 0.999) })
-      .catch(() => Promise.reject(outOfMemory()));
+    const blob = await encoded(held(id), {
+      type,
+      quality: Math.min(quality / 100, 0.999),
+    }).catch(() => Promise.reject(outOfMemory()));
     if (blob.type !== type) {
       throw new Failure(
         'unsupported',

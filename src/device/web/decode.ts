@@ -24,8 +24,8 @@ const decodeEighths = async (
   }
 };
 
-// Frames carry a JPEG's orientation only where they have a rotation.
-const decodesScaled =
+// Older frames lack a JPEG's orientation, and cannot be copied out as RGBA.
+export const hasImageFrames =
   typeof ImageDecoder !== 'undefined' && 'rotation' in VideoFrame.prototype;
 
 export const decodeBitmap = async (
@@ -36,7 +36,7 @@ export const decodeBitmap = async (
   const eighths = Math.ceil(
     8 * Math.max(atLeast.width / facts.width, atLeast.height / facts.height),
   );
-  if (decodesScaled && facts.format === 'jpeg' && eighths < 8) {
+  if (hasImageFrames && facts.format === 'jpeg' && eighths < 8) {
     const bitmap = await decodeEighths(file, request, eighths);
     if (bitmap.width >= atLeast.width && bitmap.height >= atLeast.height) {
       return bitmap;

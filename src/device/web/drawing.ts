@@ -1,6 +1,6 @@
 import { outOfMemory } from '@/engine/failure';
 import { orientSize } from '@/engine/picture';
-import type { Orientation, Rect, Size } from '@/engine/picture';
+import type { Orientation, Size } from '@/engine/picture';
 
 export interface Surface {
   image: ImageBitmap | OffscreenCanvas;
@@ -9,13 +9,6 @@ export interface Surface {
 }
 
 type Pen = OffscreenCanvasRenderingContext2D;
-
-export const wholeOf = ({ width, height }: Size): Rect => ({
-  x: 0,
-  y: 0,
-  width,
-  height,
-});
 
 export const penFor = (
   { width, height }: Size,
@@ -36,23 +29,28 @@ export const discard = ({ image }: Surface): void => {
   else image.width = 0;
 };
 
-/** Puts a bitmap on a canvas without copying it, the first time that one is needed. */
-export const canvasOf = (surface: Surface): OffscreenCanvas => {
-  const { image, alpha } = surface;
-  if (image instanceof OffscreenCanvas) return image;
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas
-    .getContext('bitmaprenderer', { alpha })
-    ?.transferFromImageBitmap(image);
-  return (surface.image = canvas);
+let presenter: ImageBitmapRenderingContext | null = null;
+
+/** A bitmap is encoded through a canvas that shows it without copying it. */
+export const encoded = async (
+  { image }: Surface,
+  options: ImageEncodeOptions,
+): Promise<Blob> => {
+  if (image instanceof OffscreenCanvas) return image.convertToBlob(options);
+  presenter ??= new OffscreenCanvas(1, 1).getContext('bitmaprenderer');
+  if (!presenter) throw outOfMemory();
+  presenter.transferFromImageBitmap(await createImageBitmap(image));
+  const blob = (presenter.canvas as OffscreenCanvas).convertToBlob(options);
+  presenter.transferFromImageBitmap(null);
+  return blob;
 };
 
 /** The pixels in the surface's colour space. */
-export const pixelsIn = (surface: Surface, part?: Rect): ImageData => {
+export const pixelsIn = (surface: Surface): ImageData => {
   const { image } = surface;
-  const { x, y, width, height } = part ?? wholeOf(image);
-  const pen = penFor({ width, height }, surface);
-  pen.drawImage(image, -x, -y);
+  const { width, height } = image;
+  const pen = penFor(image, surface);
+  pen.drawImage(image, 0, 0);
   const pixels = pen.getImageData(0, 0, width, height);
   pen.canvas.width = 0;
   return pixels;

@@ -1,37 +1,10 @@
-import pica from 'pica/pica_main';
 import { outOfMemory } from '@/engine/failure';
-import { pixelCount } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
-import { pixelsIn, surfaceOf, wholeOf } from './drawing';
 import type { Surface } from './drawing';
-
-// A small result is seen enlarged, where the browser's bilinear filter shows.
-// Lanczos costs about four times as much, so larger ones go without.
-const mostPixelsForLanczos = 1_600_000;
+import { byLanczos, suitsLanczos } from './lanczos';
 
 // Up to here bilinear skips no pixel, and 'high' would only build unused mipmaps.
 const mostForBilinear = 1.4;
-
-const resizer = pica({ features: ['js', 'wasm'] });
-
-const byLanczos = async (
-  surface: Surface,
-  from: Rect,
-  size: Size,
-): Promise<Surface> => {
-  const { data, width, height, colorSpace } = pixelsIn(surface, from);
-  const result = new ImageData(size.width, size.height, { colorSpace });
-  await resizer.resizeBuffer({
-    src: data,
-    width,
-    height,
-    toWidth: size.width,
-    toHeight: size.height,
-    dest: new Uint8Array(result.data.buffer),
-    filter: 'lanczos3',
-  });
-  return surfaceOf(result);
-};
 
 // Unlike drawImage, this filters a wide-gamut picture as well as any other.
 const byBrowser = async (
@@ -53,9 +26,10 @@ const byBrowser = async (
 export const resized = (
   surface: Surface,
   size: Size,
-  from = wholeOf(surface.image),
+  crop?: Rect,
 ): Promise<Surface> => {
-  const most = Math.max(pixelCount(from), pixelCount(size));
-  const resize = most <= mostPixelsForLanczos ? byLanczos : byBrowser;
+  const { width, height } = surface.image;
+  const from = crop ?? { x: 0, y: 0, width, height };
+  const resize = suitsLanczos(surface, from, size) ? byLanczos : byBrowser;
   return resize(surface, from, size).catch(() => Promise.reject(outOfMemory()));
 };

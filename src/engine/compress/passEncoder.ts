@@ -46,9 +46,10 @@ export const passEncoder = (
     return sized;
   };
 
-  const encode: Encode = async (size, quality) => {
+  const encode: Encode = async (size, quality, maySharpen = true) => {
     let raster = await sizedTo(size);
-    if (plan.enhance && format !== 'png' && quality < qualities.enhanceBelow) {
+    const heavy = format !== 'png' && quality < qualities.enhanceBelow;
+    if (heavy && plan.enhance && maySharpen) {
       raster = sharpened ??= await vision.sharpen(raster);
     }
     const bytes = keepOnlyPicture(await codec.encode(raster, format, quality));

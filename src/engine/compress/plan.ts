@@ -6,6 +6,7 @@ import type { ImageFormat } from '../picture';
 import { frameFor } from './frame';
 import type { Frame } from './frame';
 import { qualities } from './qualities';
+import type { ByteWindow } from './window';
 
 /** Every decision about one photo that needs no pixels. */
 export interface Plan extends Frame {
@@ -18,6 +19,14 @@ export interface Plan extends Frame {
   enhance: boolean;
   keepExif: boolean;
   wideGamut: boolean;
+}
+
+/** What one photo is to become. */
+export interface Order {
+  item: Readable;
+  plan: Plan;
+  /** Null in Quality mode. */
+  window: ByteWindow | null;
 }
 
 export const isHuge = ({ facts }: Readable): boolean =>

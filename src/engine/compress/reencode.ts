@@ -1,7 +1,6 @@
 import { isFailure } from '../failure';
-import type { Readable } from '../jobs/record';
 import { limits } from '../limits';
-import { boundSize, longestSide, sameSize, scaleSize } from '../picture';
+import { boundSize, longestSide, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device } from '../ports';
 import { guessAutoSize } from './autoSize';
@@ -10,15 +9,10 @@ import type { Target } from './fitTarget';
 import { consume, loadPicture } from './loadPicture';
 import { passEncoder } from './passEncoder';
 import { isHuge } from './plan';
-import type { Plan } from './plan';
+import type { Order } from './plan';
 import type { Encode, Pass } from './seek';
-import type { ByteWindow } from './window';
 
-export interface Task {
-  item: Readable;
-  plan: Plan;
-  /** Null in Quality mode. */
-  window: ByteWindow | null;
+export interface Task extends Order {
   /** Called before each encode; it throws to cancel. */
   onPass(): void;
 }
@@ -45,9 +39,9 @@ const withEncoder = async (
   const picture = await loadPicture(device, item, { ...plan, scale });
   return consume(picture, (decoded) => {
     const { encode, release } = passEncoder(device, decoded, plan);
-    return search((size, quality) => {
+    return search((...pass) => {
       onPass();
-      return encode(size, quality);
+      return encode(...pass);
     }, decoded).finally(release);
   });
 };
@@ -86,7 +80,7 @@ const render = async (
   const pass = await fitFrom(
     plan.format === 'png'
       ? size
-      : boundSize(size, longestSide(scaleSize(guess, autoHeadroom))),
+      : boundSize(size, longestSide(guess) * autoHeadroom),
   );
   const ranOutOfPixels =
     pass.bytes.length < window.min &&

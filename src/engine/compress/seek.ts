@@ -9,7 +9,11 @@ export interface Pass {
   quality: number;
 }
 
-export type Encode = (size: Size, quality: number) => Promise<Pass>;
+export type Encode = (
+  size: Size,
+  quality: number,
+  maySharpen?: boolean,
+) => Promise<Pass>;
 
 /** A whole-number setting that makes the file grow as it is turned up. */
 export interface Dial {

@@ -1,5 +1,5 @@
 import type { Rendition } from '../compress/compressPhoto';
-import type { Task } from '../compress/reencode';
+import type { Order } from '../compress/plan';
 import { Failure, throwIfCancelled } from '../failure';
 import { assertNothingPrivate } from '../metadata';
 import type { Files } from '../ports';
@@ -28,7 +28,7 @@ const writeImage = async (
 /** Records a result only once its file has passed; otherwise the file is deleted. */
 export const keepImage = async (
   { device, ledger, signal }: Run,
-  { item, plan, window }: Omit<Task, 'onPass'>,
+  { item, plan, window }: Order,
   { bytes, size, notes, exifBytes }: Rendition,
   name: ImageName,
 ): Promise<void> => {

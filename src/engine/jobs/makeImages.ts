@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 import { compressPhoto } from '../compress/compressPhoto';
+import { lanesFor } from '../compress/lanes';
 import { planPhoto } from '../compress/plan';
+import type { Order } from '../compress/plan';
 import type { ByteWindow } from '../compress/window';
 import { throwIfCancelled } from '../failure';
 import { imageNames } from './imageNames';
@@ -17,14 +19,18 @@ export const makeImages = (
 ): Promise<void> => {
   const { device, ledger, signal } = run;
   const { job, settings } = ledger.record;
-  const { lanes } = device.codec;
+  const orderFor = (item: Readable): Order => ({
+    item,
+    plan: planPhoto(item, job.action, settings),
+    window: windowFor(item),
+  });
+  const lanes = lanesFor(items.map(orderFor), device.codec.lanes);
   const nameOf = imageNames(ledger.record);
   const inLane = pLimit(lanes);
 
   // Twice as many are in hand, so the codec works on while a result is stored.
   return forEachItem(run, items, 2 * lanes, async (item) => {
-    const plan = planPhoto(item, job.action, settings);
-    const window = windowFor(item);
+    const order = orderFor(item);
     let steps = 0;
     const onPass = (): void => {
       throwIfCancelled(signal);
@@ -32,8 +38,8 @@ export const makeImages = (
     };
     const rendition = await inLane(() => {
       onPass();
-      return compressPhoto(device, { item, plan, window, onPass });
+      return compressPhoto(device, { ...order, onPass });
     });
-    await keepImage(run, { item, plan, window }, rendition, nameOf(item));
+    await keepImage(run, order, rendition, nameOf(item));
   });
 };

@@ -8,7 +8,7 @@ import {
 import { expect, test } from 'vitest';
 import { fitByAuto, fitBySteps } from '@/engine/compress/fitTarget';
 import { isWithin, targetWindow } from '@/engine/compress/window';
-import { boundSize } from '@/engine/picture';
+import { boundSize, scaleSize } from '@/engine/picture';
 
 // Relative size by quality, in the shapes of different encoders.
 const curves = {
@@ -66,13 +66,29 @@ test('at one size, lands in the window within 8 passes whenever a quality does',
     { numRuns: 2000 },
   ));
 
-test('shrinks by 0.85 five times at most, and keeps the smallest result', async () => {
-  const target = { ...encoder(curves.libjpeg, 5), window: targetWindow(10) };
-  const best = await fitBySteps(target, picture, 5);
-  const widths = [...new Set(target.passes.map(({ size }) => size.width))];
-  expect(widths).toEqual([4000, 3400, 2890, 2456, 2088, 1775]);
-  expect(best).toMatchObject({ quality: 10, size: { width: 1775 } });
-});
+test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth', () =>
+  assert(
+    asyncProperty(
+      anyCurve,
+      between(0.1, 3),
+      between(0.8, 1),
+      integer({ min: 10, max: 2000 }),
+      async (curve, weight, power, targetKB) => {
+        const window = targetWindow(targetKB);
+        const target = { ...encoder(curve, weight, power), window };
+        const steps = [0, 1, 2, 3, 4, 5].map((step) =>
+          scaleSize(picture, 0.85 ** step),
+        );
+        const fitting = steps.find(
+          (size) => target.bytesAt(size, 10) <= window.max,
+        );
+        expect(await fitBySteps(target, picture, 5)).toMatchObject(
+          fitting ? { size: fitting } : { size: steps[5], quality: 10 },
+        );
+      },
+    ),
+    { numRuns: 1000 },
+  ));
 
 test('Auto lands in the window at quality 50 or more, from any first guess', () =>
   assert(

@@ -1,0 +1,21 @@
+import { limits } from '../limits';
+import { pixelCount } from '../picture';
+import { clamp } from '../units';
+import { guessAutoSize } from './autoSize';
+import type { Order } from './plan';
+
+const pixelsHeld = ({ item, plan, window }: Order): number => {
+  // Only a JPEG can be decoded smaller than it is.
+  if (item.facts.format !== 'jpeg') return pixelCount(item.facts);
+  return pixelCount(
+    window && plan.sizing === 'auto'
+      ? guessAutoSize(plan.size, item.probe, plan.format, window)
+      : plan.size,
+  );
+};
+
+/** As many photos at once as the device likes, within one huge picture's memory. */
+export const lanesFor = (tasks: Order[], deviceLanes: number): number => {
+  const largest = Math.max(1, ...tasks.map(pixelsHeld));
+  return clamp(Math.floor(limits.hugePixels / largest), 1, deviceLanes);
+};
