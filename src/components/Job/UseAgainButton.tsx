@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import type { JobRecord } from '@/engine/jobs/record';
 import { selectAgain } from '@/helpers/selectAgain';
 import { attempt } from '@/helpers/toasts';
-import { Button } from '../Button';
+import { ToolButton } from '../ToolButton';
 
 export const UseAgainButton = ({
   record,
 }: {
   record: JobRecord;
 }): ReactNode => (
-  <Button
-    kind="quiet"
+  <ToolButton
     icon="options-outline"
     label="Use again"
     accessibilityHint="Selects the same pictures for other settings"

@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
+import type { SettingsFields } from '@/engine/jobs/settingsForm';
 import { Section } from '../Section';
 import { FormSwitch, useFields } from './formParts';
+
+const privacyHint = ({ stripMeta, output }: SettingsFields): string => {
+  if (stripMeta)
+    return 'Removes location, camera and date, then checks the file.';
+  return output === 'pdf'
+    ? 'Off, but a PDF never carries location, camera or date.'
+    : 'Off: location, camera and date stay in each photo.';
+};
 
 export const ExtrasSection = (): ReactNode => (
   <Section title="Privacy and detail">
     <FormSwitch
       name="stripMeta"
       label="Privacy mode"
-      hint={
-        useFields().stripMeta
-          ? 'Removes location, camera and date, then checks the file.'
-          : 'Off: location, camera and date stay in each photo.'
-      }
+      hint={privacyHint(useFields())}
     />
     <FormSwitch
       name="enhance"

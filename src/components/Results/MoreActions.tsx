@@ -7,9 +7,9 @@ import { device } from '@/device';
 import type { JobRecord } from '@/engine/jobs/record';
 import { asNamedFile } from '@/engine/jobs/saving';
 import { attempt } from '@/helpers/toasts';
-import { Button } from '../Button';
 import { UseAgainButton } from '../Job/UseAgainButton';
 import { Row } from '../Row';
+import { ToolButton } from '../ToolButton';
 import { ShareZipSheet } from './ShareZipSheet';
 import type { Saving } from './useSaving';
 
@@ -22,33 +22,29 @@ export const MoreActions = ({ record, saving }: Props): ReactNode => {
   const { job, bundle, images, settings } = record;
   const [zipping, setZipping] = useState(false);
   return (
-    <Row wrap style={styles.actions}>
+    <Row style={styles.actions}>
       {bundle && settings.output === 'pdf' && (
-        <Button
-          kind="quiet"
+        <ToolButton
           icon="open-outline"
           label="Open PDF"
           onPress={() => attempt(device.outlet.open(asNamedFile(bundle)))}
         />
       )}
       {saving.place === 'gallery' && (
-        <Button
-          kind="quiet"
+        <ToolButton
           icon="folder-outline"
           label="Save to folder"
           onPress={() => saving.save('files')}
         />
       )}
       {!bundle && images.length > 1 && (
-        <Button
-          kind="quiet"
+        <ToolButton
           icon="archive-outline"
           label="Share as ZIP"
           onPress={() => setZipping(true)}
         />
       )}
-      <Button
-        kind="quiet"
+      <ToolButton
         icon="text-outline"
         label="Extract text"
         onPress={() =>
@@ -64,5 +60,5 @@ export const MoreActions = ({ record, saving }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  actions: { columnGap: space.lg, rowGap: 0 },
+  actions: { alignItems: 'flex-start', gap: space.xs },
 });
