@@ -29,10 +29,10 @@ const printWithChromium = (html: string) => {
   try {
     fs.writeFileSync(at('page.html'), html);
     execFileSync(
-      'chromium',
+      process.env.CHROMIUM ?? 'chromium',
       [
         '--headless',
-        '--no-sandbox',
+        ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
         '--disable-gpu',
         '--disable-background-networking',
         '--no-pdf-header-footer',

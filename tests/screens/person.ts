@@ -9,7 +9,7 @@ type Words = string | RegExp;
 
 export const sees = (text: Words) => screen.findByText(text);
 
-export const button = (name: Words) => screen.getByRole('button', { name });
+const button = (name: Words) => screen.getByRole('button', { name });
 
 /** Text outside a Text, which a browser shows and a phone refuses. */
 const bareText = (node): string[] => {

@@ -28,8 +28,13 @@ export const resized = (
   size: Size,
   crop?: Rect,
 ): Promise<Surface> => {
-  const { width, height } = surface.image;
-  const from = crop ?? { x: 0, y: 0, width, height };
+  const { width, height } = crop ?? surface.image;
+  const from = {
+    x: Math.round(crop?.x ?? 0),
+    y: Math.round(crop?.y ?? 0),
+    width: Math.floor(width),
+    height: Math.floor(height),
+  };
   const resize = suitsLanczos(surface, from, size) ? byLanczos : byBrowser;
   return resize(surface, from, size).catch(() => Promise.reject(outOfMemory()));
 };

@@ -18,7 +18,7 @@ export const indexOf = (bytes, text, from = 0) => {
 };
 
 export const be32 = (n) => [n >>> 24, n >>> 16, n >>> 8, n].map((b) => b & 255);
-export const le32 = (n) => be32(n).reverse();
+const le32 = (n) => be32(n).reverse();
 
 export const segment = (marker, ...parts) => {
   const body = bytesOf(...parts);

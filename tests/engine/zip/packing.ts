@@ -2,7 +2,7 @@ import { createCipheriv } from 'node:crypto';
 import { packZip } from '@/engine/zip';
 import { diskFiles } from '../../support/diskFiles';
 
-export const noise = (length, seed = 0) =>
+const noise = (length, seed = 0) =>
   createCipheriv(
     'aes-128-ctr',
     Buffer.alloc(16, seed),
