@@ -10,9 +10,7 @@ import { Button } from '../Button';
 import { Heading } from '../Heading';
 import { Label } from '../Label';
 import { ProgressBar } from '../ProgressBar';
-import { Row } from '../Row';
 import { Screen } from '../Screen';
-import { Thumbnail } from '../Thumbnail';
 
 export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
   const { job, items, settings } = record;
@@ -43,15 +41,12 @@ export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
           const fraction = inHand[item.id];
           if (!fraction) return null;
           return (
-            <Row key={item.id} style={styles.file}>
-              <Thumbnail item={item} width={48} />
-              <View style={styles.bar}>
-                <Label small numberOfLines={1}>
-                  {itemLabel(item)}
-                </Label>
-                <ProgressBar label={itemLabel(item)} fraction={fraction} />
-              </View>
-            </Row>
+            <View key={item.id} style={styles.file}>
+              <Label small numberOfLines={1}>
+                {itemLabel(item)}
+              </Label>
+              <ProgressBar label={itemLabel(item)} fraction={fraction} />
+            </View>
           );
         })}
       </ScrollView>
@@ -61,6 +56,5 @@ export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.md },
-  file: { gap: 12 },
-  bar: { flex: 1, gap: space.xs },
+  file: { gap: space.xs },
 });

@@ -7,7 +7,7 @@ import type { Size } from '../picture';
 import type { Device } from '../ports';
 import { assertWholeScan } from './wholeScan';
 
-const thumbnailSide = 480;
+const thumbnailSide = 400;
 
 /** The thumbnail proves that the file decodes, and its weight is Auto's probe. */
 export const makeThumbnail = async (
