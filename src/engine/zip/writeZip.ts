@@ -37,6 +37,8 @@ export const writeZip = async (
     return { ...entry, feed };
   });
 
+  await work.breathe();
+
   const outbox = new Outbox(writer, layout);
   const stream = zip.generateInternalStream({
     type: 'uint8array',
@@ -52,6 +54,7 @@ export const writeZip = async (
     if (error) throw error;
   };
   const ended = new Promise<void>((resolve) => stream.on('end', resolve));
+  await work.breathe();
   stream.resume();
 
   for (const { feed, path, bytes } of inputs) {
