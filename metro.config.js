@@ -13,7 +13,6 @@ const generated = ['dist', 'build', 'test-results'];
 const devOnly = [
   'src/app/device-check.tsx',
   'src/components/DeviceCheck',
-  'src/device/contracts',
 ];
 
 const config = getDefaultConfig(root);

@@ -1,3 +1,7 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
 export const typeScale = {
   display: 36,
   title: 30,

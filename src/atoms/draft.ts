@@ -3,10 +3,11 @@ import pLimit from 'p-limit';
 import { device } from '@/device';
 import { importPhoto } from '@/engine/intake/importPhoto';
 import type { Incoming } from '@/engine/intake/importPhoto';
-import { filesOfItem } from '@/engine/jobs/lookups';
-import type { Draft } from '@/engine/jobs/newRecord';
-import { jobFolder } from '@/engine/jobs/paths';
-import type { DraftAction, SourceItem } from '@/engine/jobs/record';
+import { filesOfItem } from '@/engine/model/lookups';
+import type { Draft } from '@/engine/model/draft';
+import { jobFolder } from '@/engine/model/paths';
+import type { DraftAction } from '@/engine/model/record';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import type { Corners, Rotation } from '@/engine/picture';
 import type { PickedFile } from '@/engine/ports';
 import { store } from './store';
@@ -31,7 +32,14 @@ const change = (
 /** Sets the selection's action, starting an empty selection if there is none. */
 export const openDraft = (action: DraftAction): OpenDraft => {
   const open = store.get(draftAtom);
-  const empty = { id: device.newId(), items: [], arriving: 0 };
+  const empty = {
+    version: 2 as const,
+    status: 'draft' as const,
+    changedFields: {},
+    id: device.newId(),
+    items: [],
+    arriving: 0,
+  };
   const draft = { ...(open ?? empty), action };
   store.set(draftAtom, draft);
   return draft;
@@ -40,7 +48,8 @@ export const openDraft = (action: DraftAction): OpenDraft => {
 /** Adds files in the order given. Resolves with those of another type. */
 export const addFiles = async (picked: Incoming[]): Promise<PickedFile[]> => {
   const { id } =
-    store.get(draftAtom) ?? openDraft(picked[0]?.crop ? 'pdf' : 'compress');
+    store.get(draftAtom) ??
+    openDraft(picked[0]?.kind === 'scan' ? 'pdf' : 'compress');
   const abandoned = (): boolean => store.get(draftAtom)?.id !== id;
   change(id, ({ arriving }) => ({ arriving: arriving + picked.length }));
   const imports = picked.map((file) => ({
@@ -68,7 +77,9 @@ export const addScan = async (
   corners: Corners,
   rotation: Rotation,
 ): Promise<void> =>
-  void (await addFiles([{ ...picked, crop: { corners, rotation } }]));
+  void (await addFiles([
+    { ...picked, kind: 'scan', edit: { corners, crop: null, rotation } },
+  ]));
 
 export const reorderDraft = (id: string, order: SourceItem[]): void =>
   change(id, ({ items }) => {

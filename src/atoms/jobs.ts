@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { device } from '@/device';
-import type { JobRecord } from '@/engine/jobs/record';
-import { Workshop } from '@/engine/jobs/workshop';
+import type { JobRecord } from '@/engine/model/record';
+import { JobManager } from '@/engine/jobs/jobManager';
 import { store } from './store';
 
 export const jobsAtom = atom<JobRecord[]>([]);
@@ -24,7 +24,7 @@ const showProgress = (): void => {
   unshown = null;
 };
 
-export const workshop = new Workshop(device, {
+export const jobManager = new JobManager(device, {
   onJobs: (records) => store.set(jobsAtom, records),
   onProgress(jobId, id, fraction) {
     if (!unshown) setTimeout(showProgress, redrawMs);

@@ -1,7 +1,7 @@
 import { claimDevice, device } from '@/device';
-import { loadPrefs } from '@/engine/jobs/prefs';
+import { loadPrefs } from '@/engine/model/prefs';
 import { draftAtom } from './draft';
-import { workshop } from './jobs';
+import { jobManager } from './jobs';
 import { addPick } from './picking';
 import { prefsAtom } from './prefs';
 import { store } from './store';
@@ -11,7 +11,7 @@ export const launch = async (): Promise<void> => {
   await claimDevice();
   store.set(draftAtom, null);
   store.set(prefsAtom, await loadPrefs(device.store));
-  await workshop.open();
+  await jobManager.open();
   const recovered = await device.picker.recover().catch(() => []);
   if (recovered.length > 0) await addPick(recovered);
   await device.files.sweepTemporaries();

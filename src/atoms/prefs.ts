@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { device } from '@/device';
-import { defaultPrefs, savePrefs } from '@/engine/jobs/prefs';
-import type { Prefs } from '@/engine/jobs/prefs';
+import { defaultPrefs, savePrefs } from '@/engine/model/prefs';
+import type { Prefs } from '@/engine/model/prefs';
 import { attempt } from '@/helpers/toasts';
 import { store } from './store';
 

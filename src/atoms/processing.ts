@@ -1,11 +1,11 @@
 import { atom } from 'jotai';
 import { newRecord } from '@/engine/jobs/newRecord';
-import type { Draft } from '@/engine/jobs/newRecord';
-import type { ChosenSettings } from '@/engine/jobs/settings';
-import { defaultFields } from '@/engine/jobs/settingsForm';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import type { Draft } from '@/engine/model/draft';
+import type { ChosenSettings } from '@/engine/model/settings';
+import { defaultFields } from '@/engine/model/settingsForm';
+import type { SettingsFields } from '@/engine/model/settingsForm';
 import { draftAtom } from './draft';
-import { workshop } from './jobs';
+import { jobManager } from './jobs';
 import { changePrefs, prefsAtom } from './prefs';
 import { store } from './store';
 
@@ -31,7 +31,7 @@ export const processDraft = async (
 ): Promise<boolean> => {
   const { namePattern, lastTargetKB } = store.get(prefsAtom);
   const record = newRecord(draft, settings, namePattern);
-  if (!(await workshop.start(record))) return false;
+  if (!(await jobManager.start(record))) return false;
   // Lets the first photos reach the codec before the next screen is drawn.
   await new Promise((resolve) => setTimeout(resolve));
   store.set(draftAtom, null);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';

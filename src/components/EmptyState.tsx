@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants';
 import { Label } from './Label';
 
 interface Props {

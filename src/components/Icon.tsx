@@ -1,9 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import type { Palette } from '@/constants';
+import type { IconName, Palette } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;

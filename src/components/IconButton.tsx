@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
 import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants';
 import { Label } from './Label';
 import { Row } from './Row';
 

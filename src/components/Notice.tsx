@@ -4,7 +4,7 @@ import { radius, space } from '@/constants';
 import type { Tone } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants';
 import { Label } from './Label';
 import { Row } from './Row';
 

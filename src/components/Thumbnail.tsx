@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DimensionValue } from 'react-native';
 import { radius } from '@/constants';
-import type { SourceItem } from '@/engine/jobs/record';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import { useFileLink } from '@/hooks/useFileLink';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';

@@ -31,6 +31,7 @@ const edited = (
 
 export const codec: Codec = {
   lanes: 1,
+  encodesWebp: true,
   decodesHeic: Platform.OS !== 'android' || Platform.Version >= androidWithHeic,
 
   decode: (path, request) =>

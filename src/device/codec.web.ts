@@ -4,6 +4,13 @@ import { homeOf, laneCount, makeRaster } from './web/rasters';
 export const codec: Codec = {
   lanes: laneCount,
   decodesHeic: false,
+  // A browser that cannot write a format gives a PNG instead.
+  encodesWebp: Object.assign(document.createElement('canvas'), {
+    width: 1,
+    height: 1,
+  })
+    .toDataURL('image/webp')
+    .startsWith('data:image/webp'),
 
   decode: (path, request) =>
     makeRaster((worker) => worker.decode(path, request)),

@@ -12,22 +12,22 @@ export const fileWriter = (file: File): FileWriter => {
   // iOS opens only a file that exists.
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
-  let room = bytesBetweenPauses;
+  let untilPause = bytesBetweenPauses;
   let open = true;
 
   const write = async (chunk: Uint8Array): Promise<void> => {
     for (let at = 0; at < chunk.length;) {
-      if (room === 0) {
+      if (untilPause === 0) {
         await letTimersRun();
-        room = bytesBetweenPauses;
+        untilPause = bytesBetweenPauses;
       }
-      const length = Math.min(room, chunk.length - at);
+      const length = Math.min(untilPause, chunk.length - at);
       // Not subarray: Expo knows typed arrays by class name, and refuses a Buffer.
       handle.writeBytes(
         new Uint8Array(chunk.buffer, chunk.byteOffset + at, length),
       );
       at += length;
-      room -= length;
+      untilPause -= length;
     }
   };
 

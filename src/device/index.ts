@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Device } from '@/engine/ports';
 import { codec } from './codec';
 import { files } from './files';
-import { outlet } from './outlet';
+import { exporter } from './exporter';
 import { pdfRenderer } from './pdfRenderer';
 import { picker } from './picker';
 import { textReader } from './textReader';
@@ -18,7 +18,7 @@ export const device: Device = {
   textReader,
   pdfRenderer,
   picker,
-  outlet,
+  exporter,
   store: AsyncStorage,
   newId: randomUUID,
 };

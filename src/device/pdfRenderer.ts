@@ -13,9 +13,9 @@ const inch = 72;
  * are all three. The spare inch keeps a picture that fills its page from
  * spilling onto another. The engine cuts the sheet to size.
  */
-const sheetFor = (run: PdfPage[]): Size => {
+const sheetFor = (batch: PdfPage[]): Size => {
   const covering = (side: keyof Size): number =>
-    inch * Math.ceil(Math.max(...run.map(({ page }) => page[side])) / inch);
+    inch * Math.ceil(Math.max(...batch.map(({ page }) => page[side])) / inch);
   return { width: covering('width'), height: covering('height') + inch };
 };
 
@@ -37,12 +37,12 @@ const pageHtml = async (
 };
 
 export const pdfRenderer: PdfRenderer = {
-  // A run is held several times over: as text, as pixels and as a PDF.
-  pagesPerRun: 4,
+  // A batch is held several times over: as text, as pixels and as a PDF.
+  pagesPerBatch: 4,
 
-  async render(run) {
-    const sheet = sheetFor(run);
-    const pages = await Promise.all(run.map((page) => pageHtml(page, sheet)));
+  async render(batch) {
+    const sheet = sheetFor(batch);
+    const pages = await Promise.all(batch.map((page) => pageHtml(page, sheet)));
     const html = `<!DOCTYPE html><style>${style}</style>${pages.join('')}`;
     const { uri } = await onDisk(() => printToFileAsync({ html, ...sheet }));
     const printed = new File(uri);

@@ -3,12 +3,12 @@ import type { PdfRenderer } from '@/engine/ports';
 import { files } from './files.web';
 
 export const pdfRenderer: PdfRenderer = {
-  // pdf-lib copies a picture byte by byte, so a longer run would hold up the page.
-  pagesPerRun: 1,
+  // pdf-lib copies a picture byte by byte, so a longer batch would hold up the page.
+  pagesPerBatch: 1,
 
-  async render(run) {
+  async render(batch) {
     const pdf = await loadPdfLib().PDFDocument.create();
-    for (const { path, page, image } of run) {
+    for (const { path, page, image } of batch) {
       const jpeg = await pdf.embedJpg(await files.read(path));
       pdf.addPage([page.width, page.height]).drawImage(jpeg, {
         ...image,

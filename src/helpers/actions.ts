@@ -1,5 +1,5 @@
-import type { IconName } from '@/components/Icon';
-import type { JobAction } from '@/engine/jobs/record';
+import type { IconName } from '@/constants';
+import type { JobAction } from '@/engine/model/record';
 
 interface ActionWords {
   /** On Home. */

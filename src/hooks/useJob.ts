@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { jobsAtom } from '@/atoms/jobs';
-import type { JobRecord } from '@/engine/jobs/record';
+import type { JobRecord } from '@/engine/model/record';
 
 export const useJob = (id: string): JobRecord | undefined =>
   useAtomValue(jobsAtom).find(({ job }) => job.id === id);

@@ -1,5 +1,5 @@
 import { device } from '@/device';
-import { contracts, runCheck } from '@/device/contracts';
+import { contracts, runCheck } from '@/components/DeviceCheck/contracts';
 import { cacheFiles, folderFiles } from '../phone/disk';
 import { isAndroid, phone } from '../phone/phone';
 import { flatPicture } from '../phone/pictures';

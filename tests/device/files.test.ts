@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { files } from '@/device/files';
-import { outlet } from '@/device/outlet';
+import { exporter } from '@/device/exporter';
 import { cacheFiles, leaveFree, temporaryPlace } from '../phone/disk';
 import { phone } from '../phone/phone';
 
@@ -49,7 +49,7 @@ test('moving a file onto itself keeps it', async () => {
 
 test('a sweep spares what is stored, and after the first what is in use', async () => {
   await files.write('jobs/1/out', bytes(3));
-  await outlet.share([
+  await exporter.share([
     { path: 'jobs/1/out', name: 'a.jpg', mime: 'image/jpeg' },
   ]);
   for (const folder of ['ImagePicker', 'ImageManipulator', 'Camera', 'Print']) {

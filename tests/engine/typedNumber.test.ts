@@ -1,6 +1,6 @@
 import { assert, integer, property, string } from 'fast-check';
 import { expect, test } from 'vitest';
-import { numberRules } from '@/engine/jobs/settings';
+import { numberRules } from '@/engine/model/settings';
 import { readTypedNumber } from '@/engine/typedNumber';
 import { formatBytes } from '@/engine/units';
 

@@ -25,7 +25,7 @@ import {
   photos,
   pick,
   press,
-  runJob,
+  processJob,
   saveToFolder,
   saveToGallery,
   sees,
@@ -70,7 +70,7 @@ test('1: three JPEGs at quality 60 come out smaller with no network, and Save wo
   await setUp(files);
   fireEvent(screen.getByLabelText('Quality'), 'valueChange', 60);
   phone.encodes.length = 0;
-  await runJob();
+  await processJob();
 
   const saved = await saveToGallery();
   expect(phone.encodes.map(({ quality }) => quality)).toEqual([60, 60, 60]);
@@ -87,7 +87,7 @@ test('2: a 3.2 MB photo lands between 90 and 100 KB', async () => {
   const bytes = await photoJpeg({ width: 3000, height: 2250, quality: 96 });
   expect(bytes.length).toBeGreaterThan(3_000_000);
   await setUp([{ name: 'big.jpg', bytes }], 'Target size', '100 KB');
-  await runJob();
+  await processJob();
 
   await sees('Target met');
   const [saved] = await saveToGallery();
@@ -105,7 +105,7 @@ test('3: a tiny 4000 px file says how near it came to 10 KB, and Auto meets it',
     .toBuffer();
   await setUp([{ name: 'tiny.jpg', bytes }], 'Target size', 'None');
   fireEvent.changeText(screen.getByLabelText(/at most \(KB\)/), '10');
-  await runJob();
+  await processJob();
 
   const [missed] = await saveToGallery();
   const smallest = Math.round(missed.bytes.length / 1000);
@@ -123,7 +123,7 @@ test('4: Clean only leaves no place, camera or date, and the photo stays upright
   await pick([{ name: 'home.jpg', bytes }], 'Clean Metadata');
   await sees('Location');
   await press('Continue');
-  await runJob();
+  await processJob();
 
   await sees('Metadata removed');
   const [saved] = await saveToGallery();
@@ -155,7 +155,7 @@ test('6: three scans with the third moved first make an A4 PDF in that order', a
   }
   await press('Continue');
   await choose('A4');
-  await runJob();
+  await processJob();
 
   const pdf = await saveBundle();
   assertSoundPdf(pdf);
@@ -192,7 +192,7 @@ test('9: ten photos of one name make one ZIP of ten files', async () => {
     files.map(({ bytes }) => ({ name: 'IMG.jpg', bytes })),
     'ZIP',
   );
-  await runJob();
+  await processJob();
 
   const zip = await saveBundle();
   expect(zip).toMatch(/\.zip$/);
@@ -207,7 +207,7 @@ test('9: ten photos of one name make one ZIP of ten files', async () => {
 test('10: transparency stays in WebP, and turns white in JPEG with a warning', async () => {
   const logo = [{ name: 'logo.png', bytes: await transparentPng() }];
   await setUp(logo, 'WebP');
-  await runJob();
+  await processJob();
   const [webp] = await saveToFolder();
   expect((await sharp(webp.bytes).metadata()).format).toBe('webp');
   expect((await colourAt(webp.bytes, 2, 2))[3]).toBe(0);
@@ -215,7 +215,7 @@ test('10: transparency stays in WebP, and turns white in JPEG with a warning', a
   await goHome();
   await setUp(logo, 'JPEG');
   await sees(/logo\.png will get a white background/);
-  await runJob();
+  await processJob();
   const [jpeg] = await saveToGallery();
   expect(jpeg.name).toBe('logo_small.jpg');
   expect(await colourAt(jpeg.bytes, 2, 2)).toEqual([255, 255, 255, 255]);

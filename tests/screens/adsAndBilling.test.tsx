@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { prefsAtom } from '@/atoms/prefs';
 import { store } from '@/atoms/store';
-import { defaultPrefs } from '@/engine/jobs/prefs';
+import { defaultPrefs } from '@/engine/model/prefs';
 import { services } from '@/services';
 import { LocalAds } from '@/services/localAds';
 import { LocalBilling } from '@/services/localBilling';
@@ -12,7 +12,7 @@ import {
   goHome,
   photos,
   press,
-  runJob,
+  processJob,
   saveToGallery,
   sees,
   setUp,
@@ -56,7 +56,7 @@ describe('during a job', () => {
     await goHome();
 
     await setUp(await photos(1));
-    await runJob();
+    await processJob();
     expect(await saveToGallery()).toHaveLength(1);
     // Or the store would answer in a later test.
     await letPass(day);

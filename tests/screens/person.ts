@@ -55,7 +55,7 @@ export const setUp = async (files: Seen[], ...pills: string[]) => {
   for (const pill of pills) await choose(pill);
 };
 
-export const runJob = async () => {
+export const processJob = async () => {
   await press('Process');
   await screen.findByTestId('totals');
 };

@@ -21,7 +21,7 @@ import {
   pick,
   press,
   pressAndroidBack,
-  runJob,
+  processJob,
   saveToFolder,
   saveToGallery,
   sees,
@@ -31,7 +31,7 @@ import {
 const compress = async (count: number) => {
   renderApp();
   await setUp(await photos(count));
-  await runJob();
+  await processJob();
 };
 
 const sharedNames = () =>
@@ -45,7 +45,7 @@ test("an iPhone's HEIC becomes a JPEG of 100 KB with nothing private in it", asy
   const bytes = Buffer.from(withTags(heic, `-EXIF:Make=${invented.make}`));
   renderApp();
   await setUp([{ name: 'IMG_0042.HEIC', bytes }], 'Target size', '100 KB');
-  await runJob();
+  await processJob();
 
   await sees('Converted from HEIC');
   const [saved] = await saveToGallery();
@@ -118,7 +118,7 @@ test('low storage blocks a job, says how much it needs, and loses nothing', asyn
     /Not enough storage: this job needs [\d.]+ KB free, and there is 2(\.0)? KB\./,
   );
   phone.capacity = Infinity;
-  await runJob();
+  await processJob();
   expect(await saveToGallery()).toHaveLength(2);
 });
 
@@ -161,7 +161,7 @@ if (isAndroid) {
     await sees('You have 2 pictures selected.');
     await press('Resume');
     await press('Continue');
-    await runJob();
+    await processJob();
     expect(await saveToGallery()).toHaveLength(2);
   });
 

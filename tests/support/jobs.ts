@@ -1,19 +1,19 @@
 import { importPhoto } from '@/engine/intake/importPhoto';
-import { orderedImages } from '@/engine/jobs/lookups';
+import { orderedImages } from '@/engine/model/lookups';
 import { newRecord } from '@/engine/jobs/newRecord';
-import { defaultPrefs } from '@/engine/jobs/prefs';
-import { defaultFields, settingsFormSchema } from '@/engine/jobs/settingsForm';
-import { Workshop } from '@/engine/jobs/workshop';
+import { defaultPrefs } from '@/engine/model/prefs';
+import { defaultFields, settingsFormSchema } from '@/engine/model/settingsForm';
+import { JobManager } from '@/engine/jobs/jobManager';
 import { testDevice } from './testDevice';
 
-export const openWorkshop = async (device, onJobs = (_records) => {}) => {
+export const openJobManager = async (device, onJobs = (_records) => {}) => {
   const seen = { jobs: [] };
-  const workshop = new Workshop(device, {
+  const jobManager = new JobManager(device, {
     onJobs: (records) => onJobs((seen.jobs = records)),
     onProgress() {},
   });
-  await workshop.open();
-  return Object.assign(workshop, { seen });
+  await jobManager.open();
+  return Object.assign(jobManager, { seen });
 };
 
 /** Imports `[name, bytes]` pairs and gives the record of a job on them. */
@@ -38,18 +38,18 @@ export const draftJob = async (
 
 /** Runs a whole job; `calls` then holds what the job itself asked of the codec. */
 export const runOn = async (sources, settings = {}, device = testDevice()) => {
-  const workshop = await openWorkshop(device);
+  const jobManager = await openJobManager(device);
   const draft = await draftJob(device, sources, settings);
   device.calls.decode.length = device.calls.encode.length = 0;
-  await workshop.start(draft);
-  await workshop.settled(draft.job.id);
-  const ledger = workshop.ledger(draft.job.id);
-  const { record } = ledger;
+  await jobManager.start(draft);
+  await jobManager.settled(draft.job.id);
+  const storedJob = jobManager.storedJob(draft.job.id);
+  const { record } = storedJob;
   const images = orderedImages(record);
   const saved = await Promise.all(
     images.map(async ({ uri }) => Buffer.from(await device.files.read(uri))),
   );
-  return { device, workshop, ledger, record, images, saved };
+  return { device, jobManager, storedJob, record, images, saved };
 };
 
 export const runOne = async (bytes, settings = {}, device = testDevice()) => {

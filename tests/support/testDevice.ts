@@ -61,6 +61,7 @@ export const testDevice = ({ lanes = 2 } = {}) => {
     codec: {
       lanes,
       decodesHeic: false,
+      encodesWebp: true,
       // Gives no more than was asked for, and forgives damage as libjpeg does.
       async decode(name, { facts, atLeast }) {
         calls.decode.push(atLeast);

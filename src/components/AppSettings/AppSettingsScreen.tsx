@@ -5,7 +5,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { changePrefs, prefsAtom } from '@/atoms/prefs';
 import { isDevVariant } from '@/constants';
-import { qualityRange } from '@/engine/jobs/settings';
+import { qualityRange } from '@/engine/model/settings';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Label } from '../Label';

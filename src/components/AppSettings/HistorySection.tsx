@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
+import { jobManager } from '@/atoms/jobs';
 import { device } from '@/device';
 import { attempt, toast } from '@/helpers/toasts';
 import { Button } from '../Button';
@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { Section } from '../Section';
 
 const clear = async (): Promise<void> => {
-  await workshop.clear();
+  await jobManager.clear();
   await device.files.sweepTemporaries();
   toast('good', 'Job history cleared.');
 };

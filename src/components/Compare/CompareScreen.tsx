@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import { imageOf, isReadable } from '@/engine/jobs/lookups';
+import { imageOf, isReadable } from '@/engine/model/lookups';
 import { formatBytes } from '@/engine/units';
 import { dimensionsOf } from '@/helpers/words';
 import { useJob } from '@/hooks/useJob';

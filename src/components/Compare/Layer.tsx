@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { OutputFile } from '@/engine/jobs/record';
+import type { OutputFile } from '@/engine/model/outputFile';
 import { useFileLink } from '@/hooks/useFileLink';
 import { EmptyState } from '../EmptyState';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import type { Check } from '@/device/contracts';
+import type { Check } from './contracts';
 import { Button } from '../Button';
 import { Chip, type ChipProps } from '../Chip';
 import { Label } from '../Label';

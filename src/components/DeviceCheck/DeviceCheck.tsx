@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { contracts } from '@/device/contracts';
+import { contracts } from './contracts';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Label } from '../Label';

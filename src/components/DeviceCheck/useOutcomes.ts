@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { device } from '@/device';
-import { runCheck, type Check, type Outcome } from '@/device/contracts';
+import { runCheck, type Check, type Outcome } from './contracts';
 
 export type CheckState = Outcome | { status: 'waiting' | 'running' };
 

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isReadable } from '@/engine/jobs/lookups';
-import type { Job, JobRecord } from '@/engine/jobs/record';
+import { isReadable } from '@/engine/model/lookups';
+import type { Job, JobRecord } from '@/engine/model/record';
 import { formatBytes } from '@/engine/units';
 import { actionWords } from '@/helpers/actions';
 import { openJob } from '@/helpers/openJob';

@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { progressAtom, workshop } from '@/atoms/jobs';
+import { progressAtom, jobManager } from '@/atoms/jobs';
 import { space } from '@/constants';
-import { isFinished, itemLabel } from '@/engine/jobs/lookups';
-import type { JobRecord } from '@/engine/jobs/record';
+import { isFinished, itemLabel } from '@/engine/model/lookups';
+import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
 import { Heading } from '../Heading';
@@ -20,7 +20,7 @@ export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
   const packingWords =
     settings.output === 'pdf' ? 'Building the PDF' : 'Packing the ZIP';
   const footer = (
-    <Button label="Cancel" onPress={() => attempt(workshop.cancel(job.id))} />
+    <Button label="Cancel" onPress={() => attempt(jobManager.cancel(job.id))} />
   );
   return (
     <Screen footer={footer}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
-import { canRetry, isFinished, itemLabel } from '@/engine/jobs/lookups';
-import type { JobRecord } from '@/engine/jobs/record';
+import { jobManager } from '@/atoms/jobs';
+import { canRetry, isFinished, itemLabel } from '@/engine/model/lookups';
+import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
 import { countOf, listOf } from '@/helpers/words';
 import { Button } from '../Button';
@@ -36,7 +36,7 @@ export const StatusNotice = ({ record }: { record: JobRecord }): ReactNode => {
             kind="quiet"
             icon="refresh-outline"
             label="Retry"
-            onPress={() => attempt(workshop.retry(id))}
+            onPress={() => attempt(jobManager.retry(id))}
           />
         )}
       </Notice>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { JobRecord } from '@/engine/jobs/record';
-import { selectAgain } from '@/helpers/selectAgain';
+import type { JobRecord } from '@/engine/model/record';
+import { selectAgain } from '@/components/Job/selectAgain';
 import { attempt } from '@/helpers/toasts';
 import { ToolButton } from '../ToolButton';
 

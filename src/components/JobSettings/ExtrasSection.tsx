@@ -1,23 +1,34 @@
 import type { ReactNode } from 'react';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import type { SettingsFields } from '@/engine/model/settingsForm';
+import { useFormContext } from 'react-hook-form';
+import { SwitchRow } from '../SwitchRow';
 import { Section } from '../Section';
 import { FormSwitch, useFields } from './formParts';
 
-const privacyHint = ({ stripMeta, output }: SettingsFields): string => {
-  if (stripMeta)
+const privacyHint = ({ privacy, output }: SettingsFields): string => {
+  if (privacy !== 'off')
     return 'Removes location, camera and date, then checks the file.';
   return output === 'pdf'
     ? 'Off, but a PDF never carries location, camera or date.'
     : 'Off: location, camera and date stay in each photo.';
 };
 
+const PrivacySwitch = (): ReactNode => {
+  const { setValue } = useFormContext<SettingsFields>();
+  const fields = useFields();
+  return (
+    <SwitchRow
+      label="Privacy mode"
+      hint={privacyHint(fields)}
+      value={fields.privacy !== 'off'}
+      onChange={(on) => setValue('privacy', on ? 'full' : 'off')}
+    />
+  );
+};
+
 export const ExtrasSection = (): ReactNode => (
   <Section title="Privacy and detail">
-    <FormSwitch
-      name="stripMeta"
-      label="Privacy mode"
-      hint={privacyHint(useFields())}
-    />
+    <PrivacySwitch />
     <FormSwitch
       name="enhance"
       label="Detail enhancement"

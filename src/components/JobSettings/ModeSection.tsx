@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { qualityRange } from '@/engine/jobs/settings';
-import { limitsWholeZip, resizeForMode } from '@/engine/jobs/settingsForm';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import { qualityRange } from '@/engine/model/settings';
+import { limitsWholeZip, resizeForMode } from '@/engine/model/settingsForm';
+import type { SettingsFields } from '@/engine/model/settingsForm';
 import { formatBytes, kilobyte } from '@/engine/units';
 import { Section } from '../Section';
 import { SliderRow } from '../SliderRow';

@@ -28,7 +28,7 @@ export const OutputSection = (): ReactNode => {
               label="Target applies to"
               options={[
                 ['each', 'Each photo'],
-                ['archive', 'Whole ZIP'],
+                ['whole', 'Whole ZIP'],
               ]}
             />
           </>

@@ -29,11 +29,11 @@ const ExactFields = (): ReactNode => (
     />
     {!useFields().lockRatio && (
       <FormPills
-        name="stretch"
+        name="fit"
         label="Fit"
         options={[
-          [false, 'Crop to fill'],
-          [true, 'Stretch'],
+          ['crop', 'Crop to fill'],
+          ['stretch', 'Stretch'],
         ]}
       />
     )}

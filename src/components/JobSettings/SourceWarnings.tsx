@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { outputFormat } from '@/engine/compress/plan';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { Readable } from '@/engine/jobs/record';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import { itemLabel } from '@/engine/model/lookups';
+import type { SourceImage } from '@/engine/model/sourceItem';
+import type { SettingsFields } from '@/engine/model/settingsForm';
 import { listOf } from '@/helpers/words';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { useFields } from './formParts';
 
 interface Props {
-  items: Readable[];
+  items: SourceImage[];
   cleaning: boolean;
 }
 
@@ -18,7 +18,7 @@ interface Props {
 export const SourceWarnings = ({ items, cleaning }: Props): ReactNode => {
   const { setValue } = useFormContext<SettingsFields>();
   const fields = useFields();
-  const named = (applies: (item: Readable) => boolean): string =>
+  const named = (applies: (item: SourceImage) => boolean): string =>
     listOf(items.filter(applies).map(itemLabel));
 
   const pngs = named((item) => outputFormat(item, fields) === 'png');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { FieldPathByValue } from 'react-hook-form';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import type { SettingsFields } from '@/engine/model/settingsForm';
 import { Field } from '../Field';
 import { PillGroup } from '../PillGroup';
 import type { PillGroupProps } from '../PillGroup';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { keepFields } from '@/atoms/processing';
-import type { Draft } from '@/engine/jobs/newRecord';
-import type { SettingsFields } from '@/engine/jobs/settingsForm';
+import type { Draft } from '@/engine/model/draft';
+import type { SettingsFields } from '@/engine/model/settingsForm';
 
 /** Going back to change the selection does not lose what was typed. */
 export const useKeptFields = (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
-import { changeOutput } from '@/engine/jobs/ledger';
-import type { OutputFile } from '@/engine/jobs/record';
+import { jobManager } from '@/atoms/jobs';
+import { changeOutput } from '@/engine/model/storedJob';
+import type { OutputFile } from '@/engine/model/outputFile';
 import { safeFileName } from '@/engine/names';
 import { attempt } from '@/helpers/toasts';
 import { Field } from '../Field';
@@ -17,7 +17,7 @@ export const BundleName = ({ bundle }: { bundle: OutputFile }): ReactNode => {
       onChangeText={(text) => {
         setTyped(text);
         attempt(
-          changeOutput(workshop.ledger(bundle.jobId), bundle.id, {
+          changeOutput(jobManager.storedJob(bundle.jobId), bundle.id, {
             name: safeFileName(text, extension),
           }),
         );

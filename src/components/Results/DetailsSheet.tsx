@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { device } from '@/device';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { OutputFile, Readable } from '@/engine/jobs/record';
+import { itemLabel } from '@/engine/model/lookups';
+import type { OutputFile } from '@/engine/model/outputFile';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import { describeKept, describeMetadata } from '@/engine/metadata';
 import type { Finding, Kept } from '@/engine/metadata';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -45,14 +46,14 @@ const KeptParts = ({ path }: { path: string }): ReactNode => {
 };
 
 interface Props {
-  item: Readable;
+  item: SourceImage;
   image: OutputFile;
   onClose: () => void;
 }
 
 export const DetailsSheet = ({ item, image, onClose }: Props): ReactNode => (
   <Sheet title={itemLabel(item)} onClose={onClose}>
-    {image.metaStripped ? (
+    {image.privacy !== 'off' ? (
       <>
         <Notice
           tone="good"

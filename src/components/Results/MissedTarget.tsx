@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
-import type { JobRecord, OutputFile } from '@/engine/jobs/record';
+import { jobManager } from '@/atoms/jobs';
+import type { OutputFile } from '@/engine/model/outputFile';
+import type { JobRecord } from '@/engine/model/record';
 import { kilobyte } from '@/engine/units';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
@@ -29,7 +30,7 @@ export const MissedTarget = ({
           kind="quiet"
           icon="refresh-outline"
           label="Retry with Auto"
-          onPress={() => attempt(workshop.retry(job.id, true))}
+          onPress={() => attempt(jobManager.retry(job.id, true))}
         />
       )}
     </Notice>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants';
 import { device } from '@/device';
-import type { JobRecord } from '@/engine/jobs/record';
+import type { JobRecord } from '@/engine/model/record';
 import { asNamedFile } from '@/engine/jobs/saving';
 import { attempt } from '@/helpers/toasts';
 import { UseAgainButton } from '../Job/UseAgainButton';
@@ -27,7 +27,7 @@ export const MoreActions = ({ record, saving }: Props): ReactNode => {
         <ToolButton
           icon="open-outline"
           label="Open PDF"
-          onPress={() => attempt(device.outlet.open(asNamedFile(bundle)))}
+          onPress={() => attempt(device.exporter.open(asNamedFile(bundle)))}
         />
       )}
       {saving.place === 'gallery' && (

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { JobRecord, OutputFile, Readable } from '@/engine/jobs/record';
+import { itemLabel } from '@/engine/model/lookups';
+import type { OutputFile } from '@/engine/model/outputFile';
+import type { JobRecord } from '@/engine/model/record';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import { formatBytes } from '@/engine/units';
 import { changeInSize, dimensionsOf } from '@/helpers/words';
 import { Chip } from '../Chip';
@@ -17,7 +19,7 @@ import { RowFrame, rowThumbnail } from './RowFrame';
 
 interface Props {
   record: JobRecord;
-  item: Readable;
+  item: SourceImage;
   image: OutputFile;
   gone: boolean;
   onDetails: () => void;

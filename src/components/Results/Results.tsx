@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
 import { device } from '@/device';
-import { imageOf, outputsOf } from '@/engine/jobs/lookups';
-import type { JobRecord, OutputFile, Readable } from '@/engine/jobs/record';
+import { imageOf, outputsOf } from '@/engine/model/lookups';
+import type { OutputFile } from '@/engine/model/outputFile';
+import type { JobRecord } from '@/engine/model/record';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import { useLoaded } from '@/hooks/useLoaded';
 import { StatusNotice } from '../Job/StatusNotice';
 import { Notice } from '../Notice';
@@ -35,7 +37,9 @@ export const Results = ({ record }: { record: JobRecord }): ReactNode => {
     useLoaded(findGone, outputs.map(({ uri }) => uri).join('\n')).value ?? [];
   const present = outputs.filter(({ uri }) => !gone.includes(uri));
   const saving = useSaving(record, present);
-  const [details, setDetails] = useState<[Readable, OutputFile] | null>(null);
+  const [details, setDetails] = useState<[SourceImage, OutputFile] | null>(
+    null,
+  );
 
   const header = (
     <View style={styles.header}>

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
+import { jobManager } from '@/atoms/jobs';
 import { device } from '@/device';
-import { packForSharing } from '@/engine/jobs/bundle';
+import { packForSharing } from '@/engine/processing/bundle';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
@@ -24,9 +24,12 @@ export const ShareZipSheet = ({ jobId, onClose }: Props): ReactNode => {
     const report = (_: string, done: number | null): void =>
       setFraction(done ?? 1);
     attempt(
-      packForSharing({ device, signal, report }, workshop.ledger(jobId).record)
+      packForSharing(
+        { device, signal, report },
+        jobManager.storedJob(jobId).record,
+      )
         .finally(() => signal.aborted || close())
-        .then((archive) => device.outlet.share([archive])),
+        .then((archive) => device.exporter.share([archive])),
     );
     return () => controller.abort();
   }, [jobId]);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
-import type { JobRecord } from '@/engine/jobs/record';
+import type { JobRecord } from '@/engine/model/record';
 import { formatBytes } from '@/engine/units';
 import { changeInSize, countOf } from '@/helpers/words';
 import { usePalette } from '@/hooks/usePalette';

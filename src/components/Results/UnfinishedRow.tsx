@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { SourceItem } from '@/engine/jobs/record';
+import { itemLabel } from '@/engine/model/lookups';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import { Label } from '../Label';
 import { Row } from '../Row';
 import { Thumbnail } from '../Thumbnail';

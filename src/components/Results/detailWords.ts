@@ -1,5 +1,5 @@
 import type { Finding, Kept } from '@/engine/metadata';
-import type { IconName } from '../Icon';
+import type { IconName } from '@/constants';
 
 interface Words {
   icon: IconName;

@@ -1,8 +1,9 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
-import { workshop } from '@/atoms/jobs';
+import { jobManager } from '@/atoms/jobs';
 import { device } from '@/device';
-import type { JobRecord, OutputFile } from '@/engine/jobs/record';
+import type { OutputFile } from '@/engine/model/outputFile';
+import type { JobRecord } from '@/engine/model/record';
 import { asNamedFile, saveToFolder, saveToGallery } from '@/engine/jobs/saving';
 import { attempt, toast } from '@/helpers/toasts';
 import { countOf } from '@/helpers/words';
@@ -27,7 +28,7 @@ export const useSaving = (
   { job, bundle }: JobRecord,
   outputs: OutputFile[],
 ): Saving => {
-  const { outlet } = device;
+  const { exporter } = device;
   const [busy, setBusy] = useState(false);
   const [repeat, setRepeat] = useState<Place | null>(null);
   // State lags behind the second tap of a double tap.
@@ -47,8 +48,8 @@ export const useSaving = (
 
   const write = (place: Place, files: OutputFile[]): void =>
     alone(async () => {
-      const ledger = workshop.ledger(job.id);
-      const { saved, shared } = await savers[place](outlet, ledger, files);
+      const storedJob = jobManager.storedJob(job.id);
+      const { saved, shared } = await savers[place](exporter, storedJob, files);
       if (shared > 0) {
         toast(
           'warning',
@@ -61,7 +62,7 @@ export const useSaving = (
     });
 
   return {
-    place: outlet.gallery && !bundle ? 'gallery' : 'files',
+    place: exporter.gallery && !bundle ? 'gallery' : 'files',
     busy,
     repeat,
     save(place) {
@@ -71,6 +72,6 @@ export const useSaving = (
     },
     saveAgain: (place) => write(place, outputs),
     dropRepeat: () => setRepeat(null),
-    share: () => alone(() => outlet.share(outputs.map(asNamedFile))),
+    share: () => alone(() => exporter.share(outputs.map(asNamedFile))),
   };
 };

@@ -15,18 +15,18 @@ interface Props {
 export const Stage = ({ shape, hint, children }: Props): ReactNode => {
   const palette = usePalette();
   const window = useWindowDimensions();
-  const [room, setRoom] = useState<Size | null>(null);
-  const { width, height } = room ?? window;
+  const [area, setArea] = useState<Size | null>(null);
+  const { width, height } = area ?? window;
   const scale = Math.min(width / shape.width, height / shape.height);
   const size = { width: shape.width * scale, height: shape.height * scale };
 
   return (
     <View style={[styles.stage, { backgroundColor: palette.surface }]}>
       <View
-        style={styles.room}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
       >
-        <View style={[styles.box, size, !room && styles.unmeasured]}>
+        <View style={[styles.box, size, !area && styles.unmeasured]}>
           {children(size)}
         </View>
       </View>
@@ -45,7 +45,7 @@ export const Stage = ({ shape, hint, children }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  room: {
+  area: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

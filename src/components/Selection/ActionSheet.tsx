@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { openDraft } from '@/atoms/draft';
-import type { DraftAction } from '@/engine/jobs/record';
+import type { DraftAction } from '@/engine/model/record';
 import { actionWords } from '@/helpers/actions';
 import { Icon } from '../Icon';
 import { IconLine } from '../IconLine';

@@ -5,8 +5,8 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { removeFromDraft, reorderDraft } from '@/atoms/draft';
 import { columnWidth, space } from '@/constants';
-import type { Draft } from '@/engine/jobs/newRecord';
-import type { SourceItem } from '@/engine/jobs/record';
+import type { Draft } from '@/engine/model/draft';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import { attempt } from '@/helpers/toasts';
 import { ItemTile } from './ItemTile';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { SourceItem } from '@/engine/jobs/record';
+import { itemLabel } from '@/engine/model/lookups';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import { formatBytes } from '@/engine/units';
 import { dimensionsOf } from '@/helpers/words';
 import { usePalette } from '@/hooks/usePalette';

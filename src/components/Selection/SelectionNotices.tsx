@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { device } from '@/device';
-import { isReadable, itemLabel } from '@/engine/jobs/lookups';
-import type { Draft } from '@/engine/jobs/newRecord';
+import { isReadable, itemLabel } from '@/engine/model/lookups';
+import type { Draft } from '@/engine/model/draft';
 import type { Picker } from '@/engine/ports';
 import { attempt } from '@/helpers/toasts';
 import { useLoaded } from '@/hooks/useLoaded';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { fonts, space, typeScale } from '@/constants';
-import { itemLabel } from '@/engine/jobs/lookups';
-import type { SourceItem } from '@/engine/jobs/record';
+import { itemLabel } from '@/engine/model/lookups';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import { usePalette } from '@/hooks/usePalette';
 import { Heading } from '../Heading';
 import { Label } from '../Label';

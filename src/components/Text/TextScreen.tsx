@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { workshop } from '@/atoms/jobs';
+import { jobManager } from '@/atoms/jobs';
 import { device } from '@/device';
-import { isReadable, textOf } from '@/engine/jobs/lookups';
-import { readMissingTexts } from '@/engine/jobs/readText';
+import { isReadable, textOf } from '@/engine/model/lookups';
+import { readMissingTexts } from '@/engine/processing/readText';
 import { attempt } from '@/helpers/toasts';
 import { useJob } from '@/hooks/useJob';
 import { ProgressBar } from '../ProgressBar';
@@ -22,7 +22,11 @@ export const TextScreen = (): ReactNode => {
     const controller = new AbortController();
     attempt(
       readMissingTexts(
-        { device, ledger: workshop.ledger(id), signal: controller.signal },
+        {
+          device,
+          storedJob: jobManager.storedJob(id),
+          signal: controller.signal,
+        },
         (item, reason) => setErrors((all) => ({ ...all, [item.id]: reason })),
       ),
     );

@@ -1,17 +1,18 @@
-import type { OutputNote } from '../jobs/record';
+import type { OutputNote } from '../model/outputFile';
 import { keepOnlyPicture, portableExif, withExif } from '../metadata';
+import type { CarriedKind } from '../model/privacy';
 import { orientSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device } from '../ports';
 import { reencode } from './reencode';
-import type { Task } from './reencode';
+import type { CompressTask } from './reencode';
 import type { ByteWindow } from './window';
 
-export interface Rendition {
+export interface CompressedImage {
   bytes: Uint8Array;
   size: Size;
   notes: OutputNote[];
-  exifBytes: number;
+  carried: CarriedKind[];
 }
 
 // The most that a container spends on wrapping an Exif block.
@@ -31,18 +32,19 @@ const applicable = (
 /** The finished bytes of one photo. */
 export const compressPhoto = async (
   device: Device,
-  task: Task,
-): Promise<Rendition> => {
+  task: CompressTask,
+): Promise<CompressedImage> => {
   const { item, plan } = task;
   const { facts } = item;
-  const exif = plan.keepExif
-    ? portableExif(await device.files.read(item.uri))
-    : null;
-  const exifBytes = exif?.length ?? 0;
+  const exif =
+    plan.privacy === 'off'
+      ? portableExif(await device.files.read(item.uri))
+      : null;
+  const carried: CarriedKind[] = exif ? ['other'] : [];
   const window =
     task.window && exif ? lessExif(task.window, exif) : task.window;
 
-  const keepOriginal = async (note: OutputNote): Promise<Rendition> => {
+  const keepOriginal = async (note: OutputNote): Promise<CompressedImage> => {
     const source = await device.files.read(item.uri);
     const { orientation } = facts;
     const bytes = exif
@@ -51,7 +53,7 @@ export const compressPhoto = async (
           orientation,
         })
       : keepOnlyPicture(source, { orientation });
-    return { bytes, size: facts, notes: [note], exifBytes };
+    return { bytes, size: facts, notes: [note], carried };
   };
   const originalIsUnder = (bytes: number): boolean =>
     plan.original === 'ifSmaller' && item.pictureBytes <= bytes;
@@ -66,7 +68,7 @@ export const compressPhoto = async (
   return {
     bytes: exif ? withExif(bytes, exif, { ...size, orientation: 1 }) : bytes,
     size,
-    exifBytes,
+    carried,
     notes: applicable({
       reduced,
       firstFrame: facts.animated,

@@ -8,7 +8,7 @@ import type { ByteWindow } from './window';
 
 export interface Target {
   window: ByteWindow;
-  /** False for PNG, whose only dial is its dimensions. */
+  /** False for PNG, whose only parameter is its dimensions. */
   hasQuality: boolean;
   encode: Encode;
 }

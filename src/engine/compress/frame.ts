@@ -1,4 +1,4 @@
-import type { JobSettings } from '../jobs/settings';
+import type { JobSettings } from '../model/settings';
 import { boundSize, scaleSize } from '../picture';
 import type { Rect, Size } from '../picture';
 
@@ -10,14 +10,14 @@ export interface Frame {
 
 /** The dimensions that the settings ask for, before any target has its say. */
 export const frameFor = (picture: Size, settings: JobSettings): Frame => {
-  const { resize, longestPx, width, height, lockRatio, stretch } = settings;
+  const { resize, longestPx, width, height, lockRatio, fit } = settings;
   if (resize === 'longest' && longestPx) {
     return { size: boundSize(picture, longestPx), crop: false };
   }
   if (resize !== 'exact' || !width || !height) {
     return { size: scaleSize(picture, 1), crop: false };
   }
-  if (!lockRatio) return { size: { width, height }, crop: !stretch };
+  if (!lockRatio) return { size: { width, height }, crop: fit === 'crop' };
   const inside = Math.min(width / picture.width, height / picture.height);
   return { size: scaleSize(picture, inside), crop: false };
 };

@@ -2,9 +2,9 @@ import { limits } from '../limits';
 import { pixelCount } from '../picture';
 import { clamp } from '../units';
 import { guessAutoSize } from './autoSize';
-import type { Order } from './plan';
+import type { CompressRequest } from './plan';
 
-const pixelsHeld = ({ item, plan, window }: Order): number => {
+const pixelsHeld = ({ item, plan, window }: CompressRequest): number => {
   // Only a JPEG can be decoded smaller than it is.
   if (item.facts.format !== 'jpeg') return pixelCount(item.facts);
   return pixelCount(
@@ -15,7 +15,10 @@ const pixelsHeld = ({ item, plan, window }: Order): number => {
 };
 
 /** As many photos at once as the device likes, within one huge picture's memory. */
-export const lanesFor = (tasks: Order[], deviceLanes: number): number => {
+export const lanesFor = (
+  tasks: CompressRequest[],
+  deviceLanes: number,
+): number => {
   const largest = Math.max(1, ...tasks.map(pixelsHeld));
   return clamp(Math.floor(limits.hugePixels / largest), 1, deviceLanes);
 };

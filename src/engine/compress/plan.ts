@@ -1,5 +1,7 @@
-import type { JobAction, Readable } from '../jobs/record';
-import type { JobSettings } from '../jobs/settings';
+import type { JobAction } from '../model/record';
+import type { SourceImage } from '../model/sourceItem';
+import type { JobSettings } from '../model/settings';
+import type { PrivacyLevel } from '../model/privacy';
 import { limits } from '../limits';
 import { pixelCount, sameSize } from '../picture';
 import type { ImageFormat } from '../picture';
@@ -17,27 +19,27 @@ export interface Plan extends Frame {
   /** When the source's coded pixels are kept rather than encoded again. */
   original: 'never' | 'ifSmaller' | 'always';
   enhance: boolean;
-  keepExif: boolean;
+  privacy: PrivacyLevel;
   wideGamut: boolean;
 }
 
 /** What one photo is to become. */
-export interface Order {
-  item: Readable;
+export interface CompressRequest {
+  item: SourceImage;
   plan: Plan;
   /** Null in Quality mode. */
   window: ByteWindow | null;
 }
 
-export const isHuge = ({ facts }: Readable): boolean =>
+export const isHuge = ({ facts }: SourceImage): boolean =>
   pixelCount(facts) > limits.hugePixels;
 
 export const outputFormat = (
-  { facts }: Readable,
+  { facts }: SourceImage,
   { format, output }: Pick<JobSettings, 'format' | 'output'>,
 ): ImageFormat => {
   if (output === 'pdf') return 'jpeg';
-  if (format !== 'keep') return format;
+  if (format !== 'keep' && format !== 'auto') return format;
   return facts.format === 'heic' ? 'jpeg' : facts.format;
 };
 
@@ -49,7 +51,7 @@ const sizings = {
 } as const;
 
 export const planPhoto = (
-  item: Readable,
+  item: SourceImage,
   action: JobAction,
   settings: JobSettings,
 ): Plan => {
@@ -76,7 +78,7 @@ export const planPhoto = (
     sizing: sizings[settings.resize],
     original: !mayKeep ? 'never' : mustKeep ? 'always' : 'ifSmaller',
     enhance: settings.enhance,
-    keepExif: !settings.stripMeta && !forPdf,
+    privacy: forPdf ? 'full' : settings.privacy,
     wideGamut: facts.colour === 'profiled',
   };
 };

@@ -6,13 +6,14 @@ import type { Device } from '../ports';
 import { guessAutoSize } from './autoSize';
 import { fitByAuto, fitBySteps } from './fitTarget';
 import type { Target } from './fitTarget';
-import { consume, loadPicture } from './loadPicture';
+import { consume } from '../raster/consume';
+import { loadPicture } from '../raster/loadPicture';
 import { passEncoder } from './passEncoder';
 import { isHuge } from './plan';
-import type { Order } from './plan';
+import type { CompressRequest } from './plan';
 import type { Encode, Pass } from './seek';
 
-export interface Task extends Order {
+export interface CompressTask extends CompressRequest {
   /** Called before each encode; it throws to cancel. */
   onPass(): void;
 }
@@ -25,7 +26,7 @@ const autoHeadroom = 1.1;
 /** Decodes enough pixels to fill `needed`, and lends an encoder for them. */
 const withEncoder = async (
   device: Device,
-  { item, plan, onPass }: Task,
+  { item, plan, onPass }: CompressTask,
   needed: Size,
   search: (encode: Encode, decoded: Size) => Promise<Pass>,
 ): Promise<Pass> => {
@@ -48,7 +49,7 @@ const withEncoder = async (
 
 const render = async (
   device: Device,
-  task: Task,
+  task: CompressTask,
   size: Size,
 ): Promise<Pass> => {
   const { item, plan, window } = task;
@@ -92,7 +93,7 @@ const render = async (
 /** `reduced` says that memory or the format, not the user, capped the size. */
 export const reencode = async (
   device: Device,
-  task: Task,
+  task: CompressTask,
 ): Promise<Pass & { reduced: boolean }> => {
   const { item, plan } = task;
   const within = async (side: number): Promise<Pass & { reduced: boolean }> => {

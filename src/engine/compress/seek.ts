@@ -16,7 +16,7 @@ export type Encode = (
 ) => Promise<Pass>;
 
 /** A whole-number setting that makes the file grow as it is turned up. */
-export interface Dial {
+export interface SearchParameter {
   min: number;
   max: number;
   /** A scale on which the logarithm of the file's size is roughly straight. */
@@ -36,18 +36,24 @@ interface Trial {
 
 const maxPasses = 8;
 
-const predict = (dial: Dial, trials: Trial[], aim: number): number => {
+const predict = (
+  parameter: SearchParameter,
+  trials: Trial[],
+  aim: number,
+): number => {
   const [last, before] = trials
     .slice(-2)
     .reverse()
     .map(({ value, pass }) => ({
-      x: dial.toAxis(value),
+      x: parameter.toAxis(value),
       y: Math.log(pass.bytes.length),
     }));
-  if (!last) return dial.max;
-  const slope = before ? (last.y - before.y) / (last.x - before.x) : dial.slope;
-  const step = (Math.log(aim) - last.y) / Math.max(slope, dial.slope / 20);
-  return Math.round(dial.fromAxis(last.x + step));
+  if (!last) return parameter.max;
+  const slope = before
+    ? (last.y - before.y) / (last.x - before.x)
+    : parameter.slope;
+  const step = (Math.log(aim) - last.y) / Math.max(slope, parameter.slope / 20);
+  return Math.round(parameter.fromAxis(last.x + step));
 };
 
 /**
@@ -56,7 +62,7 @@ const predict = (dial: Dial, trials: Trial[], aim: number): number => {
  * best pass that fits, or else the smallest.
  */
 export const seek = async (
-  dial: Dial,
+  parameter: SearchParameter,
   first: Trial,
   window: ByteWindow,
   enough = window.min,
@@ -74,19 +80,20 @@ export const seek = async (
     if (length > window.max) over = trial;
     else fits = trial;
 
-    const low = fits ? fits.value + 1 : dial.min;
-    const high = over ? over.value - 1 : dial.max;
+    const low = fits ? fits.value + 1 : parameter.min;
+    const high = over ? over.value - 1 : parameter.max;
     if (low > high || trials.length === maxPasses) {
       return fits?.pass ?? smallest;
     }
 
-    const guess = predict(dial, trials, (window.min + window.max) / 2);
+    const guess = predict(parameter, trials, (window.min + window.max) / 2);
     let value = clamp(guess, low, high);
     if (fits && over && (guess < low - 1 || guess > high + 1)) {
       value = Math.round((low + high) / 2);
     }
-    if (dial.stop && dial.stop <= high) value = Math.max(value, dial.stop);
+    if (parameter.stop && parameter.stop <= high)
+      value = Math.max(value, parameter.stop);
     if (!fits && trials.length === maxPasses - 1) value = low;
-    trial = { value, pass: await dial.encodeAt(value) };
+    trial = { value, pass: await parameter.encodeAt(value) };
   }
 };

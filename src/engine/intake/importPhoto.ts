@@ -1,19 +1,21 @@
 import { Failure, isFailure, reasonOf } from '../failure';
-import { extensionOf, jobFile } from '../jobs/paths';
-import type { Picture, Readable, SourceItem } from '../jobs/record';
+import { extensionOf, jobFile } from '../model/paths';
+import { noEdit } from '../model/sourceItem';
+import type { PictureEdit, SourceImage, SourceItem } from '../model/sourceItem';
 import { limits } from '../limits';
 import { hasLocation, inspectImage, keepOnlyPicture } from '../metadata';
 import { pixelCount } from '../picture';
 import type { ImageFacts } from '../picture';
 import type { Device, PickedFile } from '../ports';
-import { straightenedSize } from '../scan';
+import { editedSize } from '../raster/editedSize';
 import { formatBytes } from '../units';
 import { makeThumbnail } from './thumbnail';
 
-type ScanCrop = Pick<Picture, 'corners' | 'rotation'>;
-
-/** A picked photo, or a captured page with its crop. */
-export type Incoming = PickedFile & { crop?: ScanCrop };
+/** A picked photo, or a captured page with its corners. */
+export type Incoming = PickedFile & {
+  kind?: SourceItem['kind'];
+  edit?: PictureEdit;
+};
 
 const acceptedFacts = (device: Device, bytes: Uint8Array): ImageFacts => {
   const facts = inspectImage(bytes);
@@ -33,8 +35,8 @@ const keptPicture = async (
   device: Device,
   picked: PickedFile,
   pathFor: (extension: string) => string,
-  crop: ScanCrop,
-): Promise<Omit<Readable, 'id' | 'name' | 'kind' | 'order'>> => {
+  edit: PictureEdit,
+): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order'>> => {
   if (picked.bytes > limits.sourceBytes) {
     throw new Failure(
       'overLimit',
@@ -48,11 +50,7 @@ const keptPicture = async (
   const uri = pathFor(extensionOf(facts.format));
   await device.files.move(arrived, uri);
 
-  const { corners, rotation } = crop;
-  const { width, height } = corners
-    ? straightenedSize(facts, corners, rotation)
-    : facts;
-  const picture = { uri, facts, width, height, ...crop };
+  const picture = { uri, facts, ...edit, ...editedSize(facts, edit) };
   return {
     ...picture,
     ...(await makeThumbnail(device, picture, bytes, pathFor)),
@@ -63,6 +61,8 @@ const keptPicture = async (
         ? bytes.length
         : keepOnlyPicture(bytes, facts).length,
     hadGps: await hasLocation(bytes),
+    takenAt: null,
+    gone: false,
     error: null,
   };
 };
@@ -76,9 +76,8 @@ export const importPhoto = async (
   jobId: string,
   picked: Incoming,
 ): Promise<SourceItem | null> => {
-  const { crop = { corners: null, rotation: 0 } } = picked;
+  const { kind = 'photo', edit = noEdit } = picked;
   const id = device.newId();
-  const kind = crop.corners ? 'scan' : 'photo';
   const item = { id, kind, name: picked.name, order: 0 } as const;
   const written: string[] = [];
   const pathFor = (extension: string): string => {
@@ -87,7 +86,7 @@ export const importPhoto = async (
     return path;
   };
   try {
-    return { ...item, ...(await keptPicture(device, picked, pathFor, crop)) };
+    return { ...item, ...(await keptPicture(device, picked, pathFor, edit)) };
   } catch (error) {
     await picked.discard();
     for (const path of written) await device.files.remove(path);

@@ -1,11 +1,12 @@
-import { consume, loadPicture } from '../compress/loadPicture';
+import { consume } from '../raster/consume';
+import { loadPicture } from '../raster/loadPicture';
 import { qualities } from '../compress/qualities';
-import type { Picture, Readable } from '../jobs/record';
+import type { Picture, SourceImage } from '../model/sourceItem';
 import { keepOnlyPicture } from '../metadata';
 import { boundSize, longestSide } from '../picture';
 import type { Size } from '../picture';
 import type { Device } from '../ports';
-import { assertWholeScan } from './wholeScan';
+import { assertComplete } from './assertComplete';
 
 const thumbnailSide = 400;
 
@@ -15,7 +16,7 @@ export const makeThumbnail = async (
   picture: Picture & Size,
   source: Uint8Array,
   pathFor: (extension: string) => string,
-): Promise<Pick<Readable, 'thumbnail' | 'transparent' | 'probe'>> => {
+): Promise<Pick<SourceImage, 'thumbnail' | 'transparent' | 'probe'>> => {
   const { codec, files } = device;
   const size = boundSize(picture, thumbnailSide);
   const side = longestSide(size);
@@ -26,7 +27,7 @@ export const makeThumbnail = async (
   const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
   const small = await consume(decoded, async (raster) => {
     if (picture.facts.format === 'jpeg' && !picture.corners) {
-      await assertWholeScan(codec, raster, picture.facts, source);
+      await assertComplete(codec, raster, picture.facts, source);
     }
     return codec.resize(raster, size);
   });

@@ -1,10 +1,12 @@
+import { z } from 'zod';
+import { migrateRecord } from '../model/migrate';
 import type { Device } from '../ports';
-import { keyPrefix } from './ledger';
-import { filesOfItem } from './lookups';
-import { jobFolder, jobsFolder } from './paths';
-import { recordSchema } from './record';
-import type { JobRecord } from './record';
-import { parseStored } from './stored';
+import { keyPrefix } from '../model/storedJob';
+import { filesOfItem } from '../model/lookups';
+import { jobFolder, jobsFolder } from '../model/paths';
+import { recordSchema } from '../model/record';
+import type { JobRecord } from '../model/record';
+import { parseStored } from '../model/stored';
 
 type Storage = Pick<Device, 'files' | 'store'>;
 
@@ -41,7 +43,7 @@ const asLeft = (record: JobRecord): JobRecord =>
 export const loadHistory = async (device: Storage): Promise<JobRecord[]> => {
   const read = async (id: string): Promise<JobRecord[]> => {
     const text = await device.store.getItem(keyPrefix + id).catch(() => null);
-    const record = parseStored(recordSchema, text);
+    const record = parseStored(z.preprocess(migrateRecord, recordSchema), text);
     return record?.job.id === id ? [asLeft(record)] : [];
   };
   const ids = await storedJobIds(device);

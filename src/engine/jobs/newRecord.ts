@@ -1,17 +1,11 @@
 import dayjs from 'dayjs';
-import { formatVersion } from './record';
-import type { DraftAction, JobRecord, SourceItem } from './record';
-import type { ChosenSettings } from './settings';
-
-/** A selection that has not been processed. Its files are in the job's folder. */
-export interface Draft {
-  id: string;
-  action: DraftAction;
-  items: SourceItem[];
-}
+import { formatVersion } from '../model/record';
+import type { JobRecord } from '../model/record';
+import type { Draft } from '../model/draft';
+import type { ChosenSettings } from '../model/settings';
 
 export const newRecord = (
-  { id, action, items }: Draft,
+  { id, action, items }: Pick<Draft, 'id' | 'action' | 'items'>,
   settings: ChosenSettings,
   namePattern: string,
 ): JobRecord => ({
@@ -31,11 +25,15 @@ export const newRecord = (
     totalOutBytes: 0,
     error: null,
     namePattern,
+    shared: false,
   },
   settings: {
     ...settings,
     id,
-    stripMeta: settings.stripMeta || action === 'clean',
+    privacy:
+      action === 'clean' && settings.privacy === 'off'
+        ? 'full'
+        : settings.privacy,
   },
   items: items.map((item, order) => ({ ...item, order })),
   images: [],

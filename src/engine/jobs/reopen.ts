@@ -1,20 +1,20 @@
 import type { Files } from '../ports';
-import type { Ledger } from './ledger';
-import { isReadable, unfinishedItems } from './lookups';
+import type { StoredJob } from '../model/storedJob';
+import { isReadable, unfinishedItems } from '../model/lookups';
 
 /** Clears old errors, and drops the outputs that a retry has to make again. */
 export const reopen = async (
   files: Files,
-  ledger: Ledger,
+  storedJob: StoredJob,
   withAuto: boolean,
 ): Promise<void> => {
-  const { images, bundle, items, settings } = ledger.record;
+  const { images, bundle, items, settings } = storedJob.record;
   const missed = images.filter(
     ({ targetMet }) => withAuto && (targetMet ?? bundle?.targetMet) === false,
   );
-  const changes = missed.length + unfinishedItems(ledger.record).length > 0;
+  const changes = missed.length + unfinishedItems(storedJob.record).length > 0;
   const outdated = bundle && changes ? [...missed, bundle] : missed;
-  await ledger.update(() => ({
+  await storedJob.update(() => ({
     items: items.map((item) =>
       isReadable(item) ? { ...item, error: null } : item,
     ),

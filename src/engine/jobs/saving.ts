@@ -1,9 +1,9 @@
 import { isFailure } from '../failure';
 import { avoidTakenNames } from '../names';
-import type { NamedFile, Outlet } from '../ports';
-import { changeOutput } from './ledger';
-import type { Ledger } from './ledger';
-import type { OutputFile } from './record';
+import type { NamedFile, Exporter } from '../ports';
+import { changeOutput } from '../model/storedJob';
+import type { StoredJob } from '../model/storedJob';
+import type { OutputFile } from '../model/outputFile';
 
 export interface SaveReport {
   saved: number;
@@ -18,11 +18,11 @@ export const asNamedFile = ({ uri, name, mime }: OutputFile): NamedFile => ({
 });
 
 export const saveToFolder = async (
-  outlet: Outlet,
-  ledger: Ledger,
+  exporter: Exporter,
+  storedJob: StoredJob,
   outputs: OutputFile[],
 ): Promise<SaveReport> => {
-  const folder = await outlet.chooseFolder();
+  const folder = await exporter.chooseFolder();
   if (!folder) return { saved: 0, shared: 0 };
   const names = avoidTakenNames(
     outputs.map(({ name }) => name),
@@ -33,18 +33,18 @@ export const saveToFolder = async (
       ...asNamedFile(output),
       name: names[index] ?? output.name,
     });
-    await changeOutput(ledger, output.id, { savedTo: 'files' });
+    await changeOutput(storedJob, output.id, { savedTo: 'files' });
   }
   return { saved: outputs.length, shared: 0 };
 };
 
 export const saveToGallery = async (
-  outlet: Outlet,
-  ledger: Ledger,
+  exporter: Exporter,
+  storedJob: StoredJob,
   outputs: OutputFile[],
 ): Promise<SaveReport> => {
-  const gallery = (await outlet.gallery?.requestAccess())
-    ? outlet.gallery
+  const gallery = (await exporter.gallery?.requestAccess())
+    ? exporter.gallery
     : null;
   const takes = async (file: NamedFile): Promise<boolean> => {
     try {
@@ -60,11 +60,11 @@ export const saveToGallery = async (
   for (const output of outputs) {
     const file = asNamedFile(output);
     if (await takes(file)) {
-      await changeOutput(ledger, output.id, { savedTo: 'gallery' });
+      await changeOutput(storedJob, output.id, { savedTo: 'gallery' });
     } else {
       refused.push(file);
     }
   }
-  if (refused.length > 0) await outlet.share(refused);
+  if (refused.length > 0) await exporter.share(refused);
   return { saved: outputs.length - refused.length, shared: refused.length };
 };

@@ -15,13 +15,13 @@ const deviceName =
 /** The length of a name on disk and in an archive. */
 export const nameBytes = (name: string): number => strToU8(name).length;
 
-const shorten = (stem: string, room: number): string => {
-  if (nameBytes(stem) <= room) return stem;
+const shorten = (stem: string, maxBytes: number): string => {
+  if (nameBytes(stem) <= maxBytes) return stem;
   let kept = '';
   let used = 0;
   for (const next of stem.match(character) ?? []) {
     used += nameBytes(next);
-    if (used > room) break;
+    if (used > maxBytes) break;
     kept += next;
   }
   return trimEdges(kept);

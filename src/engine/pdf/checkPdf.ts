@@ -10,7 +10,7 @@ const telling = /\(|<[^<\s]|\/(Metadata|XML|PieceInfo|EmbeddedFile|Thumb)\b/;
 
 /** Reads the PDF back from storage: its pages, and that it tells nothing else. */
 export const checkPdf = async (
-  { files, breathe, advance }: PdfWork,
+  { files, yieldToUi, advance }: PdfWork,
   path: string,
   expected: { pages: number; privacy: boolean },
 ): Promise<void> => {
@@ -18,7 +18,7 @@ export const checkPdf = async (
   const found = { listed: 0, counted: 0, pages: 0, pictures: 0 };
 
   await readObjects(files, path, async (object) => {
-    await breathe();
+    await yieldToUi();
     const isStream = object instanceof PDFRawStream;
     if (
       expected.privacy &&

@@ -20,14 +20,14 @@ const countImages = (resources: PDFDict | undefined): number => {
   }, 0);
 };
 
-/** The pages of a rendered run that show one picture each, and so not the blank ones. */
+/** The pages of a rendered batch that show one picture each, and so not the blank ones. */
 export const drawnPages = async (rendered: Uint8Array): Promise<PDFPage[]> => {
   const { PDFDocument, ParseSpeeds } = loadPdfLib();
-  const run = await PDFDocument.load(rendered, {
+  const batch = await PDFDocument.load(rendered, {
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });
-  return run
+  return batch
     .getPages()
     .filter(({ node }) => countImages(node.Resources()) === 1);
 };

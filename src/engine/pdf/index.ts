@@ -30,7 +30,7 @@ export const buildPdf = async (
     files,
     pdfRenderer,
     signal,
-    breathe: createPacer(signal),
+    yieldToUi: createPacer(signal),
     advance: (step) =>
       onProgress((done += shareOfProgress[step] / images.length)),
   };

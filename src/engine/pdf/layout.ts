@@ -62,13 +62,16 @@ export const layOutPage = (
 };
 
 /** Groups neighbouring pages of one size, in order. */
-export const splitIntoRuns = (pages: PdfPage[], most: number): PdfPage[][] => {
-  const runs: PdfPage[][] = [];
+export const splitIntoBatches = (
+  pages: PdfPage[],
+  most: number,
+): PdfPage[][] => {
+  const batches: PdfPage[][] = [];
   for (const page of pages) {
-    const run = runs.at(-1);
-    if (run?.[0] && run.length < most && sameSize(run[0].page, page.page))
-      run.push(page);
-    else runs.push([page]);
+    const batch = batches.at(-1);
+    if (batch?.[0] && batch.length < most && sameSize(batch[0].page, page.page))
+      batch.push(page);
+    else batches.push([page]);
   }
-  return runs;
+  return batches;
 };

@@ -2,9 +2,9 @@ import pTimeout from 'p-timeout';
 import type { PDFRef } from 'pdf-lib';
 import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
-import type { Breathe } from '../pacer';
+import type { YieldToUi } from '../pacer';
 import { drawnPages } from './drawnPages';
-import { splitIntoRuns } from './layout';
+import { splitIntoBatches } from './layout';
 import { loadPdfLib } from './loadPdfLib';
 import { ObjectWriter } from './objectWriter';
 import { putPage } from './putPage';
@@ -13,7 +13,7 @@ export interface PdfWork {
   files: Files;
   pdfRenderer: PdfRenderer;
   signal: AbortSignal;
-  breathe: Breathe;
+  yieldToUi: YieldToUi;
   /** Told of each page that has been handled. */
   advance(step: 'written' | 'checked'): void;
 }
@@ -24,9 +24,9 @@ const notDrawn = (first: number, count: number, reason: string): Failure => {
   return new Failure('badOutput', `${pages} could not be drawn: ${reason}`);
 };
 
-/** Renders the pages in runs and joins them as they come. Gives the size. */
+/** Renders the pages in batches and joins them as they come. Gives the size. */
 export const writePdf = async (
-  { files, pdfRenderer, signal, breathe, advance }: PdfWork,
+  { files, pdfRenderer, signal, yieldToUi, advance }: PdfWork,
   pages: PdfPage[],
   writer: FileWriter,
 ): Promise<number> => {
@@ -35,11 +35,11 @@ export const writePdf = async (
   const [catalogue, tree] = [output.reserve(), output.reserve()];
   const kids: PDFRef[] = [];
 
-  for (const run of splitIntoRuns(pages, pdfRenderer.pagesPerRun)) {
+  for (const batch of splitIntoBatches(pages, pdfRenderer.pagesPerBatch)) {
     const first = kids.length + 1;
-    await breathe();
+    await yieldToUi();
     // A print engine cannot be stopped, so a cancel walks away from it.
-    const sheets = await pTimeout(pdfRenderer.render(run), {
+    const sheets = await pTimeout(pdfRenderer.render(batch), {
       milliseconds: Infinity,
       signal,
     })
@@ -47,17 +47,17 @@ export const writePdf = async (
       .catch((error: unknown) => {
         throwIfCancelled(signal);
         if (error instanceof Failure) throw error;
-        throw notDrawn(first, run.length, reasonOf(error));
+        throw notDrawn(first, batch.length, reasonOf(error));
       });
 
-    for (const [index, { path, page }] of run.entries()) {
+    for (const [index, { path, page }] of batch.entries()) {
       const sheet = sheets[index];
-      if (!sheet || sheets.length !== run.length)
-        throw notDrawn(first, run.length, 'a picture is missing or split.');
+      if (!sheet || sheets.length !== batch.length)
+        throw notDrawn(first, batch.length, 'a picture is missing or split.');
       const jpeg = await files.read(path);
-      await breathe();
+      await yieldToUi();
       kids.push(putPage(output, tree, { sheet, size: page, jpeg }));
-      await breathe();
+      await yieldToUi();
       await output.flush();
       advance('written');
     }

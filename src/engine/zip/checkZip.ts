@@ -98,5 +98,5 @@ export const checkZip = async (
     'it lists the wrong number of files',
   );
   for (const entry of entries) await checkEntry(work, path, entry);
-  await work.breathe();
+  await work.yieldToUi();
 };

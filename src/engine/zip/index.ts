@@ -22,15 +22,15 @@ export const packZip = async (
   destination: string,
   { privacy, signal, onProgress }: PackOptions,
 ): Promise<number> => {
-  const breathe = createPacer(signal);
-  await breathe();
+  const yieldToUi = createPacer(signal);
+  await yieldToUi();
   const layout = await planZip(files, entries);
 
   // Every byte is handled twice: packed, then checked.
   let handled = 0;
   const work: ZipWork = {
     files,
-    breathe,
+    yieldToUi,
     advance: (bytes) => onProgress((handled += bytes) / (2 * layout.bytes)),
   };
   await writeChecked(files, destination, {

@@ -1,6 +1,6 @@
 import type { FileWriter } from '../ports';
 import { utf8Flag, type ZipLayout } from './layout';
-import type { Breathe } from '../pacer';
+import type { YieldToUi } from '../pacer';
 import { blockBytes } from './readSlices';
 
 const follows = (first: Uint8Array, second: Uint8Array): boolean =>
@@ -44,9 +44,9 @@ export class Outbox {
     else this.blocks.push(chunk);
   }
 
-  async drain(breathe: Breathe): Promise<void> {
+  async drain(yieldToUi: YieldToUi): Promise<void> {
     for (const block of this.blocks.splice(0)) {
-      await breathe();
+      await yieldToUi();
       await this.writer.write(block);
     }
   }

@@ -1,6 +1,6 @@
 import { Failure } from '../failure';
 import type { Files } from '../ports';
-import type { Breathe } from '../pacer';
+import type { YieldToUi } from '../pacer';
 
 // Most photos in one call, since each call to a browser's storage is slow.
 export const blockBytes = 1 << 22;
@@ -10,7 +10,7 @@ const sliceBytes = 1 << 16;
 /** What packing and checking both work with. */
 export interface ZipWork {
   files: Files;
-  breathe: Breathe;
+  yieldToUi: YieldToUi;
   /** Told of each block that has been handled. */
   advance(bytes: number): void;
 }
@@ -30,7 +30,7 @@ export const readSlices = async (
         'A file changed while the ZIP was being packed.',
       );
     for (let at = 0; at < length; at += sliceBytes) {
-      await work.breathe();
+      await work.yieldToUi();
       take(block.subarray(at, at + sliceBytes));
     }
     work.advance(length);

@@ -19,9 +19,9 @@ export const writeZip = async (
   writer: FileWriter,
   privacy: boolean,
 ): Promise<void> => {
-  await work.breathe();
+  await work.yieldToUi();
   const JSZip = loadJsZip();
-  await work.breathe();
+  await work.yieldToUi();
   const zip = new JSZip();
   const date = entryDate(privacy);
 
@@ -37,7 +37,7 @@ export const writeZip = async (
     return { ...entry, feed };
   });
 
-  await work.breathe();
+  await work.yieldToUi();
 
   const outbox = new Outbox(writer, layout);
   const stream = zip.generateInternalStream({
@@ -54,7 +54,7 @@ export const writeZip = async (
     if (error) throw error;
   };
   const ended = new Promise<void>((resolve) => stream.on('end', resolve));
-  await work.breathe();
+  await work.yieldToUi();
   stream.resume();
 
   for (const { feed, path, bytes } of inputs) {
@@ -63,8 +63,8 @@ export const writeZip = async (
       feed.emit('data', slice),
     );
     feed.emit('end');
-    await outbox.drain(work.breathe);
+    await outbox.drain(work.yieldToUi);
   }
   await unlessFailed(ended);
-  await outbox.drain(work.breathe);
+  await outbox.drain(work.yieldToUi);
 };

@@ -63,9 +63,9 @@ describe('target size', () => {
     const large = await photoJpeg({ width: 2400, height: 1800, grain: 0.6 });
     const run = await runOne(large, { targetKB: 10, resize: 'none' });
     expect(run.image.targetMet).toBe(false);
-    await run.workshop.retry(run.record.job.id, true);
-    await run.workshop.settled(run.record.job.id);
-    expect(run.ledger.record.images).toMatchObject([{ targetMet: true }]);
+    await run.jobManager.retry(run.record.job.id, true);
+    await run.jobManager.settled(run.record.job.id);
+    expect(run.storedJob.record.images).toMatchObject([{ targetMet: true }]);
     expect(await run.device.files.size(run.image.uri)).toBeNull();
   });
 });
@@ -90,7 +90,7 @@ describe('resize', () => {
       ...box,
       resize: 'exact',
       lockRatio: false,
-      stretch,
+      fit: stretch ? 'stretch' : 'crop',
     });
     const wanted = await sharp(photo)
       .resize({ ...box, fit })

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { shareBudget } from '@/engine/compress/shareBudget';
 import { diskFull } from '@/engine/failure';
-import { outputsOf } from '@/engine/jobs/lookups';
+import { outputsOf } from '@/engine/model/lookups';
 import { runOn } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg, photoLike } from '../../support/photos';
@@ -12,7 +12,7 @@ import { extractZip } from '../../support/zipReaders';
 
 const large = await Promise.all([1, 2, 3].map((seed) => photoJpeg({ seed })));
 const tiny = await photoJpeg({ width: 80, height: 60 });
-const wholeZip = { output: 'zip', targetScope: 'archive' };
+const wholeZip = { output: 'zip', targetScope: 'whole' };
 const named = (photos) => photos.map((bytes) => ['a.jpg', bytes]);
 
 const expectInWindow = async ({ record, device }, targetKB) => {
@@ -114,7 +114,7 @@ test('a disk that fills while packing keeps the images and no partial archive', 
     ...(await openWriter(path)),
     write: () => Promise.reject(diskFull()),
   });
-  const { record, workshop, ledger } = await runOn(
+  const { record, jobManager, storedJob } = await runOn(
     named(large),
     { output: 'zip' },
     device,
@@ -127,8 +127,8 @@ test('a disk that fills while packing keeps the images and no partial archive', 
   expect(device.storedFiles()).toEqual(namedFiles(record));
 
   device.files.openWriter = openWriter;
-  await workshop.retry(record.job.id);
-  await workshop.settled(record.job.id);
-  expect(ledger.record.images).toEqual(record.images);
-  expect(extractZip(device.files.at(ledger.record.bundle.uri)).size).toBe(3);
+  await jobManager.retry(record.job.id);
+  await jobManager.settled(record.job.id);
+  expect(storedJob.record.images).toEqual(record.images);
+  expect(extractZip(device.files.at(storedJob.record.bundle.uri)).size).toBe(3);
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { defaultPrefs, loadPrefs } from '@/engine/jobs/prefs';
-import { draftJob, openWorkshop, runOn } from '../../support/jobs';
+import { defaultPrefs, loadPrefs } from '@/engine/model/prefs';
+import { draftJob, openJobManager, runOn } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
@@ -17,29 +17,33 @@ test('what format 1 stored opens whole', async () => {
     await device.store.setItem(key, JSON.stringify(value));
   }
   const { prefs, ...jobs } = stored;
-  const { seen } = await openWorkshop(device);
+  const { seen } = await openJobManager(device);
   expect(await loadPrefs(device.store)).toEqual(prefs);
   expect(seen.jobs).toHaveLength(Object.keys(jobs).length);
-  expect(seen.jobs).toEqual(expect.arrayContaining(Object.values(jobs)));
+  expect(seen.jobs.map(({ job }) => job)).toMatchObject(
+    Object.values(jobs).map(({ job }) => job),
+  );
 });
 
 test('the oldest jobs past 20 go with their files, and Clear takes the rest', async () => {
   const device = testDevice();
-  const workshop = await openWorkshop(device);
+  const jobManager = await openJobManager(device);
   const ids = [];
   for (let count = 0; count < 22; count++) {
     const draft = await draftJob(device, sources);
     ids.unshift(draft.job.id);
-    await workshop.start(draft);
-    await workshop.settled(draft.job.id);
+    await jobManager.start(draft);
+    await jobManager.settled(draft.job.id);
   }
-  expect(workshop.seen.jobs.map(({ job }) => job.id)).toEqual(ids.slice(0, 20));
+  expect(jobManager.seen.jobs.map(({ job }) => job.id)).toEqual(
+    ids.slice(0, 20),
+  );
   expect(device.store.values.size).toBe(20);
-  expect(device.storedFiles()).toEqual(namedFiles(...workshop.seen.jobs));
+  expect(device.storedFiles()).toEqual(namedFiles(...jobManager.seen.jobs));
 
   await device.store.setItem('prefs', '{}');
-  await workshop.clear();
-  expect(workshop.seen.jobs).toEqual([]);
+  await jobManager.clear();
+  expect(jobManager.seen.jobs).toEqual([]);
   expect([...device.store.values.keys()]).toEqual(['prefs']);
   expect(device.storedFiles()).toEqual([]);
 });
@@ -57,19 +61,19 @@ test.each([
     const { device, record: sound } = await runOn(sources);
     const key = `job:${(await runOn(sources, {}, device)).record.job.id}`;
     await device.store.setItem(key, damage(await device.store.getItem(key)));
-    expect((await openWorkshop(device)).seen.jobs).toEqual([sound]);
+    expect((await openJobManager(device)).seen.jobs).toEqual([sound]);
     expect(device.storedFiles()).toEqual(namedFiles(sound));
   },
 );
 
 test('a source that the system purged fails alone', async () => {
   const device = testDevice();
-  const workshop = await openWorkshop(device);
+  const jobManager = await openJobManager(device);
   const draft = await draftJob(device, [...sources, ...sources]);
   await device.files.remove(draft.items[0].uri);
-  await workshop.start(draft);
-  await workshop.settled(draft.job.id);
-  const [{ items, images }] = workshop.seen.jobs;
+  await jobManager.start(draft);
+  await jobManager.settled(draft.job.id);
+  const [{ items, images }] = jobManager.seen.jobs;
   expect(items[0].error).toMatch(/system removed/);
   expect(images).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { diskFull } from '@/engine/failure';
-import { draftJob, openWorkshop, runOn } from '../../support/jobs';
+import { draftJob, openJobManager, runOn } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
@@ -49,7 +49,7 @@ test.each([
   ['separate files', {}],
   [
     'a ZIP under a limit',
-    { output: 'zip', targetScope: 'archive', targetKB: 40 },
+    { output: 'zip', targetScope: 'whole', targetKB: 40 },
   ],
 ])(
   'killed at every write of %s, a retry loses and doubles nothing',
@@ -58,22 +58,22 @@ test.each([
     for (let nth = 1; ; nth++) {
       const device = testDevice();
       const { dying, died } = dyingAt(device, nth);
-      const doomed = await openWorkshop(dying);
+      const doomed = await openJobManager(dying);
       const draft = await draftJob(device, copies(3), settings);
       const { id } = draft.job;
       await doomed.start(draft);
       if (!(await Promise.race([died, doomed.settled(id)]))) break;
       kills++;
 
-      const workshop = await openWorkshop(device);
-      const [found] = workshop.seen.jobs;
-      expect(device.storedFiles()).toEqual(namedFiles(...workshop.seen.jobs));
+      const jobManager = await openJobManager(device);
+      const [found] = jobManager.seen.jobs;
+      expect(device.storedFiles()).toEqual(namedFiles(...jobManager.seen.jobs));
       if (!found) continue;
       expect(found.job.status).toBe('failed');
 
-      await workshop.retry(id);
-      await workshop.settled(id);
-      const [record] = (await openWorkshop(device)).seen.jobs;
+      await jobManager.retry(id);
+      await jobManager.settled(id);
+      const [record] = (await openJobManager(device)).seen.jobs;
       const names = ['a_small.jpg', 'a_small_2.jpg', 'a_small_3.jpg'];
       expect(record.job.status).toBe('done');
       expect(record.images).toEqual(expect.arrayContaining(found.images));
@@ -92,31 +92,31 @@ test.each([
 test('Cancel sets the status at once, keeps what was done and leaves nothing else', async () => {
   const device = testDevice();
   let atCancel;
-  const workshop = await openWorkshop(device, ([record]) => {
+  const jobManager = await openJobManager(device, ([record]) => {
     if (record?.images.length !== 10 || record.job.status !== 'running') return;
-    void workshop.cancel(record.job.id);
-    atCancel = workshop.seen.jobs[0];
+    void jobManager.cancel(record.job.id);
+    atCancel = jobManager.seen.jobs[0];
   });
   const draft = await draftJob(device, copies(30), { output: 'zip' });
-  await workshop.start(draft);
-  await workshop.settled(draft.job.id);
+  await jobManager.start(draft);
+  await jobManager.settled(draft.job.id);
 
   expect(atCancel.job.status).toBe('cancelled');
   expect(atCancel.job.outputIds).toHaveLength(10);
   expect(device.storedFiles()).toEqual(namedFiles(atCancel));
   expect(device.held.size).toBe(0);
-  expect((await openWorkshop(device)).seen.jobs).toEqual([atCancel]);
+  expect((await openJobManager(device)).seen.jobs).toEqual([atCancel]);
 });
 
 test('a double tap starts one job', async () => {
   const device = testDevice();
-  const workshop = await openWorkshop(device);
+  const jobManager = await openJobManager(device);
   const draft = await draftJob(device, copies(2));
   const started = await Promise.all([
-    workshop.start(draft),
-    workshop.start(draft),
+    jobManager.start(draft),
+    jobManager.start(draft),
   ]);
-  await workshop.settled(draft.job.id);
+  await jobManager.settled(draft.job.id);
   expect(started).toEqual([true, false]);
   expect(device.storedFiles()).toHaveLength(6);
 });
@@ -135,7 +135,7 @@ test('a PDF of more than 200 pages is refused at once', async () => {
   const draft = await draftJob(device, copies(1), { action: 'pdf' });
   const items = Array(201).fill(draft.items[0]);
   await expect(
-    (await openWorkshop(device)).start({ ...draft, items }),
+    (await openJobManager(device)).start({ ...draft, items }),
   ).rejects.toThrow('at most 200 pages');
 });
 

@@ -39,7 +39,7 @@ describe.each(Object.entries(waysOut))('through %s', (_, settings) => {
       settings,
     );
     expect(privateTags(saved)).toEqual([[], [], []]);
-    expect(images.every(({ metaStripped }) => metaStripped)).toBe(true);
+    expect(images.every(({ privacy }) => privacy === 'full')).toBe(true);
     for (const output of saved) {
       expect(await lookDifference(output, sources.png)).toBeLessThan(4);
     }
@@ -81,7 +81,7 @@ describe.each(Object.entries({ ...waysOut, 'a PDF': { output: 'pdf' } }))(
 test('a capture date in the name goes only in privacy mode', async () => {
   const named = [['IMG-20240131-WA0007.jpg', sources.jpeg]];
   expect((await runOn(named)).images[0].name).not.toContain('2024');
-  expect((await runOn(named, { stripMeta: false })).images[0].name).toContain(
+  expect((await runOn(named, { privacy: 'off' })).images[0].name).toContain(
     '20240131',
   );
 });
@@ -95,7 +95,7 @@ test.each([
   async (format, settings) => {
     const { output, image } = await runOne(sources[format], {
       ...settings,
-      stripMeta: false,
+      privacy: 'off',
     });
     const [tags] = readTags([output]);
     expect(tags).toMatchObject({
@@ -104,8 +104,8 @@ test.each([
       'GPS:GPSLongitude': invented.longitude,
     });
     expect((await sharp(output).metadata()).orientation ?? 1).toBe(1);
-    expect(image).toMatchObject({ metaStripped: false, targetMet: true });
-    expect(image.exifBytes).toBeGreaterThan(0);
+    expect(image).toMatchObject({ privacy: 'off', targetMet: true });
+    expect(image.carried).not.toEqual([]);
     expect(output.length).toBeLessThanOrEqual(settings.targetKB * 1000);
     expect(output.length).toBeGreaterThanOrEqual(settings.targetKB * 921.6);
   },
@@ -114,7 +114,7 @@ test.each([
 test('with privacy off, an untouched picture keeps its orientation', async () => {
   const { output } = await runOne(sources.jpeg, {
     targetKB: 9000,
-    stripMeta: false,
+    privacy: 'off',
   });
   expect(readTags([output])[0]).toMatchObject({
     'IFD0:Orientation': 6,

@@ -1,23 +1,23 @@
 import { expect, test } from 'vitest';
 import { diskFull } from '@/engine/failure';
-import { orderedImages } from '@/engine/jobs/lookups';
+import { orderedImages } from '@/engine/model/lookups';
 import { saveToFolder, saveToGallery } from '@/engine/jobs/saving';
 import { runOn } from '../../support/jobs';
 import { photoJpeg } from '../../support/photos';
 
 const photo = await photoJpeg({ width: 64, height: 48 });
 
-const saveWith = async (save, outlet) => {
-  const { ledger, images } = await runOn([
+const saveWith = async (save, exporter) => {
+  const { storedJob, images } = await runOn([
     ['a.jpg', photo],
     ['b.jpg', photo],
   ]);
   const shared = [];
   const share = async (files) => shared.push(...files.map(({ name }) => name));
-  const report = await save({ ...outlet, share }, ledger, images).catch(
+  const report = await save({ ...exporter, share }, storedJob, images).catch(
     (error) => error,
   );
-  const places = orderedImages(ledger.record).map(({ savedTo }) => savedTo);
+  const places = orderedImages(storedJob.record).map(({ savedTo }) => savedTo);
   return { report, places, shared };
 };
 

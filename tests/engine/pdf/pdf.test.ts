@@ -26,7 +26,7 @@ const expectNoTrace = async () => expect(await files.list('out')).toEqual([]);
 const meddling = (meddle) => ({
   files,
   pdfRenderer: {
-    pagesPerRun: 3,
+    pagesPerBatch: 3,
     async render(run) {
       const rendered = await PDFDocument.load(await pdfRenderer.render(run));
       meddle(rendered, run);
@@ -167,7 +167,7 @@ describe('joining runs', () => {
   it('answers a cancel while the renderer is stuck', async () => {
     const cancel = new AbortController();
     const render = () => new Promise(() => setTimeout(() => cancel.abort()));
-    const stuck = { files, pdfRenderer: { pagesPerRun: 1, render } };
+    const stuck = { files, pdfRenderer: { pagesPerBatch: 1, render } };
     await expect(
       makePdf(stuck, await smallPages(1), { signal: cancel.signal }),
     ).rejects.toMatchObject({ code: 'cancelled' });

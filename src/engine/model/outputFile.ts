@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { carriedKindSchema, privacyLevelSchema } from './privacy';
+import { count, id, path, rect } from './storedValues';
+
+const noteSchema = z.enum([
+  'alreadyOptimal',
+  'exactPixels',
+  'reduced',
+  'firstFrame',
+  'whiteBackground',
+  'fromHeic',
+  'padded',
+  'pngToJpeg',
+  'fewColours',
+  'textTooSmall',
+]);
+
+export const outputFileSchema = z.object({
+  id,
+  jobId: id,
+  /** Null for a ZIP or a PDF. */
+  sourceId: id.nullable(),
+  uri: path,
+  /** The system removed the file. */
+  gone: z.boolean().default(false),
+  /** A retry is to replace it, and it stays until that has passed. */
+  outdated: z.boolean().default(false),
+  name: z.string(),
+  /** It was numbered, as another output has its name. */
+  renamed: z.boolean(),
+  mime: z.string(),
+  bytes: count,
+  width: count.nullable(),
+  height: count.nullable(),
+  /**
+   * The part of the edited source that it shows, in fractions; null for all of
+   * it. White added around the picture lies outside 0 to 1.
+   */
+  region: rect.nullable().default(null),
+  /** The level that it was made and checked at. */
+  privacy: privacyLevelSchema,
+  carried: z.array(carriedKindSchema),
+  targetMet: z.boolean().nullable(),
+  savedTo: z.enum(['none', 'gallery', 'files']),
+  notes: z.array(noteSchema),
+});
+
+export type OutputFile = z.infer<typeof outputFileSchema>;
+export type OutputNote = z.infer<typeof noteSchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import type { Size } from '../picture';
+import type { NumberRule } from '../typedNumber';
+import { privacyLevelSchema } from './privacy';
+
+export const qualityRange = { min: 10, max: 100 } as const;
+
+export const numberRules = {
+  targetKB: { min: 10, max: 10_000, unit: 'KB' },
+  wholeKB: { min: 10, max: 25_000, unit: 'KB' },
+  longestPx: { min: 100, max: limits.side, unit: 'px' },
+  side: { min: 1, max: limits.side, unit: 'px' },
+  marginMm: { min: 0, max: 20, unit: 'mm' },
+} as const satisfies Record<string, NumberRule>;
+
+export const wholeNumberIn = (range: { min: number; max: number }): z.ZodInt =>
+  z.int().min(range.min).max(range.max);
+
+export const jobSettingsSchema = z.object({
+  id: z.string(),
+  mode: z.enum(['quality', 'target']),
+  quality: wholeNumberIn(qualityRange),
+  /** At 1,000 bytes a KB. Null in Quality mode. */
+  targetKB: wholeNumberIn(numberRules.wholeKB).nullable(),
+  /** At 1,024 bytes a KB, over the same scope as the target. */
+  minKB: z.int().positive().nullable().default(null),
+  /** `whole` is the ZIP, the PDF, or all separate files together. */
+  targetScope: z.enum(['each', 'whole']),
+  format: z.enum(['auto', 'keep', 'jpeg', 'webp']),
+  resize: z.enum(['auto', 'none', 'longest', 'exact']),
+  longestPx: wholeNumberIn(numberRules.longestPx).nullable(),
+  /** In `unit`; `exactSize` gives them in pixels. */
+  width: z.number().positive().nullable(),
+  height: z.number().positive().nullable(),
+  unit: z.enum(['px', 'mm']).default('px'),
+  /** The density that is written into the file. */
+  dpi: z.int().positive().nullable().default(null),
+  lockRatio: z.boolean(),
+  /** How a picture fills an exact size of another shape; `pad` adds white. */
+  fit: z.enum(['crop', 'pad', 'stretch']),
+  /** What a preset expects in the picture, which guides its framing. */
+  subject: z.enum(['any', 'portrait', 'signature']).default('any'),
+  paper: z.enum(['original', 'white', 'bw']).default('original'),
+  enhance: z.boolean(),
+  privacy: privacyLevelSchema,
+  keepPixels: z.boolean(),
+  output: z.enum(['files', 'zip', 'pdf']),
+  pageSize: z.enum(['a4', 'letter', 'fit']),
+  marginMm: wholeNumberIn(numberRules.marginMm),
+});
+
+export type JobSettings = z.infer<typeof jobSettingsSchema>;
+
+export type ChosenSettings = Omit<JobSettings, 'id'>;
+
+const mmPerInch = 25.4;
+
+/** The exact size in pixels, or null where none is asked for. */
+export const exactSize = ({
+  resize,
+  width,
+  height,
+  unit,
+  dpi,
+}: Pick<
+  JobSettings,
+  'resize' | 'width' | 'height' | 'unit' | 'dpi'
+>): Size | null => {
+  if (resize !== 'exact' || !width || !height) return null;
+  const scale = unit === 'mm' && dpi ? dpi / mmPerInch : 1;
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+};

@@ -1,0 +1,19 @@
+import type { Rect, Size } from '../picture';
+
+/** Lengths are in points, from the top left of the page. */
+export interface PdfPage {
+  /** An upright JPEG. */
+  path: string;
+  page: Size;
+  image: Rect;
+}
+
+export interface PdfRenderer {
+  /** How many pages one call may be given. */
+  readonly pagesPerBatch: number;
+  /**
+   * Draws a batch of pages of one size. Blank pages may follow them, and a sheet
+   * may be larger than its page: the engine cuts it from the top left.
+   */
+  render(batch: PdfPage[]): Promise<Uint8Array>;
+}

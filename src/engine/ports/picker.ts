@@ -1,0 +1,16 @@
+export interface PickedFile {
+  name: string | null;
+  bytes: number;
+  /** Puts the picked bytes at this path; the user's original is not touched. */
+  keepAt(path: string): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface Picker {
+  /** Empty when dismissed. A device may return more than the limit. */
+  pick(limit: number): Promise<PickedFile[]>;
+  /** A pick that ended while the system had closed the app. */
+  recover(): Promise<PickedFile[]>;
+  accessIsLimited(): Promise<boolean>;
+  manageAccess(): Promise<void>;
+}
