@@ -1,12 +1,10 @@
 import { FileMode, type File } from 'expo-file-system';
+import { nextTurn } from '@/engine/nextTurn';
 import type { FileWriter } from '@/engine/ports';
 import { onDisk } from './onDisk';
 
-// Writes block JavaScript, and a timer can cost a whole frame.
+// Writes block JavaScript, and a pause can cost a whole frame.
 const bytesBetweenPauses = 2_000_000;
-
-const letTimersRun = (): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve));
 
 export const fileWriter = (file: File): FileWriter => {
   // iOS opens only a file that exists.
@@ -18,7 +16,7 @@ export const fileWriter = (file: File): FileWriter => {
   const write = async (chunk: Uint8Array): Promise<void> => {
     for (let at = 0; at < chunk.length;) {
       if (untilPause === 0) {
-        await letTimersRun();
+        await nextTurn();
         untilPause = bytesBetweenPauses;
       }
       const length = Math.min(untilPause, chunk.length - at);

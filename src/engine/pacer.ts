@@ -1,4 +1,5 @@
 import { throwIfCancelled } from './failure';
+import { nextTurn } from './nextTurn';
 
 const sliceMs = 12;
 
@@ -6,9 +7,8 @@ const sliceMs = 12;
 export type YieldToUi = () => Promise<void>;
 
 /**
- * Lets timers, touches and drawing in between slices of work, which promises
- * and React Native's setImmediate do not. The timer is set when a slice starts,
- * so its minimum delay has passed by the time that it is waited for.
+ * Gives the screen a turn between slices of work. The turn is asked for when a
+ * slice starts, so a timer's minimum delay has passed once it is waited for.
  */
 export const createPacer = (signal: AbortSignal): YieldToUi => {
   let turn: Promise<void> | null = null;
@@ -18,11 +18,8 @@ export const createPacer = (signal: AbortSignal): YieldToUi => {
     throwIfCancelled(signal);
     if (turn) return;
     sliceStart = performance.now();
-    turn = new Promise((resolve) => {
-      setTimeout(() => {
-        turn = null;
-        resolve();
-      }, 0);
+    turn = nextTurn().then(() => {
+      turn = null;
     });
   };
 };

@@ -1,3 +1,7 @@
+import { isAndroid, phone } from './phone';
+
+const frameMs = 16;
+
 const pending = new Map<NodeJS.Timeout, { dueAt: number; ring(): void }>();
 
 /** Timers stay real, but can be stopped or rung early. */
@@ -12,10 +16,17 @@ export const watchTimers = () => {
       clearTimeout(timer);
       callback(...args);
     };
-    const timer = start(ring, ms);
+    // Android holds a timer back until the app is in front again.
+    const ringInFront = () =>
+      isAndroid && phone.inBackground && pending.has(timer)
+        ? start(ringInFront, frameMs)
+        : pending.has(timer) && ring();
+    const timer = start(ringInFront, ms);
     pending.set(timer, { dueAt: Date.now() + ms, ring });
     return timer;
   };
+  // React Native's scheduler runs these without a frame.
+  globalThis.requestIdleCallback = (callback) => start(callback);
 };
 
 export const stopTimers = () => [...pending.keys()].forEach(clearTimeout);

@@ -17,6 +17,8 @@ const freshState = () => ({
   picks: [] as (string | Seen)[][],
   /** A pick that ended while Android had closed the app. */
   pendingPick: null as (string | Seen)[] | null,
+  /** They have gone to another app. */
+  inBackground: false,
   choosesFolder: true,
   allowsGallery: true,
   photoAccess: 'none' as 'none' | 'limited' | 'all',
