@@ -42,7 +42,8 @@ const capture = async (view: CameraView): Promise<Shot> => {
   const { uri } = await onDisk(() =>
     inTurn(() => view.takePictureAsync({ quality: 0.92 })),
   );
-  const file = pickedFile(uri, null);
+  // A page that could not be stored is kept again from the same shot.
+  const file = pickedFile(uri, null, 'copy');
   try {
     const raster = rasterOf(await renderRef(uri), false);
     return { file, uri, raster, close: () => file.discard() };

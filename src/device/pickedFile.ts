@@ -8,8 +8,12 @@ import {
 } from './cacheFolders';
 import { onDisk } from './onDisk';
 
-/** A file that the picker or the camera left in the cache. */
-export const pickedFile = (uri: string, name: string | null): PickedFile => {
+/** A file that the picker, the camera or a share left in the cache. */
+export const pickedFile = (
+  uri: string,
+  name: string | null,
+  keptBy: 'move' | 'copy' = 'move',
+): PickedFile => {
   // For a type that it cannot tell, Android's picker gives the original itself.
   const isOurCopy = uri.startsWith('file:');
   // Moving changes a File's address, so each use makes its own.
@@ -22,9 +26,7 @@ export const pickedFile = (uri: string, name: string | null): PickedFile => {
       onDisk(() => {
         const file = existing(source());
         const target = withFolderMade(fileAt(path));
-        return isOurCopy
-          ? file.move(target, { overwrite: true })
-          : file.copy(target, { overwrite: true });
+        return file[isOurCopy ? keptBy : 'copy'](target, { overwrite: true });
       }),
     async discard() {
       if (isOurCopy) deleteIfPresent(source());
