@@ -1,6 +1,6 @@
 import { Failure, isFailure, reasonOf } from '../failure';
 import { extensionOf, jobFile } from '../model/paths';
-import { noEdit } from '../model/sourceItem';
+import { isEdited, noEdit } from '../model/sourceItem';
 import type { PictureEdit, SourceImage, SourceItem } from '../model/sourceItem';
 import { limits } from '../limits';
 import { hasLocation, inspectImage, keepOnlyPicture } from '../metadata';
@@ -9,6 +9,7 @@ import type { ImageFacts } from '../picture';
 import type { Device, PickedFile } from '../ports';
 import { editedSize } from '../raster/editedSize';
 import { formatBytes } from '../units';
+import { assertComplete } from './assertComplete';
 import { makeThumbnail } from './thumbnail';
 
 /** A picked photo, or a captured page with its corners. */
@@ -53,7 +54,10 @@ const keptPicture = async (
   const picture = { uri, facts, ...edit, ...editedSize(facts, edit) };
   return {
     ...picture,
-    ...(await makeThumbnail(device, picture, bytes, pathFor)),
+    ...(await makeThumbnail(device, picture, pathFor, async (raster) => {
+      if (facts.format === 'jpeg' && !isEdited(edit))
+        await assertComplete(device.codec, raster, facts, bytes);
+    })),
     mime: `image/${facts.format}`,
     bytes: bytes.length,
     pictureBytes:

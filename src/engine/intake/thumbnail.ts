@@ -5,8 +5,7 @@ import type { Picture, SourceImage } from '../model/sourceItem';
 import { keepOnlyPicture } from '../metadata';
 import { boundSize, longestSide } from '../picture';
 import type { Size } from '../picture';
-import type { Device } from '../ports';
-import { assertComplete } from './assertComplete';
+import type { Device, Raster } from '../ports';
 
 const thumbnailSide = 400;
 
@@ -14,8 +13,8 @@ const thumbnailSide = 400;
 export const makeThumbnail = async (
   device: Device,
   picture: Picture & Size,
-  source: Uint8Array,
   pathFor: (extension: string) => string,
+  examine?: (decoded: Raster) => Promise<void>,
 ): Promise<Pick<SourceImage, 'thumbnail' | 'transparent' | 'probe'>> => {
   const { codec, files } = device;
   const size = boundSize(picture, thumbnailSide);
@@ -26,9 +25,7 @@ export const makeThumbnail = async (
   });
   const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
   const small = await consume(decoded, async (raster) => {
-    if (picture.facts.format === 'jpeg' && !picture.corners) {
-      await assertComplete(codec, raster, picture.facts, source);
-    }
+    await examine?.(raster);
     return codec.resize(raster, size);
   });
 

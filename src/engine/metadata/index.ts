@@ -1,11 +1,16 @@
 export { portableExif, withExif } from './carryExif';
 export { assertNothingPrivate } from './check/assertNothingPrivate';
+export { checkStored } from './check/checkStored';
+export { cleanOriginal } from './cleanOriginal';
+export { withDensity } from './density';
 export type { Kept } from './findings/describeKept';
 export { describeKept } from './findings/describeKept';
 export type { Finding } from './findings/describeMetadata';
 export { describeMetadata } from './findings/describeMetadata';
 export { hasLocation } from './findings/position';
+export { fitsInPdf } from './fitsInPdf';
 export { inspectImage } from './inspectImage';
 export { jpegScanIsComplete } from './jpegScanIsComplete';
 export { keepOnlyPicture } from './keepOnlyPicture';
+export { padTo } from './padding';
 export { sniffFormat } from './sniff';

@@ -133,6 +133,13 @@ test('the check shares no reader or list with the filter', () => {
       readFileSync(`${folder}/${file}`, 'utf8').match(/'\.\.\/[^']+'/g) ?? [],
   );
   expect(new Set(imports)).toEqual(
-    new Set(["'../../failure'", "'../bytes'", "'../inflate'"]),
+    new Set([
+      "'../../failure'",
+      "'../../model/privacy'",
+      "'../../pacer'",
+      "'../bytes'",
+      "'../inflate'",
+      "'../steps'",
+    ]),
   );
 });

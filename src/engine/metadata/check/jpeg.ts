@@ -1,6 +1,7 @@
-import { hasText, join, sum } from '../bytes';
+import { hasText, isZero, join, sum } from '../bytes';
+import type { Allowed } from './allowed';
+import { densityFound, paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
-import { checkExif } from './exif';
 import { checkProfile, profileFound } from './profile';
 
 const frameMarkers = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
@@ -35,7 +36,20 @@ const checkChannels = (body: Cursor, bytesEach: number): void => {
   body.take(count * bytesEach);
 };
 
-const checkSegment = (marker: number, bytes: Uint8Array): void => {
+const checkJfif = (body: Cursor, { dpi }: Allowed): void => {
+  body.literal('JFIF\0\x01\x01');
+  const density =
+    dpi === null ? [0, 1, 1] : [1, Math.round(dpi), Math.round(dpi)];
+  const stated = [body.number(1), body.number(2), body.number(2)];
+  demand(stated.join() === density.join(), densityFound);
+  body.zeros(2);
+};
+
+const checkSegment = (
+  marker: number,
+  bytes: Uint8Array,
+  allowed: Allowed,
+): void => {
   const body = new Cursor(
     bytes,
     marker === 0xe0
@@ -53,12 +67,14 @@ const checkSegment = (marker: number, bytes: Uint8Array): void => {
   } else if (marker === 0xdd) {
     body.take(2);
   } else if (marker === 0xe0) {
-    body.literal('JFIF\0\x01\x01\0\0\x01\0\x01\0\0');
+    checkJfif(body, allowed);
   } else if (marker === 0xee) {
     body.literal('Adobe\0\x64\0\0\0\0');
     body.demand(body.number(1) <= 2);
   } else if (marker === 0xe1 && hasText(bytes, 'Exif\0\0')) {
-    checkExif(body.rest().subarray(6));
+    allowed.checkExif(body.rest().subarray(6));
+  } else if (marker === 0xef && allowed.padded) {
+    demand(isZero(body.rest()), paddingFound);
   } else {
     throw leak(strangers[marker] ?? 'an unknown block');
   }
@@ -76,7 +92,7 @@ const codedLength = (bytes: Uint8Array, from: number): number => {
   return at - from;
 };
 
-export const checkJpeg = (file: Cursor): void => {
+export const checkJpeg = (file: Cursor, allowed: Allowed): void => {
   file.literal('\xff\xd8');
   const profile: Uint8Array[] = [];
   const seen = new Set<number>();
@@ -89,9 +105,11 @@ export const checkJpeg = (file: Cursor): void => {
       profile.push(body.subarray(12));
       continue;
     }
-    checkSegment(marker, body);
+    checkSegment(marker, body, allowed);
     const kind = frameMarkers.includes(marker) ? 0xc0 : marker;
-    file.demand(!seen.has(kind) || (kind > 0xc0 && kind < 0xe0));
+    file.demand(
+      !seen.has(kind) || (kind > 0xc0 && kind < 0xe0) || kind === 0xef,
+    );
     seen.add(kind);
     if (marker === 0xda) {
       file.demand(seen.has(0xc0));
@@ -99,6 +117,7 @@ export const checkJpeg = (file: Cursor): void => {
     }
   }
   file.demand(seen.has(0xda));
+  demand(allowed.dpi === null || seen.has(0xe0), 'no print density');
   profile.forEach((part, index) =>
     demand(part[0] === index + 1 && part[1] === profile.length, profileFound),
   );

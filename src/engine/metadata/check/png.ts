@@ -1,9 +1,10 @@
 import { buf as crc32 } from 'crc-32';
 import { zlibSync } from 'fflate';
-import { bufferOf, u8 } from '../bytes';
+import { bufferOf, isZero, u8 } from '../bytes';
 import { inflate } from '../inflate';
+import type { Allowed } from './allowed';
+import { densityFound, paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
-import { checkExif } from './exif';
 import { checkProfile, profileFound } from './profile';
 
 const exactLengths = new Map([
@@ -36,17 +37,29 @@ const checkPackedProfile = (data: Uint8Array): void => {
   chunk.demand(bufferOf(zlibSync(icc, { level: 9 })).equals(bufferOf(packed)));
 };
 
+const checkDensity = (data: Uint8Array, { dpi }: Allowed): void => {
+  const chunk = new Cursor(data, densityFound);
+  const perMetre = dpi && Math.round(dpi / 0.0254);
+  chunk.demand(chunk.number(4) === perMetre && chunk.number(4) === perMetre);
+  chunk.literal('\x01');
+  chunk.finish();
+};
+
 const checkChunk = (
   type: string,
   data: Uint8Array,
   earlier: Map<string, Uint8Array>,
+  allowed: Allowed,
 ): void => {
   const { length } = data;
   const colourType = u8(earlier.get('IHDR') ?? data, 9);
   const fits = (holds: boolean): void =>
     demand(holds, "extra bytes in the picture's header");
   if (exactLengths.has(type)) fits(length === exactLengths.get(type));
-  else if (type === 'eXIf') checkExif(data);
+  else if (type === 'eXIf') allowed.checkExif(data);
+  else if (type === 'pHYs') checkDensity(data, allowed);
+  else if (type === 'paDd' && allowed.padded)
+    demand(isZero(data), paddingFound);
   else if (type === 'iCCP') checkPackedProfile(data);
   else if (type === 'PLTE') {
     fits(colourType === 3 && length <= 768 && length % 3 === 0);
@@ -62,7 +75,7 @@ const checkChunk = (
   }
 };
 
-export const checkPng = (file: Cursor): void => {
+export const checkPng = (file: Cursor, allowed: Allowed): void => {
   file.literal('\x89PNG\r\n\x1a\n');
   const earlier = new Map<string, Uint8Array>();
   while (!earlier.has('IEND')) {
@@ -70,7 +83,7 @@ export const checkPng = (file: Cursor): void => {
     const start = file.at;
     const type = file.text(4);
     const data = file.take(length);
-    checkChunk(type, data, earlier);
+    checkChunk(type, data, earlier, allowed);
     const checksum = crc32(file.bytes.subarray(start, file.at)) >>> 0;
     file.demand(checksum === file.number(4));
     file.demand(earlier.has('IHDR') || type === 'IHDR');
@@ -78,4 +91,5 @@ export const checkPng = (file: Cursor): void => {
     earlier.set(type, data);
   }
   file.demand(earlier.has('IDAT'));
+  demand(allowed.dpi === null || earlier.has('pHYs'), 'no print density');
 };

@@ -1,11 +1,17 @@
-import { hasText } from '../bytes';
+import { hasText, isZero } from '../bytes';
+import type { Allowed } from './allowed';
+import { paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
-import { checkExif } from './exif';
 import { checkProfile } from './profile';
 
-const padding = "extra bytes in the picture's header";
+const surplus = "extra bytes in the picture's header";
 
-const checkChunk = (type: string, body: Cursor, nested: boolean): void => {
+const checkChunk = (
+  type: string,
+  body: Cursor,
+  nested: boolean,
+  allowed: Allowed,
+): void => {
   if (type === 'VP8X') {
     body.demand((body.number(1) & ~0x3a) === 0);
     body.zeros(3);
@@ -15,7 +21,10 @@ const checkChunk = (type: string, body: Cursor, nested: boolean): void => {
   } else if (type === 'ANMF' && !nested) {
     body.take(15);
     body.demand(body.number(1) <= 3);
-    demand(/^((ALPH)?VP8 |VP8L)$/.test(checkChunks(body, true)), padding);
+    demand(
+      /^((ALPH)?VP8 |VP8L)$/.test(checkChunks(body, true, allowed)),
+      surplus,
+    );
   } else if (type === 'VP8 ') {
     body.demand(hasText(body.rest(), '\x9d\x01\x2a', 3));
   } else if (type === 'VP8L') {
@@ -25,7 +34,9 @@ const checkChunk = (type: string, body: Cursor, nested: boolean): void => {
   } else if (type === 'ICCP') {
     checkProfile(body.rest());
   } else if (type === 'EXIF') {
-    checkExif(body.rest());
+    allowed.checkExif(body.rest());
+  } else if (type === 'JUNK' && allowed.padded) {
+    demand(isZero(body.rest()), paddingFound);
   } else {
     throw leak(type === 'XMP ' ? 'XMP data' : 'an unknown block');
   }
@@ -33,23 +44,31 @@ const checkChunk = (type: string, body: Cursor, nested: boolean): void => {
 };
 
 /** Checks each chunk, and gives their types in order. */
-const checkChunks = (list: Cursor, nested: boolean): string => {
+const checkChunks = (
+  list: Cursor,
+  nested: boolean,
+  allowed: Allowed,
+): string => {
   let types = '';
   while (!list.done) {
     const type = list.text(4);
     const length = list.littleNumber(4);
-    checkChunk(type, new Cursor(list.take(length), padding), nested);
+    checkChunk(type, new Cursor(list.take(length), surplus), nested, allowed);
     list.zeros(length % 2);
     if (type !== 'ANMF' || !types.endsWith(type)) types += type;
   }
   return types;
 };
 
-const layout = /^(VP8[ L]|VP8X(ICCP)?(ANIMANMF|(ALPH)?VP8 |VP8L)(EXIF)?)$/;
+const layout =
+  /^(VP8[ L]|VP8X(ICCP)?(ANIMANMF|(ALPH)?VP8 |VP8L)(EXIF)?(JUNK)?)$/;
 
-export const checkWebp = (file: Cursor): void => {
+export const checkWebp = (file: Cursor, allowed: Allowed): void => {
   file.literal('RIFF');
-  const list = new Cursor(file.take(file.littleNumber(4)), padding);
+  const list = new Cursor(file.take(file.littleNumber(4)), surplus);
   list.literal('WEBP');
-  demand(layout.test(checkChunks(list, false)), 'blocks that draw nothing');
+  demand(
+    layout.test(checkChunks(list, false, allowed)),
+    'blocks that draw nothing',
+  );
 };

@@ -6,10 +6,16 @@ import { isFrame } from './frame';
 import { jpegProfile } from './inspect';
 import type { Jpeg } from './read';
 import { leadingSegments, readJpeg } from './read';
-import { markers, payloads, profilePrefix, writeSegment } from './segments';
+import {
+  jfifSegment,
+  markers,
+  payloads,
+  profilePrefix,
+  writeSegment,
+} from './segments';
 import { arithmeticTables, huffmanTables, quantisationTables } from './tables';
 
-const jfif = writeSegment(markers.jfif, 'JFIF\0', [1, 1, 0, 0, 1, 0, 1, 0, 0]);
+const jfif = jfifSegment();
 
 const profilePartLength = 65519;
 

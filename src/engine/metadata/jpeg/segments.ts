@@ -16,6 +16,7 @@ export const markers = {
   jumbf: 0xeb,
   photoshop: 0xed,
   adobe: 0xee,
+  padding: 0xef,
   comment: 0xfe,
 } as const;
 
@@ -77,3 +78,17 @@ export const writeSegment = (marker: number, ...body: Piece[]): Piece[] => [
   [0xff, marker, ...bigEndian(lengthOf(body) + 2, 2)],
   ...body,
 ];
+
+/** With no thumbnail. Without a density it says only that pixels are square. */
+export const jfifSegment = (dpi?: number): Piece[] => {
+  const density = bigEndian(dpi ?? 1, 2);
+  const unit = dpi === undefined ? 0 : 1;
+  return writeSegment(
+    markers.jfif,
+    'JFIF\0',
+    [1, 1, unit],
+    density,
+    density,
+    [0, 0],
+  );
+};

@@ -5,6 +5,8 @@ import { cutOff, damaged } from '../refusals';
 
 export const pngSignature = '\x89PNG\r\n\x1a\n';
 
+export const pngHeaderEnd = 33;
+
 export interface Chunk {
   type: string;
   data: Uint8Array;

@@ -15,13 +15,14 @@ const bitmapChunks = ({ coded, alphaPlane, placement }: Bitmap): Piece[] => {
 };
 
 /** Writes the extended header only where the picture cannot do without it. */
-export const writeWebp = (webp: Webp): Uint8Array => {
+export const writeWebp = (webp: Webp, padding?: Uint8Array): Uint8Array => {
   const { hasAlpha, playback, bitmaps, icc, exif } = webp;
   const features =
     (playback ? flags.animation : 0) |
     (icc ? flags.profile : 0) |
     (exif ? flags.exif : 0);
-  const simple = features === 0 && bitmaps[0]?.codesAlpha === hasAlpha;
+  const simple =
+    !padding && features === 0 && bitmaps[0]?.codesAlpha === hasAlpha;
   const header = writeChunk('VP8X', [
     littleEndian(features | (hasAlpha ? flags.alpha : 0), 4),
     littleEndian(webp.width - 1, 3),
@@ -35,6 +36,7 @@ export const writeWebp = (webp: Webp): Uint8Array => {
       ...(playback ? writeChunk('ANIM', [playback]) : []),
       ...bitmaps.flatMap(bitmapChunks),
       ...(exif ? writeChunk('EXIF', [exif]) : []),
+      ...(padding ? writeChunk('JUNK', [padding]) : []),
     ]),
   );
 };
