@@ -2,11 +2,17 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import type { Size } from '@/engine/picture';
 import type { PdfPage, PdfRenderer } from '@/engine/ports';
-import { deleteIfPresent, existing } from './cacheFolders';
-import { fileAt } from './files';
+import { deleteIfPresent } from './cacheFolders';
 import { onDisk } from './onDisk';
 
 const inch = 72;
+
+/**
+ * The engine puts the real picture in its place. Android cannot print more than
+ * 11 MB of them at once. It has several colours, or WebKit might paint a fill.
+ */
+const standIn =
+  'data:image/jpeg;base64,/9j/2wBDABsSFBcUERsXFhceHBsgKEIrKCUlKFE6PTBCYFVlZF9VXVtqeJmBanGQc1tdhbWGkJ6jq62rZ4C8ybqmx5moq6T/2wBDARweHigjKE4rK06kbl1upKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKT/wAARCAAQABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAABAX/xAAXEAADAQAAAAAAAAAAAAAAAAAAAwRh/8QAFQEBAQAAAAAAAAAAAAAAAAAAAAH/xAAWEQADAAAAAAAAAAAAAAAAAAAAAwT/2gAMAwEAAhEDEQA/AJqpsGKmwUqbBqpsDHEmoP/Z';
 
 /**
  * Print engines round a sheet to whole points, mils or pixels, and whole inches
@@ -22,27 +28,22 @@ const sheetFor = (batch: PdfPage[]): Size => {
 const style = `@page { margin: 0 } body { margin: 0 }
   div + div { page-break-before: always } img { display: block; width: 100% }`;
 
-const pageHtml = async (
-  { path, image }: PdfPage,
-  sheet: Size,
-): Promise<string> => {
+const pageHtml = ({ image }: PdfPage, sheet: Size): string => {
   // iOS prints a CSS point at another size, so lengths are shares of the width.
   const share = (points: number): string =>
     `${((100 * points) / sheet.width).toFixed(4)}%`;
-  // iOS loads no local file into a page that it prints.
-  const jpeg = await existing(fileAt(path)).base64();
   const box = `padding: ${share(image.y)} 0 0 ${share(image.x)}; width: ${share(image.width)}`;
   const shape = `aspect-ratio: ${image.width} / ${image.height}`;
-  return `<div style="${box}"><img style="${shape}" src="data:image/jpeg;base64,${jpeg}"></div>`;
+  return `<div style="${box}"><img style="${shape}" src="${standIn}"></div>`;
 };
 
 export const pdfRenderer: PdfRenderer = {
-  // A batch is held several times over: as text, as pixels and as a PDF.
-  pagesPerBatch: 4,
+  // Each batch starts a web view, and reports no progress until it ends.
+  pagesPerBatch: 50,
 
   async render(batch) {
     const sheet = sheetFor(batch);
-    const pages = await Promise.all(batch.map((page) => pageHtml(page, sheet)));
+    const pages = batch.map((page) => pageHtml(page, sheet));
     const html = `<!DOCTYPE html><style>${style}</style>${pages.join('')}`;
     const { uri } = await onDisk(() => printToFileAsync({ html, ...sheet }));
     const printed = new File(uri);

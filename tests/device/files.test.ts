@@ -66,3 +66,9 @@ test('a sweep spares what is stored, and after the first what is in use', async 
   await files.sweepTemporaries();
   expect(cacheFiles()).toHaveLength(2);
 });
+
+test('a large write ends while the app is in the background', async () => {
+  phone.inBackground = true;
+  await files.write('large', new Uint8Array(5_000_000));
+  expect(await files.size('large')).toBe(5_000_000);
+}, 10_000);

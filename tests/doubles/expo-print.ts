@@ -5,8 +5,9 @@ import path from 'node:path';
 import { PDFDocument, PDFName } from 'pdf-lib';
 import sharp from 'sharp';
 import { temporaryPlace, uriOf, writeToDisk } from '../phone/disk';
-import { isAndroid } from '../phone/phone';
+import { isAndroid, phone } from '../phone/phone';
 
+const longestAddress = 20 * 2 ** 20;
 const inlineJpeg = /data:image\/jpeg;base64,([^"]+)/g;
 
 /** iOS loads no local file, and may store a picture in a coding of its own. */
@@ -50,7 +51,7 @@ const printWithChromium = (html: string) => {
 
 /** A system adds a blank page, and notes on itself and the time. */
 const withSystemExtras = async (printed: Uint8Array) => {
-  const pdf = await PDFDocument.load(printed);
+  const pdf = await PDFDocument.load(printed, { parseSpeed: Infinity });
   const { context } = pdf;
   const note = context.register(
     context.stream('<x:xmpmeta>Fictophone 9</x:xmpmeta>', {
@@ -63,7 +64,7 @@ const withSystemExtras = async (printed: Uint8Array) => {
     dict.set(PDFName.of('Metadata'), note);
   const { width, height } = pdf.getPage(0).getSize();
   pdf.addPage([width, height]);
-  return pdf.save({ useObjectStreams: false });
+  return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
 };
 
 export const printToFileAsync = async ({
@@ -71,6 +72,10 @@ export const printToFileAsync = async ({
   width = 612,
   height = 792,
 }) => {
+  // Android's web view takes the page as a base64 address, and drops a longer one.
+  const isTooLong = isAndroid && (html.length * 4) / 3 > longestAddress;
+  // Neither platform notices that its web process was killed.
+  if (isTooLong || phone.printHangs-- > 0) return new Promise(() => {});
   const paper = [width, height]
     .map((points) => `${isAndroid ? Math.trunc(points) : points}pt`)
     .join(' ');

@@ -9,6 +9,9 @@ export interface Seen {
   bytes: Buffer;
 }
 
+/** Without bytes, the sender does not let it be read. */
+export type Shared = { name: string; bytes: Buffer | null };
+
 export const isAndroid = Platform.OS === 'android';
 
 const freshState = () => ({
@@ -17,6 +20,8 @@ const freshState = () => ({
   picks: [] as (string | Seen)[][],
   /** A pick that ended while Android had closed the app. */
   pendingPick: null as (string | Seen)[] | null,
+  /** What another app has shared in; see `shareIntoApp`. */
+  incoming: null as Shared[] | string | null,
   /** They have gone to another app. */
   inBackground: false,
   choosesFolder: true,
@@ -30,6 +35,8 @@ const freshState = () => ({
   /** Android's provider of the chosen folder. `downloads` hides names in addresses. */
   folderProvider: 'externalstorage' as 'externalstorage' | 'downloads',
   hasPdfViewer: true,
+  /** How many of the next prints never answer. */
+  printHangs: 0,
   /** Bytes that storage holds in all; see `leaveFree`. */
   capacity: Infinity,
   /** The largest picture that fits in memory. */
@@ -43,6 +50,8 @@ const freshState = () => ({
   shared: [] as Seen[][],
   opened: [] as Seen[],
   clipboard: '',
+  /** Addresses that a library asked the network for. */
+  fetched: [] as string[],
   /** The system's questions, in order. */
   prompts: [] as ('gallery' | 'manageAccess')[],
   decodes: [] as { width: number; height: number }[],
