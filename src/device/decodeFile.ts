@@ -1,25 +1,30 @@
-import { randomUUID } from 'expo-crypto';
-import { Image, type ImageSource } from 'expo-image';
 import type { ImageRef } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { outOfMemory } from '@/engine/failure';
 import { limits } from '@/engine/limits';
-import { longestSide, type Size } from '@/engine/picture';
+import {
+  boundSize,
+  longestSide,
+  pixelCount,
+  type Size,
+} from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
-import { renderRef } from './rasters';
+import { decodeWithin } from './decodeWithin';
+import { renderRef, scaledRef } from './rasters';
 
-const cacheWriteMs = 2000;
 const probeSide = 64;
+// Halving twice evens out most of what skipping has broken.
+const hugeOversampling = 4;
 
 /**
  * Decoders reduce by powers of two almost for free, which leaves one resampling
  * for later. Past the app's longest side, memory matters more.
  */
-const sideToDecode = (whole: Size, atLeast: Size): number => {
-  const longest = longestSide(whole);
+const sideToKeep = ({ facts, atLeast }: DecodeRequest): number => {
+  const longest = longestSide(facts);
   const needed = Math.max(
-    Math.ceil((atLeast.width * longest) / whole.width),
-    Math.ceil((atLeast.height * longest) / whole.height),
+    Math.ceil((atLeast.width * longest) / facts.width),
+    Math.ceil((atLeast.height * longest) / facts.height),
   );
   const reduction = 2 ** Math.max(0, Math.floor(Math.log2(longest / needed)));
   return Math.max(
@@ -28,40 +33,39 @@ const sideToDecode = (whole: Size, atLeast: Size): number => {
   );
 };
 
-/**
- * The loader caches by address, and a path can hold another picture by now.
- * Android ignores a file's cache key, and opens it by its path alone.
- */
-const uncached = (uri: string): ImageSource =>
-  Platform.OS === 'android'
-    ? { uri: `${uri}?decode=${randomUUID()}` }
-    : { uri, cacheKey: randomUUID() };
-
-const decodeWithin = async (uri: string, side: number): Promise<ImageRef> => {
-  try {
-    const image = await Image.loadAsync(uncached(uri), {
-      maxWidth: side,
-      maxHeight: side,
-    });
-    return await renderRef(image).finally(() => image.release());
-  } finally {
-    // It copies the photo to its disk cache only after it has answered.
-    setTimeout(() => void Image.clearDiskCache(), cacheWriteMs);
-  }
+/** Android reduces only a JPEG properly: of the others it skips rows and columns. */
+const sideToDecode = (request: DecodeRequest): number => {
+  const { facts } = request;
+  const side = sideToKeep(request);
+  if (Platform.OS !== 'android' || facts.format === 'jpeg') return side;
+  if (pixelCount(facts) <= limits.hugePixels) return longestSide(facts);
+  return Math.max(side, Math.min(hugeOversampling * side, limits.side));
 };
+
+/** The most pixels that a decode holds on its way. */
+export const decodedSize = (request: DecodeRequest): Size =>
+  boundSize(request.facts, sideToDecode(request));
+
+const reducedTo = async (ref: ImageRef, side: number): Promise<ImageRef> =>
+  longestSide(ref) <= side
+    ? ref
+    : scaledRef(ref, boundSize(ref, side)).finally(() => ref.release());
 
 export const decodeFile = async (
   uri: string,
-  { facts, atLeast }: DecodeRequest,
+  request: DecodeRequest,
 ): Promise<ImageRef> => {
+  const { facts } = request;
   // Android's bounded loader gives an animation as something other than a bitmap.
   if (facts.animated) return renderRef(uri);
-  const side = sideToDecode(facts, atLeast);
-  if (side < longestSide(facts)) return decodeWithin(uri, side);
+  const [side, kept] = [sideToDecode(request), sideToKeep(request)];
+  const longest = longestSide(facts);
+  if (side < longest) return reducedTo(await decodeWithin(uri, side), kept);
   try {
-    return await renderRef(uri);
+    return await reducedTo(await renderRef(uri), kept);
   } catch {
     // Android reports no cause. A file that decodes small was short of memory.
+    if (kept < longest) return decodeWithin(uri, kept);
     (await decodeWithin(uri, probeSide)).release();
     throw outOfMemory();
   }

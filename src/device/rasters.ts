@@ -3,7 +3,9 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator';
+import type { Size } from '@/engine/picture';
 import type { Raster } from '@/engine/ports';
+import { scaleTo } from './imageEdits';
 
 const refs = new WeakMap<Raster, ImageRef>();
 
@@ -40,3 +42,6 @@ export const renderRef = async (
     context.release();
   }
 };
+
+export const scaledRef = (ref: ImageRef, size: Size): Promise<ImageRef> =>
+  renderRef(ref, (context) => scaleTo(context, ref, size));

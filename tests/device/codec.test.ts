@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
-import { asyncProperty, assert, integer } from 'fast-check';
+import { asyncProperty, assert, constantFrom, integer } from 'fast-check';
 import sharp from 'sharp';
 import { codec } from '@/device/codec';
 import { files } from '@/device/files';
+import { inLane } from '@/device/lanes';
 import { inspectImage } from '@/engine/metadata';
 import { boundSize, imageFormats } from '@/engine/picture';
 import { cacheFiles, leaveFree } from '../phone/disk';
@@ -49,14 +50,34 @@ describe('decoding', () => {
         integer({ min: 1, max: 700 }),
         integer({ min: 1, max: 700 }),
         integer({ min: 1, max: 700 }),
-        async (width, height, side) => {
-          const raster = await decode(flatPicture(width, height).png(), side);
+        constantFrom('jpeg', 'png'),
+        async (width, height, side, format) => {
+          const raster = await decode(
+            flatPicture(width, height)[format](),
+            side,
+          );
           const asked = boundSize({ width, height }, side);
           return raster.width >= asked.width && raster.height >= asked.height;
         },
       ),
       { numRuns: 40 },
     ));
+
+  test('a PNG is decoded small even where it does not fit whole', async () => {
+    phone.memoryPixels = 100_000;
+    expect((await decode(flatPicture(800, 600).png(), 200)).width).toBe(200);
+  });
+
+  test('one clear pixel makes a screenshot transparent', async () => {
+    const raw = { width: 1080, height: 2400, channels: 4 };
+    const pixels = Buffer.alloc(1080 * 2400 * 4, 255);
+    const isTransparent = async () =>
+      (await decode(sharp(pixels, { raw }).png(), 400)).mayBeTransparent;
+
+    expect(await isTransparent()).toBe(false);
+    pixels[(1001 * 1080 + 333) * 4 + 3] = 0;
+    expect(await isTransparent()).toBe(true);
+  });
 
   test('an animation gives its first frame', async () => {
     const frames = await Promise.all(
@@ -75,6 +96,25 @@ describe('decoding', () => {
     expect(phone.unreleased.size).toBe(0);
   });
 });
+
+test.each([
+  [4000, 3000, 2],
+  [8000, 6000, 1],
+])(
+  'of %i × %i pixels, %i are worked on at once',
+  async (width, height, most) => {
+    let finish;
+    const finished = new Promise((resolve) => (finish = resolve));
+    const work = jest.fn(() => finished);
+    const all = [1, 2, 3].map(() => inLane({ width, height }, work));
+    await new Promise(setImmediate);
+
+    expect(work).toHaveBeenCalledTimes(most);
+    finish();
+    await Promise.all(all);
+    expect(work).toHaveBeenCalledTimes(3);
+  },
+);
 
 describe('encoding', () => {
   test('every quality reaches the encoder as asked', async () => {

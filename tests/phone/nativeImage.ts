@@ -95,7 +95,15 @@ export const decodePixels = async (
   const { format, icc, xmp, space } = await image.metadata();
   if (format === 'jpeg' || !isAndroid) image.autoOrient();
   if (bounds) {
-    image.resize({ ...bounds, fit: 'inside', withoutEnlargement: true });
+    // Android's decoders reduce all but a JPEG by skipping pixels.
+    const skips = isAndroid && (format !== 'jpeg' || isHeic(bytes));
+    const kernel = skips ? 'nearest' : 'lanczos3';
+    image.resize({
+      ...bounds,
+      kernel,
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
   }
   const pixels = await pixelsOf(image);
   phone.decodes.push({ width: pixels.width, height: pixels.height });

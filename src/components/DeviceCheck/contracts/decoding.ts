@@ -8,16 +8,17 @@ import {
   ensureNear,
   ensureSize,
 } from './ensure';
-import { quadrantsOf } from './looking';
+import { pixelsOf, quadrantsOf } from './looking';
 import {
   asStored,
   colours,
+  grey,
   quadrantsJpeg,
   quadrantsSize,
   sample,
   upright,
 } from './pictures';
-import { readPng } from './png';
+import { drawPng, readPng } from './png';
 
 const redInP3 = [184, 50, 41];
 
@@ -46,6 +47,29 @@ export const decodingContract = contract('Decoding', [
           );
           ensureEqual(await quadrantsOf(bench, raster), quadrants);
         }
+      }
+    },
+  },
+  {
+    title: "A PNG's fine stripes are decoded small as an even grey",
+    async run(bench) {
+      const stripes = drawPng({ width: 256, height: 32 }, (x) =>
+        grey(x % 2 ? 255 : 0),
+      );
+      const size = { width: 32, height: 4 };
+      const raster = await bench.decoded(stripes, size);
+      const small = await bench.hold(bench.codec.resize(raster, size));
+      // Averaging in linear light gives 188.
+      ensureNear((await pixelsOf(bench, small))(16, 2), [155], 45);
+    },
+  },
+  {
+    title: 'An alpha channel that is all opaque is not transparency',
+    async run({ decoded }) {
+      const screenshot = drawPng({ width: 540, height: 97 }, () => colours.red);
+      for (const atLeast of [undefined, { width: 100, height: 18 }]) {
+        const { mayBeTransparent } = await decoded(screenshot, atLeast);
+        ensure(!mayBeTransparent, 'It would get a white background.');
       }
     },
   },
