@@ -11,6 +11,7 @@ import type {
 } from '@/engine/scan/camera';
 import { onDisk } from './onDisk';
 import { pickedFile } from './pickedFile';
+import { moderatePictureSize } from './pictureSize';
 import { rasterOf, renderRef } from './rasters';
 
 // iOS refuses a picture while it takes another, and Android may never answer.
@@ -59,12 +60,25 @@ const cameraOf = (view: CameraView): Camera => ({
   capture: () => capture(view),
 });
 
+// Setting it restarts the camera, so later viewfinders begin with it.
+let knownSize: string | undefined;
+
+const learnSize = async (view: CameraView): Promise<string | undefined> =>
+  (knownSize ??= await moderatePictureSize(view));
+
 export const Viewfinder = ({
   onReady,
   onProblem,
 }: ViewfinderProps): ReactNode => {
   const view = useRef<CameraView>(null);
   const [allowed, setAllowed] = useState(false);
+  const [pictureSize, setPictureSize] = useState(knownSize);
+
+  const start = (): void => {
+    if (!view.current) return;
+    onReady(cameraOf(view.current));
+    learnSize(view.current).then(setPictureSize, () => {});
+  };
 
   useEffect(() => {
     Permissions.requestCameraPermissionsAsync().then(
@@ -79,8 +93,9 @@ export const Viewfinder = ({
         ref={view}
         style={StyleSheet.absoluteFill}
         ratio="4:3"
+        pictureSize={pictureSize}
         animateShutter={false}
-        onCameraReady={() => view.current && onReady(cameraOf(view.current))}
+        onCameraReady={start}
         onMountError={() => onProblem('failed')}
       />
     )

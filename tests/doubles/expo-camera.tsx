@@ -11,6 +11,10 @@ const freshState = () => ({
   /** The JPEG that the lens sees; without one, taking a picture fails. */
   scene: null as Buffer | null,
   shutterSounds: 0,
+  /** What Android's camera lists. */
+  sizes: ['8160x6120', '4080x3060', '3840x2160', '3264x2448', '1920x1440'],
+  /** The size that the last picture was asked for in. */
+  pictureSize: undefined as string | undefined,
 });
 
 // It outlives jest.resetModules, like the rest of the phone.
@@ -27,6 +31,7 @@ export const Camera = {
 };
 
 export class CameraView extends Component<{
+  pictureSize?: string;
   onCameraReady(): void;
   onMountError(error: { message: string }): void;
 }> {
@@ -44,6 +49,11 @@ export class CameraView extends Component<{
     );
   }
 
+  async getAvailablePictureSizesAsync() {
+    if (!isAndroid) return ['3840x2160', '1920x1080', 'Photo'];
+    return this.bound ? lens.sizes : [];
+  }
+
   async takePictureAsync({ pictureRef = false, shutterSound = true }) {
     if (isAndroid && !this.bound) return new Promise(() => {});
     if (!isAndroid && (!this.bound || this.taking)) {
@@ -51,6 +61,7 @@ export class CameraView extends Component<{
     }
     const { scene } = lens;
     if (!scene) throw new Error('Image could not be captured');
+    lens.pictureSize = this.props.pictureSize;
     this.taking = true;
     const pixels = await decodePixels(scene);
     this.taking = false;
