@@ -28,6 +28,9 @@ test('the patches are applied', () => {
       '@react-native-ml-kit/text-recognition/RNMLKitTextRecognition.podspec',
     ).match(/GoogleMLKit\/\w+/g),
   ).toEqual(['GoogleMLKit/TextRecognition']);
+  expect(
+    source('@react-native-ml-kit/text-recognition/ios/TextRecognition.m'),
+  ).toContain('lang.languageCode ?: @"und"');
   expect(source('react-native-fast-opencv/ios/FastOpencv.mm')).not.toContain(
     '<React-callinvoker/',
   );
