@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: isDev }],
     [
       'expo-splash-screen',
@@ -71,6 +73,17 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       { photosPermission, savePhotosPermission, granularPermissions: [] },
+    ],
+    // iOS is left out: its extension needs an App Group and a call that Apple discourages.
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['image/*'],
+          multipleShareMimeTypes: ['image/*'],
+        },
+      },
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -3,7 +3,15 @@ import { missingFile } from '@/engine/failure';
 
 const stored = 'Stored';
 const outbox = 'Outbox';
-const ofLibraries = ['ImagePicker', 'ImageManipulator', 'Camera', 'Print'];
+const received = 'Received';
+const ofLibraries = [
+  'ImagePicker',
+  'ImageManipulator',
+  'Camera',
+  'Print',
+  'expo-sharing',
+  received,
+];
 
 export const fileAt = (path: string): File =>
   new File(Paths.cache, stored, path);
@@ -13,6 +21,9 @@ export const folderAt = (path: string): Directory =>
 
 export const outboxFolder = (...below: string[]): Directory =>
   new Directory(Paths.cache, outbox, ...below);
+
+export const receivedFile = (name: string): File =>
+  new File(Paths.cache, received, name);
 
 export const libraryFolders = (): Directory[] =>
   ofLibraries.map((name) => new Directory(Paths.cache, name));

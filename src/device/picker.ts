@@ -12,6 +12,7 @@ import { Platform } from 'react-native';
 import type { PickedFile, Picker } from '@/engine/ports';
 import { onDisk } from './onDisk';
 import { pickedFile } from './pickedFile';
+import { onShared, takeShared } from './sharedFiles';
 
 // Android's picker throws when asked for more.
 const mostOnAndroid = 100;
@@ -40,6 +41,9 @@ export const picker: Picker = {
     const result = await onDisk(getPendingResultAsync);
     return result && 'assets' in result ? pickedFiles(result) : [];
   },
+
+  takeShared,
+  onShared,
 
   // The Android app declares no permission that could be limited.
   accessIsLimited: async () =>

@@ -23,6 +23,8 @@ export const picker: Picker = {
       input.click();
     }),
   recover: () => Promise.resolve([]),
+  takeShared: () => Promise.resolve([]),
+  onShared: () => () => {},
   accessIsLimited: () => Promise.resolve(false),
   manageAccess: () => Promise.resolve(),
 };

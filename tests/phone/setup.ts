@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '../support/seed';
 import { configure } from '@testing-library/react-native/pure';
 import { Buffer } from 'buffer/';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { stopTimers, watchTimers } from './clock';
 import { isAndroid, phone, resetPhone, wipePhone } from './phone';
 
@@ -27,6 +27,9 @@ Object.defineProperty(Platform, 'Version', {
   configurable: true,
   get: () => (isAndroid ? phone.androidApi : '18.0'),
 });
+
+Linking.addEventListener = (type, listener) =>
+  DeviceEventEmitter.addListener(type, listener);
 
 // Hermes gives a part of a Buffer as a plain array, without Buffer's methods.
 Buffer.prototype.subarray = function (start, end) {

@@ -19,6 +19,10 @@ const autolinking = async (command: string, platform = 'android') => {
   return JSON.parse(await run(program, [command, '-p', platform, '--json']));
 };
 
+/** Gradle takes every other Expo module ready-built, whatever its options. */
+export const builtFromSource = async () =>
+  (await autolinking('resolve')).configuration?.buildFromSource;
+
 /** The manifests that Gradle merges into a release, by path. */
 export const libraryManifests = async () => {
   const { modules } = await autolinking('resolve');

@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { libraryManifests, permissionsIn, prebuild } from './nativeProjects';
+import {
+  builtFromSource,
+  libraryManifests,
+  permissionsIn,
+  prebuild,
+} from './nativeProjects';
 
 let generated: (file: string) => string;
 
@@ -38,6 +43,29 @@ describe('Android', () => {
     });
   });
 
+  test('one picture or many can be shared in, and nothing else', () => {
+    const filters = manifest().match(/<intent-filter.*?<\/intent-filter>/gs);
+    const shares = filters
+      .filter((filter) => filter.includes('action.SEND'))
+      .map((filter) => filter.match(/SEND\w*|(?<=mimeType=")[^"]+/g));
+
+    expect(shares).toEqual([
+      ['SEND', 'image/*'],
+      ['SEND_MULTIPLE', 'image/*'],
+    ]);
+    expect(manifest()).toContain('android:launchMode="singleTask"');
+    expect(generated('android/app/src/main/res/values/strings.xml')).toMatch(
+      /"share_into_scheme"[^>]*>imagecompressor</,
+    );
+  });
+
+  test('the camera is built from source, without its barcode scanner', async () => {
+    expect(generated('android/gradle.properties')).toContain(
+      'expo.camera.barcode-scanner-enabled=false',
+    );
+    expect(await builtFromSource()).toEqual(['expo-camera']);
+  });
+
   test('backup is off', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
   });
@@ -65,6 +93,18 @@ describe('iOS', () => {
     expect(
       generated('ios/ImageCompressorScanner.xcodeproj/project.pbxproj'),
     ).toContain('Delete :NSLocalNetworkUsageDescription');
+  });
+
+  test('the app has a scene, without which iOS 27 stops it', () => {
+    expect(plist()).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>\w*ExpoAppSceneDelegate/s,
+    );
+  });
+
+  test('there is no sharing extension', () => {
+    expect(
+      generated('ios/ImageCompressorScanner.xcodeproj/project.pbxproj'),
+    ).not.toContain('app-extension');
   });
 
   test('nothing is shared with iCloud or the Files app', () => {

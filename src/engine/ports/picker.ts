@@ -11,6 +11,10 @@ export interface Picker {
   pick(limit: number): Promise<PickedFile[]>;
   /** A pick that ended while the system had closed the app. */
   recover(): Promise<PickedFile[]>;
+  /** What another app has shared into this one, given once; empty for nothing. */
+  takeShared(): Promise<PickedFile[]>;
+  /** Tells of a share while the app runs. Returns what stops the watch. */
+  onShared(listener: () => void): () => void;
   accessIsLimited(): Promise<boolean>;
   manageAccess(): Promise<void>;
 }
