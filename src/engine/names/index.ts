@@ -1,3 +1,4 @@
+import type { PrivacyLevel } from '../model/privacy';
 import { fitName } from './fitName';
 import { applyPattern } from './pattern';
 import { safeText, visibleText } from './safeText';
@@ -13,14 +14,27 @@ const imageExtensions =
 const stemOf = (name: string): string =>
   visibleText(name).replace(imageExtensions, '');
 
+export interface NameSource {
+  name: string | null;
+  extension: string;
+  position?: number;
+  /** The file's own capture time, as `YYYY-MM-DDTHH:mm:ss`. */
+  takenAt?: string | null;
+}
+
 /** A safe name for each source, in order, distinct on any disk. */
 export const nameOutputs = (
-  sources: { name: string | null; extension: string; position?: number }[],
-  { pattern, dropDates }: { pattern: string; dropDates: boolean },
+  sources: NameSource[],
+  {
+    pattern,
+    dropDates,
+    privacy = dropDates ? 'full' : 'off',
+  }: { pattern: string; privacy?: PrivacyLevel; dropDates?: boolean },
 ): GivenName[] => {
   const wanted = sources.map(({ name, extension, position }, index) => {
     const stem = stemOf(name ?? '');
-    const own = safeText(dropDates ? withoutDates(stem) : stem) || 'photo';
+    const own =
+      safeText(privacy === 'full' ? withoutDates(stem) : stem) || 'photo';
     return {
       stem:
         safeText(applyPattern(stemOf(pattern), own, position ?? index + 1)) ||

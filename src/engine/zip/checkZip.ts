@@ -33,11 +33,22 @@ const readRecord = async (
   };
 };
 
+/** Years from 1980 to seconds in steps of two, packed from the top bit down. */
+const dosTime = (date: Date): number =>
+  (((date.getUTCFullYear() - 1980) << 25) |
+    ((date.getUTCMonth() + 1) << 21) |
+    (date.getUTCDate() << 16) |
+    (date.getUTCHours() << 11) |
+    (date.getUTCMinutes() << 5) |
+    (date.getUTCSeconds() >> 1)) >>>
+  0;
+
 const checkEntry = async (
   work: ZipWork,
   path: string,
-  { name, bytes, headerAt, recordAt }: PlacedEntry,
+  entry: PlacedEntry,
 ): Promise<void> => {
+  const { name, bytes, headerAt, recordAt } = entry;
   const nameLength = nameBytes(name);
   const headerLength = localHeaderBytes + nameLength;
   const recordLength = directoryRecordBytes + nameLength;
@@ -67,6 +78,10 @@ const checkEntry = async (
     header.u32(18) === bytes && header.u32(22) === bytes,
     `“${name}” has the wrong size`,
   );
+  ensure(
+    header.u32(10) === dosTime(work.dateOf(entry)),
+    `“${name}” has the wrong date`,
+  );
 
   let checksum = 0;
   const start = headerAt + headerLength;
@@ -76,7 +91,7 @@ const checkEntry = async (
   ensure(checksum >>> 0 === header.u32(14), `“${name}” is damaged`);
 };
 
-/** Reads the archive back from storage: count, names, sizes and checksums. */
+/** Reads the archive back from storage: count, names, sizes, dates, checksums. */
 export const checkZip = async (
   work: ZipWork,
   { entries, directoryAt, bytes }: ZipLayout,

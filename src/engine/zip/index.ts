@@ -1,5 +1,7 @@
+import type { PrivacyLevel } from '../model/privacy';
 import type { Files } from '../ports';
 import { checkZip } from './checkZip';
+import { entryDates } from './entryDates';
 import type { ZipEntry } from './layout';
 import { createPacer } from '../pacer';
 import { planZip } from './planZip';
@@ -20,7 +22,11 @@ export const packZip = async (
   files: Files,
   entries: ZipEntry[],
   destination: string,
-  { privacy, signal, onProgress }: PackOptions,
+  {
+    privacy,
+    signal,
+    onProgress,
+  }: Omit<PackOptions, 'privacy'> & { privacy: PrivacyLevel | boolean },
 ): Promise<number> => {
   const yieldToUi = createPacer(signal);
   await yieldToUi();
@@ -31,10 +37,11 @@ export const packZip = async (
   const work: ZipWork = {
     files,
     yieldToUi,
+    dateOf: entryDates(privacy === true ? 'full' : privacy || 'off'),
     advance: (bytes) => onProgress((handled += bytes) / (2 * layout.bytes)),
   };
   await writeChecked(files, destination, {
-    write: (writer) => writeZip(work, layout, writer, privacy),
+    write: (writer) => writeZip(work, layout, writer),
     check: (draft) => checkZip(work, layout, draft),
   });
   onProgress(1);

@@ -13,6 +13,8 @@ export const ordinaryFile = 0o100644;
 export interface ZipEntry {
   path: string;
   name: string;
+  /** Local time as `YYYY-MM-DDTHH:mm:ss`. */
+  takenAt?: string | null;
 }
 
 export interface SizedEntry extends ZipEntry {

@@ -26,12 +26,12 @@ export const planZip = async (
     throw new Failure('badOutput', 'Two files in the ZIP have the same name.');
 
   const sized: SizedEntry[] = [];
-  for (const { path, name } of entries) {
+  for (const { path, name, takenAt } of entries) {
     if (safeText(name) !== name)
       throw new Failure('badOutput', `“${name}” is not a safe file name.`);
     const bytes = await files.size(path);
     if (bytes === null) throw missingFile();
-    sized.push({ path, name, bytes });
+    sized.push({ path, name, takenAt, bytes });
   }
 
   const layout = layOutZip(sized);

@@ -1,6 +1,7 @@
 import { Failure } from '../failure';
 import type { Files } from '../ports';
 import type { YieldToUi } from '../pacer';
+import type { EntryDates } from './entryDates';
 
 // Most photos in one call, since each call to a browser's storage is slow.
 export const blockBytes = 1 << 22;
@@ -11,6 +12,7 @@ const sliceBytes = 1 << 16;
 export interface ZipWork {
   files: Files;
   yieldToUi: YieldToUi;
+  dateOf: EntryDates;
   /** Told of each block that has been handled. */
   advance(bytes: number): void;
 }

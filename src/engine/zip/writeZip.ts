@@ -6,24 +6,15 @@ import { loadJsZip } from './loadJsZip';
 import { Outbox } from './outbox';
 import { readSlices, type ZipWork } from './readSlices';
 
-/** jszip writes a date's UTC fields, and readers take them for local time. */
-const entryDate = (privacy: boolean): Date => {
-  if (privacy) return new Date(Date.UTC(1980, 0, 1));
-  const now = new Date();
-  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
-};
-
 export const writeZip = async (
   work: ZipWork,
   layout: ZipLayout,
   writer: FileWriter,
-  privacy: boolean,
 ): Promise<void> => {
   await work.yieldToUi();
   const JSZip = loadJsZip();
   await work.yieldToUi();
   const zip = new JSZip();
-  const date = entryDate(privacy);
 
   // jszip knows each entry by an ASCII key until it encodes the name. Given the
   // name itself, it would add an extra field to "é.jpg" and move "7" to the front.
@@ -31,6 +22,7 @@ export const writeZip = async (
   const inputs = layout.entries.map((entry, index) => {
     const key = `entry${index}`;
     const feed = new Feed();
+    const date = work.dateOf(entry);
     names.set(key, entry.name);
     // @ts-expect-error -- typed as a whole Node stream, of which it uses three methods
     zip.file(key, feed, { date, unixPermissions: ordinaryFile });

@@ -3,10 +3,10 @@ import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { nameOutputs } from '@/engine/names';
 
-const named = (stem, dropDates = true) =>
+const named = (stem, privacy = 'full') =>
   nameOutputs([{ name: `${stem}.jpg`, extension: 'jpg' }], {
     pattern: '{name}',
-    dropDates,
+    privacy,
   })[0].name.slice(0, -4);
 
 describe('a name in privacy mode', () => {
@@ -140,7 +140,7 @@ describe('a name in privacy mode', () => {
   });
 
   it('keeps its date when privacy mode is off', () => {
-    expect(named('PXL_20240131_101500123', false)).toBe(
+    expect(named('PXL_20240131_101500123', 'off')).toBe(
       'PXL_20240131_101500123',
     );
   });

@@ -1,4 +1,4 @@
-import { assert, boolean, constantFrom, oneof, property } from 'fast-check';
+import { assert, constantFrom, oneof, property } from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   avoidTakenNames,
@@ -12,7 +12,7 @@ import { awkwardName, awkwardSources } from './awkwardNames';
 const outputsOf = (names, pattern = '{name}', extension = 'jpg') =>
   nameOutputs(
     names.map((name) => ({ name, extension })),
-    { pattern, dropDates: false },
+    { pattern, privacy: 'off' },
   );
 const namesOf = (...args) => outputsOf(...args).map(({ name }) => name);
 
@@ -117,16 +117,16 @@ describe('output names', () => {
       property(
         awkwardSources,
         patterns,
-        boolean(),
-        (sources, pattern, dropDates) => {
-          const outputs = nameOutputs(sources, { pattern, dropDates });
+        constantFrom('full', 'keepDate', 'off'),
+        (sources, pattern, privacy) => {
+          const outputs = nameOutputs(sources, { pattern, privacy });
           const names = outputs.map(({ name }) => name);
           expect(names.map((name) => name.split('.').at(-1))).toEqual(
             sources.map(({ extension }) => extension),
           );
           names.forEach(expectSafe);
           expectDistinct(names);
-          expect(nameOutputs(sources, { pattern, dropDates })).toEqual(outputs);
+          expect(nameOutputs(sources, { pattern, privacy })).toEqual(outputs);
         },
       ),
       { numRuns: 400 },

@@ -5,10 +5,10 @@ import { nameOutputs } from '@/engine/names';
 import { zipOverheadBytes } from '@/engine/zip';
 import { extractZip, listZip, zipReaders } from '../../support/zipReaders';
 import { awkwardSources } from '../names/awkwardNames';
-import { prepare } from './packing';
+import { prepare, spoiling } from './packing';
 
 const namesFor = (sources) =>
-  nameOutputs(sources, { pattern: '{name}', dropDates: false }).map(
+  nameOutputs(sources, { pattern: '{name}', privacy: 'off' }).map(
     ({ name }) => name,
   );
 
@@ -98,14 +98,44 @@ describe('a ZIP', () => {
     expect(readFileSync(zip)).toEqual(first);
   });
 
-  it('carries the local time of packing otherwise', async () => {
+  it.each([
+    ['full', [1980, 1, 1, 0, 0, 0]],
+    ['keepDate', [2019, 8, 7, 23, 5, 4]],
+    ['off', [2019, 8, 7, 23, 5, 4]],
+  ])('dates a photo by its level, in any zone: %s', async (privacy, date) => {
+    const { pack, zip, entries } = await prepare(['a.jpg']);
+    entries[0].takenAt = '2019-08-07T23:05:05';
+    vi.stubEnv('TZ', 'Asia/Tokyo');
+    await pack({ privacy });
+    expect(listZip(zip).entries).toMatchObject([{ date, extra: '' }]);
+  });
+
+  it.each([null, '1975-06-01T12:00:00', '2200-06-01T12:00:00'])(
+    'tells no other date in place of %s, which it cannot hold',
+    async (takenAt) => {
+      const { pack, zip, entries } = await prepare(['a.jpg']);
+      entries[0].takenAt = takenAt;
+      await pack({ privacy: 'keepDate' });
+      expect(listZip(zip).entries[0].date).toEqual([1980, 1, 1, 0, 0, 0]);
+    },
+  );
+
+  it('fails its check if both headers tell another date', async () => {
+    const { pack, files } = await prepare(['a.jpg'], [5]);
+    const redate = (bytes) => bytes.fill(7, 10, 11).fill(7, 52, 53);
+    await expect(pack({}, spoiling(files, redate))).rejects.toThrow(
+      'has the wrong date',
+    );
+  });
+
+  it('gives an undated photo the local time of packing with privacy off', async () => {
     const { pack, zip } = await prepare(['a.jpg']);
     vi.stubEnv('TZ', 'Asia/Tokyo');
     vi.useFakeTimers({
       toFake: ['Date'],
       now: Date.UTC(2026, 4, 6, 20, 8, 10),
     });
-    await pack({ privacy: false });
+    await pack({ privacy: 'off' });
     expect(listZip(zip).entries[0].date).toEqual([2026, 5, 7, 5, 8, 10]);
   });
 

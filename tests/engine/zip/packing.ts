@@ -20,7 +20,7 @@ export const prepare = async (names, sizes = []) => {
   for (const { path, content } of entries) await files.write(path, content);
   const pack = (options = {}, storage = {}) =>
     packZip({ ...files, ...storage }, entries, 'out/all.zip', {
-      privacy: true,
+      privacy: 'full',
       signal: new AbortController().signal,
       onProgress() {},
       ...options,
