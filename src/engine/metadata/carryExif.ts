@@ -4,7 +4,9 @@ import { join } from './bytes';
 import { compactExif } from './exif/compact';
 import type { StoredPicture } from './exif/forPicture';
 import { exifForPicture } from './exif/forPicture';
-import { exifPrefix } from './exif/tiff';
+import { withRequiredTags } from './exif/required';
+import { exifPrefix, readExif } from './exif/tiff';
+import { writeExif } from './exif/write';
 import { markers, nextSegment, writeSegment } from './jpeg/segments';
 import { pngSignature, readChunks, writeChunk } from './png/chunks';
 import { writableFormatOf } from './sniff';
@@ -12,8 +14,11 @@ import { readWebp } from './webp/read';
 import { writeWebp } from './webp/write';
 
 /** The source's Exif without its thumbnail and maker notes; null for none. */
-export const portableExif = (source: Uint8Array): Uint8Array | null =>
-  headerBlocks(source).exif.map(compactExif).find(Boolean) ?? null;
+export const portableExif = (source: Uint8Array): Uint8Array | null => {
+  const block = headerBlocks(source).exif.map(compactExif).find(Boolean);
+  const exif = block && readExif(block);
+  return exif ? writeExif(withRequiredTags(exif)) : null;
+};
 
 type Embed = (cleanImage: Uint8Array, exif: Uint8Array) => Uint8Array;
 
@@ -38,7 +43,7 @@ const embedders: Record<ImageFormat, Embed> = {
   webp: (image, exif) => writeWebp({ ...readWebp(image), exif }),
 };
 
-/** Puts a `portableExif` block into what `keepOnlyPicture` returned. */
+/** Puts a `carriedMetadata` block into a cleaned file. */
 export const withExif = (
   cleanImage: Uint8Array,
   exif: Uint8Array,

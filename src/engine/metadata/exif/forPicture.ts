@@ -1,61 +1,43 @@
 import type { Orientation, Size } from '../../picture';
-import { bigEndian, join, littleEndian } from '../bytes';
+import { merged, rationalField } from './newFields';
 import type { Field } from './tiff';
 import { readExif, tags, types } from './tiff';
 import { numberField, writeExif } from './write';
 
-export type StoredPicture = Size & { orientation: Orientation };
+export type StoredPicture = Size & {
+  orientation: Orientation;
+  /** A chosen density, which Exif must not contradict. */
+  dpi?: number | null;
+};
 
-/** Of fields with the same tag, the last one counts. */
-const merged = (...fields: Field[]): Field[] => [
-  ...new Map(fields.map((field) => [field.tag, field])).values(),
-];
+const updated = (fields: Field[], updates: Field[]): Field[] =>
+  fields.map((field) => updates.find(({ tag }) => tag === field.tag) ?? field);
 
-const fourBytes = (tag: number, type: number, value: string): Field => ({
-  tag,
-  type,
-  count: 4,
-  value: join([value]),
-});
-
-/** Sets the size and orientation, and adds the tags that Exif requires. */
+/** Corrects what a block says of the picture. Only a turn can add a tag. */
 export const exifForPicture = (
   block: Uint8Array,
-  { width, height, orientation }: StoredPicture,
+  { width, height, orientation, dpi }: StoredPicture,
 ): Uint8Array => {
   const source = readExif(block);
   const { little = false, main = [], photo = [], gps = [] } = source ?? {};
-  const short = (tag: number, value: number): Field =>
-    numberField(little, tag, types.short, value);
-  const dotsPerInch = (tag: number): Field => ({
-    tag,
-    type: types.rational,
-    count: 1,
-    value: join([72, 1].map((n) => (little ? littleEndian : bigEndian)(n, 4))),
-  });
+  const turn = numberField(little, tags.orientation, types.short, orientation);
+  const density = dpi
+    ? [
+        rationalField(little, tags.xResolution, [dpi, 1]),
+        rationalField(little, tags.yResolution, [dpi, 1]),
+        numberField(little, tags.resolutionUnit, types.short, 2),
+      ]
+    : [];
   return writeExif({
     little,
-    main: merged(
-      dotsPerInch(tags.xResolution),
-      dotsPerInch(tags.yResolution),
-      short(tags.resolutionUnit, 2),
-      short(tags.chromaPosition, 1),
-      ...main,
-      short(tags.orientation, orientation),
-    ),
-    photo: merged(
-      fourBytes(tags.components, types.bytes, '\x01\x02\x03\0'),
-      fourBytes(tags.flashpixVersion, types.bytes, '0100'),
-      short(tags.colourSpace, 0xffff),
-      ...photo,
-      // Phones use recent tags under an older version number.
-      fourBytes(tags.exifVersion, types.bytes, '0232'),
+    main: updated(orientation === 1 ? main : merged(...main, turn), [
+      turn,
+      ...density,
+    ]),
+    photo: updated(photo, [
       numberField(little, tags.width, types.long, width),
       numberField(little, tags.height, types.long, height),
-    ),
-    gps:
-      gps.length > 0
-        ? merged(fourBytes(tags.gpsVersion, types.byte, '\x02\x03\0\0'), ...gps)
-        : [],
+    ]),
+    gps,
   });
 };

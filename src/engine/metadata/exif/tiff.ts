@@ -20,6 +20,10 @@ export const exifPrefix = 'Exif\0\0';
 
 export const tags = {
   gpsVersion: 0,
+  latitudeSide: 1,
+  latitude: 2,
+  longitudeSide: 3,
+  longitude: 4,
   orientation: 0x112,
   xResolution: 0x11a,
   yResolution: 0x11b,
@@ -28,6 +32,7 @@ export const tags = {
   photo: 0x8769,
   gps: 0x8825,
   exifVersion: 0x9000,
+  taken: 0x9003,
   components: 0x9101,
   flashpixVersion: 0xa000,
   colourSpace: 0xa001,

@@ -133,11 +133,7 @@ const isClean = (bytes: Uint8Array): boolean => {
   }
 };
 
-/** What a readable file holds beside its picture, at most one line a kind. */
-export const describeMetadata = async (
-  bytes: Uint8Array,
-): Promise<Finding[]> => {
-  const blocks = allBlocks(bytes);
+export const findingsIn = async (blocks: Blocks): Promise<Finding[]> => {
   const found: Evidence = {
     blocks,
     exif: await exifTags(blocks.exif),
@@ -153,9 +149,14 @@ export const describeMetadata = async (
     ['video', found.trailer.hasVideo ? "A motion photo's video clip" : ''],
     ['other', other(found)],
   ];
-  const findings = lines.flatMap(([kind, value]) =>
-    value ? { kind, value } : [],
-  );
+  return lines.flatMap(([kind, value]) => (value ? { kind, value } : []));
+};
+
+/** What a readable file holds beside its picture, at most one line a kind. */
+export const describeMetadata = async (
+  bytes: Uint8Array,
+): Promise<Finding[]> => {
+  const findings = await findingsIn(allBlocks(bytes));
   if (findings.length > 0 || isClean(bytes)) return findings;
   return [
     { kind: 'other', value: 'Technical details, such as print settings' },
