@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { serve } from '../../scripts/staticServer.mjs';
@@ -51,6 +52,12 @@ test('the browser keeps every contract that needs nobody', async ({ page }) => {
   await expect(unattended.filter({ hasNotText: 'Passed' })).toHaveText([
     /HEIC.*Not on this device/,
   ]);
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share the report' }).click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(
+    /passed: Six photos to 100 KB\n +6 × 12.2 MP, .* ms a photo/,
+  );
 });
 
 test('the browser keeps the contract of the picker', async ({ page }) => {

@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '../support/seed';
 import { configure } from '@testing-library/react-native/pure';
 import { Buffer } from 'buffer/';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { stopTimers, watchTimers } from './clock';
 import { isAndroid, phone, resetPhone, wipePhone } from './phone';
 
@@ -26,6 +26,11 @@ configure({ asyncUtilTimeout: 30_000 });
 Object.defineProperty(Platform, 'Version', {
   configurable: true,
   get: () => (isAndroid ? phone.androidApi : '18.0'),
+});
+
+Object.defineProperty(AppState, 'currentState', {
+  configurable: true,
+  get: () => (phone.inBackground ? 'background' : 'active'),
 });
 
 Linking.addEventListener = (type, listener) =>

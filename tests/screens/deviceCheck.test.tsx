@@ -1,11 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
+import { photos, press, sees } from './person';
 
-const tryTheGallery = async () =>
-  fireEvent.press(
-    await screen.findByLabelText('Try: The gallery takes a picture'),
-  );
+const tryTheGallery = () => press('Try: The gallery takes a picture');
 
 test('the device check shows a failure with its reason, and can try again', async () => {
   Object.assign(phone, { allowsGallery: false, androidApi: 29 });
@@ -19,4 +17,20 @@ test('the device check shows a failure with its reason, and can try again', asyn
   await tryTheGallery();
   expect(await screen.findByText(/^1 passed, 0 failed/)).toBeOnTheScreen();
   expect(phone.gallery).toHaveLength(1);
+});
+
+test('the shared report has the time of each step, and no name of a photo', async () => {
+  phone.picks.push(await photos(2, { width: 1200, height: 900 }));
+  renderApp('/device-check');
+  await press('Try: Your own photos to 100 KB');
+  await sees(/^1 passed/);
+  await press('Share the report');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+
+  const report = phone.shared[0][0].bytes.toString();
+  expect(report).toMatch(
+    /passed: Your own photos to 100 KB\n +2 × 1.1 MP, .* \d+ ms a photo\n +Import: \d+ ms .*decode ×2 .*\n +Process: .*encode ×/,
+  );
+  expect(report).toContain('waiting: One file is shared');
+  expect(report).not.toContain('photo 1');
 });

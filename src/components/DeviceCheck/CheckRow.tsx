@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { Chip, type ChipProps } from '../Chip';
 import { Label } from '../Label';
 import { Row } from '../Row';
+import { detailsOf } from './report';
 import type { CheckState } from './useOutcomes';
 
 const chips: Record<CheckState['status'], ChipProps> = {
@@ -38,11 +39,16 @@ export const CheckRow = ({
         </Label>
       )}
       <Chip {...chips[state.status]} />
-      {state.status === 'failed' && (
-        <Label small selectable tone="danger">
-          {state.reason}
+      {detailsOf(state).map((line) => (
+        <Label
+          key={line}
+          small
+          selectable
+          tone={state.status === 'failed' ? 'danger' : 'text'}
+        >
+          {line}
         </Label>
-      )}
+      ))}
     </View>
     {instruction && (
       <Button

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { attempt } from '@/helpers/toasts';
 import { contracts } from './contracts';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Label } from '../Label';
+import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { CheckRow } from './CheckRow';
+import { shareReport, slowBuildWarning } from './report';
 import { useOutcomes } from './useOutcomes';
 
 const allChecks = contracts.flatMap(({ checks }) => checks);
@@ -29,6 +32,12 @@ export const DeviceCheck = (): ReactNode => {
         disabled={busy}
         onPress={() => void run(unattended)}
       />
+      <Button
+        label="Share the report"
+        icon="share-outline"
+        disabled={busy}
+        onPress={() => attempt(shareReport(stateOf))}
+      />
     </>
   );
 
@@ -37,9 +46,10 @@ export const DeviceCheck = (): ReactNode => {
       <Stack.Screen options={{ title: 'Check this device' }} />
       <FormScroll>
         <Label tone="muted">
-          Tests what the app assumes of this device. The checks at the end need
-          you: press Try on each.
+          Tests what the app assumes of this device, and times it. The checks at
+          the end need you: press Try on each.
         </Label>
+        {__DEV__ && <Notice tone="warning" message={slowBuildWarning} />}
         {contracts.map(({ port, checks }) => (
           <Section key={port} title={port}>
             {checks.map((check) => (

@@ -5,6 +5,7 @@ import type { Device, Raster } from '@/engine/ports';
 export interface Workbench extends Device {
   /** A path in the check's own folder. */
   at(name: string): string;
+  removeAfterwards(path: string): void;
   hold(making: Promise<Raster>): Promise<Raster>;
   /** Stores a picture and decodes it, whole unless less is asked for. */
   decoded(bytes: Uint8Array, atLeast?: Size): Promise<Raster>;
@@ -15,7 +16,8 @@ export interface Check {
   /** What a person must do. Such a check runs only when asked for. */
   instruction?: string;
   appliesTo?(device: Device): boolean;
-  run(bench: Workbench): Promise<void>;
+  /** May give what it measured, a line for each figure. */
+  run(bench: Workbench): Promise<string[] | void>;
 }
 
 export interface Contract {
@@ -29,4 +31,6 @@ export const contract = (port: string, checks: Check[]): Contract => ({
 });
 
 export type Outcome =
-  { status: 'passed' | 'skipped' } | { status: 'failed'; reason: string };
+  | { status: 'passed'; figures: string[] }
+  | { status: 'skipped' }
+  | { status: 'failed'; reason: string };

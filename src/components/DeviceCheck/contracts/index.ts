@@ -1,11 +1,14 @@
+import { backgroundContract } from './background';
 import type { Contract } from './contract';
 import { decodingContract } from './decoding';
 import { editingContract } from './editing';
 import { encodingContract } from './encoding';
 import { filesContract } from './files';
 import { exporterContract } from './exporter';
+import { habitsContract } from './habits';
 import { pdfRendererContract } from './pdfRenderer';
 import { pickerContract } from './picker';
+import { speedContract } from './speed';
 import { storeContract } from './store';
 import { textReaderContract } from './textReader';
 import { visionContract } from './vision';
@@ -20,9 +23,12 @@ export const contracts: Contract[] = [
   decodingContract,
   editingContract,
   encodingContract,
+  habitsContract,
   visionContract,
   textReaderContract,
   pdfRendererContract,
+  speedContract,
+  backgroundContract,
   pickerContract,
   exporterContract,
 ];

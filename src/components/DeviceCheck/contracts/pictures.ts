@@ -51,3 +51,12 @@ export const grainyPng = (): Uint8Array =>
   drawPng({ width: 128, height: 128 }, (x, y) =>
     grey(128 + 100 * Math.sin(x * x * 0.37 + y * y * 0.73 + x * y)),
   );
+
+/** Broad colours under a grain, which is fine detail once it is enlarged. */
+export const texturedPng = (): Uint8Array =>
+  drawPng({ width: 504, height: 378 }, (x, y) => {
+    const grain = 14 * Math.sin(x * x * 0.37 + y * y * 0.73 + x * y);
+    const wave = (period: number): number =>
+      128 + grain + 90 * Math.sin(x / period + 3 * Math.cos(y / period));
+    return [wave(31), wave(37), wave(43), 255];
+  });

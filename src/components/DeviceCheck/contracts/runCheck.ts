@@ -12,10 +12,12 @@ export const runCheck = async (
 ): Promise<Outcome> => {
   if (check.appliesTo?.(device) === false) return { status: 'skipped' };
   const folder = `deviceCheck-${device.newId()}`;
+  const made = [folder];
   const rasters: Raster[] = [];
   const bench: Workbench = {
     ...device,
     at: (name) => `${folder}/${name}`,
+    removeAfterwards: (path) => made.push(path),
     async hold(making) {
       const raster = await making;
       rasters.push(raster);
@@ -30,14 +32,14 @@ export const runCheck = async (
     },
   };
   try {
-    await pTimeout(check.run(bench), {
+    const figures = await pTimeout(check.run(bench), {
       milliseconds: check.instruction ? Infinity : patienceMs,
       message: 'The device never answered.',
     }).finally(() => {
       rasters.forEach((raster) => raster.release());
-      return device.files.remove(folder);
+      return Promise.all(made.map(device.files.remove));
     });
-    return { status: 'passed' };
+    return { status: 'passed', figures: figures ?? [] };
   } catch (error) {
     return { status: 'failed', reason: reasonOf(error) };
   }
