@@ -1,13 +1,17 @@
 export interface NumberRule {
   min: number;
   max: number;
-  unit: 'KB' | 'px' | 'mm';
+  unit: 'KB' | 'px' | 'mm' | 'dpi';
+  decimals?: boolean;
+  /** A minimum counts 1,024 KB to the MB, so that it holds however a portal counts. */
+  isMinimum?: boolean;
 }
 
 const multipliers: Record<NumberRule['unit'], Record<string, number>> = {
   KB: { '': 1, k: 1, kb: 1, m: 1000, mb: 1000 },
   px: { '': 1, px: 1 },
   mm: { '': 1, mm: 1 },
+  dpi: { '': 1, dpi: 1 },
 };
 
 // Arabic, Persian and Devanagari keypads type their own digits.

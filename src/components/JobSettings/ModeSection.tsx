@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { qualityRange } from '@/engine/model/settings';
-import { limitsWholeZip, resizeForMode } from '@/engine/model/settingsForm';
 import type { SettingsFields } from '@/engine/model/settingsForm';
 import { formatBytes, kilobyte } from '@/engine/units';
 import { Section } from '../Section';
@@ -17,7 +16,7 @@ const archiveSizes = pillsFor([5000, 10_000, 18_000]);
 export const ModeSection = (): ReactNode => {
   const { setValue } = useFormContext<SettingsFields>();
   const fields = useFields();
-  const wholeZip = limitsWholeZip(fields);
+  const wholeZip = fields.targetScope === 'whole';
   return (
     <Section title="Size">
       <FormPills
@@ -28,7 +27,7 @@ export const ModeSection = (): ReactNode => {
           ['target', 'Target size'],
         ]}
         onChange={(mode) =>
-          setValue('resize', resizeForMode(mode, fields.resize))
+          setValue('resize', mode === 'target' ? 'auto' : 'none')
         }
       />
       {fields.mode === 'quality' ? (

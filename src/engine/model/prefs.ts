@@ -1,10 +1,23 @@
 import { z } from 'zod';
 import { defaultNamePattern, patternProblem } from '../names';
 import type { KeyValueStore } from '../ports';
-import { numberRules, qualityRange, wholeNumberIn } from './settings';
+import {
+  chosenSettingsSchema,
+  numberRules,
+  qualityRange,
+  wholeNumberIn,
+} from './settings';
 import { parseStored } from './stored';
 
 const key = 'prefs';
+
+const presetSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  settings: chosenSettingsSchema,
+});
+
+export type Preset = z.infer<typeof presetSchema>;
 
 // Each field falls back alone, so one bad value does not cost a purchase.
 const prefsSchema = z.object({
@@ -17,8 +30,13 @@ const prefsSchema = z.object({
     .catch(defaultNamePattern),
   adFree: z.boolean().catch(false),
   batchLimit: z.int().positive().catch(50),
-  lastMode: z.enum(['quality', 'target']).catch('quality'),
+  lastMode: z.enum(['quality', 'target']).catch('target'),
   lastTargetKB: wholeNumberIn(numberRules.targetKB).catch(200),
+  lastUsed: chosenSettingsSchema.nullable().catch(null),
+  presets: z
+    .array(presetSchema.nullable().catch(null))
+    .transform((presets) => presets.filter((preset) => preset !== null))
+    .catch([]),
 });
 
 export type Prefs = z.infer<typeof prefsSchema>;

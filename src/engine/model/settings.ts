@@ -9,8 +9,11 @@ export const qualityRange = { min: 10, max: 100 } as const;
 export const numberRules = {
   targetKB: { min: 10, max: 10_000, unit: 'KB' },
   wholeKB: { min: 10, max: 25_000, unit: 'KB' },
+  minKB: { min: 1, max: 25_000, unit: 'KB', isMinimum: true },
   longestPx: { min: 100, max: limits.side, unit: 'px' },
   side: { min: 1, max: limits.side, unit: 'px' },
+  sideMm: { min: 1, max: 2000, unit: 'mm', decimals: true },
+  dpi: { min: 50, max: 1200, unit: 'dpi' },
   marginMm: { min: 0, max: 20, unit: 'mm' },
 } as const satisfies Record<string, NumberRule>;
 
@@ -28,6 +31,8 @@ export const jobSettingsSchema = z.object({
   /** `whole` is the ZIP, the PDF, or all separate files together. */
   targetScope: z.enum(['each', 'whole']),
   format: z.enum(['auto', 'keep', 'jpeg', 'webp']),
+  /** Under Keep, what PNGs alone become where that makes them smaller. */
+  convertPng: z.enum(['jpeg', 'webp']).nullable().default(null),
   resize: z.enum(['auto', 'none', 'longest', 'exact']),
   longestPx: wholeNumberIn(numberRules.longestPx).nullable(),
   /** In `unit`; `exactSize` gives them in pixels. */
@@ -52,9 +57,11 @@ export const jobSettingsSchema = z.object({
 
 export type JobSettings = z.infer<typeof jobSettingsSchema>;
 
-export type ChosenSettings = Omit<JobSettings, 'id'>;
+export const chosenSettingsSchema = jobSettingsSchema.omit({ id: true });
 
-const mmPerInch = 25.4;
+export type ChosenSettings = z.infer<typeof chosenSettingsSchema>;
+
+export const mmPerInch = 25.4;
 
 /** The exact size in pixels, or null where none is asked for. */
 export const exactSize = ({

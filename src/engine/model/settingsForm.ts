@@ -1,104 +1,115 @@
-import { z } from 'zod';
-import { readTypedNumber } from '../typedNumber';
-import type { NumberRule } from '../typedNumber';
+import {
+  defaultFields as defaultsUnder,
+  defaultScope,
+  fixedFields,
+} from './defaultFields';
+import type { Draft } from './draft';
 import type { Prefs } from './prefs';
+import { readFields } from './readFields';
 import type { DraftAction } from './record';
-import { jobSettingsSchema, numberRules } from './settings';
 import type { ChosenSettings } from './settings';
+import { limitFields, validFields } from './settingsFields';
+import type { ChangedFields, SettingsFields } from './settingsFields';
 
-const typedFields = {
-  targetKB: z.string(),
-  longestPx: z.string(),
-  width: z.string(),
-  height: z.string(),
-  marginMm: z.string(),
-};
+export { settingsFormSchema } from './readFields';
+export type { SettingsFields } from './settingsFields';
 
-const fieldsSchema = jobSettingsSchema
-  .omit({ id: true })
-  .required()
-  .extend(typedFields);
+export type DraftChoices = Pick<Draft, 'action' | 'items' | 'changedFields'>;
 
-/** The settings as the screen holds them, numbers still as they were typed. */
-export type SettingsFields = z.infer<typeof fieldsSchema>;
-
-export const limitsWholeZip = (
-  fields: Pick<SettingsFields, 'mode' | 'output' | 'targetScope'>,
-): boolean =>
-  fields.mode === 'target' &&
-  fields.output === 'zip' &&
-  fields.targetScope === 'whole';
-
-/** Reads only the fields that are on screen, so a hidden one blocks nothing. */
-export const settingsFormSchema = fieldsSchema.transform(
-  (fields, context): ChosenSettings => {
-    const read = (
-      name: keyof typeof typedFields,
-      rule: NumberRule,
-      shown: boolean,
-    ): number | null => {
-      const value = shown ? readTypedNumber(fields[name], rule) : null;
-      if (typeof value !== 'string') return value;
-      context.addIssue({ code: 'custom', path: [name], message: value });
-      return null;
-    };
-    const { mode, resize, output } = fields;
-    const { wholeKB, targetKB, longestPx, side, marginMm } = numberRules;
-    const wholeZip = limitsWholeZip(fields);
-    return {
-      ...fields,
-      targetScope: wholeZip ? 'whole' : 'each',
-      targetKB: read(
-        'targetKB',
-        wholeZip ? wholeKB : targetKB,
-        mode === 'target',
-      ),
-      longestPx: read('longestPx', longestPx, resize === 'longest'),
-      width: read('width', side, resize === 'exact'),
-      height: read('height', side, resize === 'exact'),
-      marginMm: read('marginMm', marginMm, output === 'pdf') ?? 0,
-    };
-  },
-);
-
-/** Auto needs a target, and is the default wherever there is one. */
-export const resizeForMode = (
-  mode: SettingsFields['mode'],
-  resize: SettingsFields['resize'],
-): SettingsFields['resize'] => {
-  if (resize !== 'auto' && resize !== 'none') return resize;
-  return mode === 'target' ? 'auto' : 'none';
+/** Today's defaults, under what the user changed. */
+export const fieldsFor = (
+  draft: DraftChoices,
+  prefs: Prefs,
+): SettingsFields => {
+  const chosen = {
+    ...validFields(draft.changedFields),
+    ...fixedFields[draft.action],
+  };
+  const defaults = defaultsUnder(draft, prefs, chosen);
+  const fields = { ...defaults, ...chosen };
+  if (fields.resize === 'auto' && fields.mode === 'quality') {
+    fields.resize = defaults.resize;
+  }
+  if (fields.privacy === 'off' && draft.action === 'clean') {
+    fields.privacy = defaults.privacy;
+  }
+  return fields;
 };
 
 export const defaultFields = (
   action: DraftAction,
   prefs: Prefs,
-): SettingsFields => {
-  const mode = action === 'compress' ? prefs.lastMode : 'quality';
-  const forPdf = action === 'pdf';
+): SettingsFields =>
+  fieldsFor({ action, items: [], changedFields: { mode: 'quality' } }, prefs);
+
+/** A value that is set back to its default follows the default again. */
+export const withChange = (
+  draft: DraftChoices,
+  prefs: Prefs,
+  change: ChangedFields,
+): ChangedFields => {
+  const changed = { ...validFields(draft.changedFields), ...change };
+  const defaults: Record<string, unknown> = defaultsUnder(draft, prefs, {
+    ...changed,
+    ...fixedFields[draft.action],
+  });
+  return Object.fromEntries(
+    Object.entries(changed).filter(
+      ([name, value]) => !(name in change && value === defaults[name]),
+    ),
+  );
+};
+
+/** A typed value that is invalid falls back to its default. */
+export const settingsFor = (
+  draft: DraftChoices,
+  prefs: Prefs,
+): ChosenSettings => {
+  const { settings, problems } = readFields(fieldsFor(draft, prefs));
+  const invalid: string[] = [...problems.keys()];
+  // An exact size has no default.
+  if (problems.has('width') || problems.has('height')) invalid.push('resize');
+  const kept = Object.entries(draft.changedFields).filter(
+    ([name]) => !invalid.includes(name),
+  );
+  return kept.length === Object.keys(draft.changedFields).length
+    ? settings
+    : settingsFor({ ...draft, changedFields: Object.fromEntries(kept) }, prefs);
+};
+
+/** The changes that bring these settings back. They never turn privacy off. */
+export const changedFieldsOf = (settings: ChosenSettings): ChangedFields => {
+  const { targetKB, minKB, targetScope, privacy, output, ...rest } = settings;
+  const { most, least } = limitFields[targetScope];
+  const ownScope = targetKB !== null && targetScope !== defaultScope(output);
+  return validFields({
+    ...rest,
+    output,
+    [most]: targetKB?.toString(),
+    [least]: minKB?.toString(),
+    targetScope: ownScope ? targetScope : undefined,
+    longestPx: rest.longestPx?.toString(),
+    width: rest.width?.toString(),
+    height: rest.height?.toString(),
+    dpi: rest.dpi?.toString(),
+    marginMm: output === 'pdf' ? String(rest.marginMm) : undefined,
+    privacy: privacy === 'off' ? undefined : privacy,
+  });
+};
+
+/** What is remembered of a job. A form's numbers come back only through Last used. */
+export const prefsAfter = (
+  { lastTargetKB }: Prefs,
+  action: DraftAction,
+  settings: ChosenSettings,
+): Partial<Prefs> => {
+  if (action === 'clean' || action === 'ocr') return {};
+  const { mode, targetKB, targetScope, resize } = settings;
+  if (action === 'pdf' || resize === 'exact') return { lastUsed: settings };
+  const ownTarget = targetScope === 'each' ? targetKB : null;
   return {
-    mode,
-    quality: prefs.defaultQuality,
-    targetKB: String(prefs.lastTargetKB),
-    targetScope: 'each',
-    format: 'keep',
-    // 2,500 px is over 200 dpi on A4, and keeps 200 pages within a phone's memory.
-    resize: forPdf ? 'longest' : resizeForMode(mode, 'none'),
-    longestPx: forPdf ? '2500' : '1920',
-    width: '',
-    height: '',
-    lockRatio: true,
-    fit: 'crop',
-    minKB: null,
-    unit: 'px',
-    dpi: null,
-    subject: 'any',
-    paper: 'original',
-    enhance: true,
-    privacy: action === 'clean' || prefs.defaultStrip ? 'full' : 'off',
-    keepPixels: false,
-    output: forPdf ? 'pdf' : 'files',
-    pageSize: 'a4',
-    marginMm: '10',
+    lastUsed: settings,
+    lastMode: mode,
+    lastTargetKB: ownTarget ?? lastTargetKB,
   };
 };

@@ -1,0 +1,69 @@
+import type { Draft } from './draft';
+import type { Prefs } from './prefs';
+import type { DraftAction } from './record';
+import type { ChangedFields, SettingsFields } from './settingsFields';
+
+export const commonLimitsKB = {
+  each: [20, 50, 100, 200, 500, 1000, 2000],
+  pdf: [100, 300, 500, 1000, 2000, 5000, 10_000, 18_000],
+  together: [1000, 2000, 5000, 10_000, 18_000],
+};
+
+const readablePageKB = 300;
+
+/** The smallest common limit that leaves every page readable. */
+const pdfLimitKB = (pages: number): number =>
+  commonLimitsKB.together.find((limit) => limit >= pages * readablePageKB) ??
+  18_000;
+
+export const defaultScope = (
+  output: SettingsFields['output'],
+): SettingsFields['targetScope'] => (output === 'pdf' ? 'whole' : 'each');
+
+/** What an action's screen does not offer, whatever was chosen under another. */
+export const fixedFields: Record<DraftAction, ChangedFields> = {
+  compress: { keepPixels: false },
+  pdf: { keepPixels: false, output: 'pdf' },
+  clean: { mode: 'quality', format: 'keep', resize: 'none', paper: 'original' },
+  ocr: { mode: 'quality', resize: 'none', paper: 'original', output: 'files' },
+};
+
+/** Some defaults follow the mode, output and unit that were chosen. */
+export const defaultFields = (
+  { action, items }: Pick<Draft, 'action' | 'items'>,
+  prefs: Prefs,
+  chosen: ChangedFields,
+): SettingsFields => {
+  const forPdf = action === 'pdf';
+  const defaultMode = action === 'compress' ? prefs.lastMode : 'quality';
+  const { mode = defaultMode, output = 'files', unit } = chosen;
+  // 2,500 px is over 200 dpi on A4, and keeps 200 pages within a phone's memory.
+  const resizeAtQuality = forPdf ? 'longest' : 'none';
+  return {
+    mode: defaultMode,
+    quality: prefs.defaultQuality,
+    targetKB: String(prefs.lastTargetKB),
+    minKB: '',
+    wholeKB: String(output === 'pdf' ? pdfLimitKB(items.length) : 18_000),
+    wholeMinKB: '',
+    targetScope: defaultScope(output),
+    format: 'auto',
+    convertPng: null,
+    resize: mode === 'target' ? 'auto' : resizeAtQuality,
+    longestPx: forPdf ? '2500' : '1920',
+    width: '',
+    height: '',
+    unit: 'px',
+    dpi: unit === 'mm' ? '300' : '',
+    lockRatio: false,
+    fit: 'crop',
+    subject: 'any',
+    paper: 'original',
+    enhance: true,
+    privacy: action === 'clean' || prefs.defaultStrip ? 'full' : 'off',
+    keepPixels: false,
+    output: 'files',
+    pageSize: 'a4',
+    marginMm: '10',
+  };
+};

@@ -1,0 +1,82 @@
+import { limits } from '../limits';
+import { readTypedNumber } from '../typedNumber';
+import type { NumberRule } from '../typedNumber';
+import { kilobyte } from '../units';
+import { exactSize, numberRules } from './settings';
+import type { ChosenSettings } from './settings';
+import { fieldsSchema, limitFields } from './settingsFields';
+import type { SettingsFields, TypedField } from './settingsFields';
+
+type Problems = Map<TypedField, string>;
+
+const kibibyte = 1024;
+
+const findImpossible = (settings: ChosenSettings, problems: Problems): void => {
+  const { targetKB, minKB, targetScope, dpi } = settings;
+  const highest = Math.floor(((targetKB ?? Infinity) * kilobyte) / kibibyte);
+  if (minKB && minKB > highest) {
+    problems.set(
+      limitFields[targetScope].least,
+      `Choose ${highest} KB or less, or raise the limit.`,
+    );
+  }
+  const size = exactSize(settings);
+  for (const side of ['width', 'height'] as const) {
+    if (size && size[side] > limits.side) {
+      problems.set(side, `That is over ${limits.side} px at ${dpi} dpi.`);
+    }
+  }
+};
+
+/** Reads only the fields that are on screen, so a hidden one blocks nothing. */
+export const readFields = (
+  fields: SettingsFields,
+): { settings: ChosenSettings; problems: Problems } => {
+  const problems: Problems = new Map();
+  const read = (
+    name: TypedField,
+    rule: NumberRule,
+    needed: boolean,
+  ): number | null => {
+    const value = needed ? readTypedNumber(fields[name], rule) : null;
+    if (typeof value !== 'string') return value;
+    problems.set(name, value);
+    return null;
+  };
+  const filled = (name: TypedField): boolean => fields[name].trim() !== '';
+
+  const { wholeKB: _most, wholeMinKB: _least, ...choices } = fields;
+  const { resize, format, privacy } = fields;
+  const limited = fields.mode === 'target';
+  const exact = resize === 'exact';
+  const inMm = exact && fields.unit === 'mm';
+  const forPdf = fields.output === 'pdf';
+  const { most, least } = limitFields[fields.targetScope];
+  const side = inMm ? numberRules.sideMm : numberRules.side;
+  const settings: ChosenSettings = {
+    ...choices,
+    targetScope: limited ? fields.targetScope : 'each',
+    targetKB: read(most, numberRules[most], limited),
+    minKB: read(least, numberRules.minKB, limited && filled(least)),
+    convertPng: format === 'keep' && !forPdf ? fields.convertPng : null,
+    longestPx: read('longestPx', numberRules.longestPx, resize === 'longest'),
+    width: read('width', side, exact),
+    height: read('height', side, exact),
+    unit: inMm ? 'mm' : 'px',
+    dpi: read('dpi', numberRules.dpi, inMm || (exact && filled('dpi'))),
+    subject: exact ? fields.subject : 'any',
+    privacy: forPdf && privacy === 'keepDate' ? 'full' : privacy,
+    keepPixels: fields.keepPixels && !forPdf,
+    marginMm: read('marginMm', numberRules.marginMm, forPdf) ?? 0,
+  };
+  findImpossible(settings, problems);
+  return { settings, problems };
+};
+
+export const settingsFormSchema = fieldsSchema.transform((fields, context) => {
+  const { settings, problems } = readFields(fields);
+  for (const [name, message] of problems) {
+    context.addIssue({ code: 'custom', path: [name], message });
+  }
+  return settings;
+});
