@@ -13,6 +13,10 @@ export const workletSource = (value, hostObject): string => {
   }
   if (typeof value !== 'object' || value === null) return JSON.stringify(value);
   if (Array.isArray(value)) return `[${value.map(source).join()}]`;
+  // The library knows a typed array by its class name, so a Buffer is refused.
+  if (/^\w+\d\w*Array$/.test(value.constructor.name)) {
+    return `${value.constructor.name}.from(JSON.parse('[${value.join()}]'))`;
+  }
   if (value.constructor.name !== 'Object') {
     throw new Error(`Cannot copy a ${value.constructor.name}.`);
   }
