@@ -41,7 +41,15 @@ export const undecodable = (): Failure =>
 export const outOfMemory = (): Failure =>
   new Failure('outOfMemory', 'There is not enough memory for this picture.');
 
+export const cancelled = (): Failure => new Failure('cancelled', 'Cancelled.');
+
+export const copyIsGone = (): Failure =>
+  new Failure(
+    'missing',
+    'The app no longer has its copy of this picture. Pick it again.',
+  );
+
 // React Native's AbortSignal has no throwIfAborted.
 export const throwIfCancelled = (signal: AbortSignal): void => {
-  if (signal.aborted) throw new Failure('cancelled', 'Cancelled.');
+  if (signal.aborted) throw cancelled();
 };

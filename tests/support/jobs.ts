@@ -1,55 +1,65 @@
-import { importPhoto } from '@/engine/intake/importPhoto';
-import { orderedImages } from '@/engine/model/lookups';
-import { newRecord } from '@/engine/jobs/newRecord';
-import { defaultPrefs } from '@/engine/model/prefs';
-import { defaultFields, settingsFormSchema } from '@/engine/model/settingsForm';
 import { JobManager } from '@/engine/jobs/jobManager';
+import { orderedImages } from '@/engine/model/lookups';
+import { defaultPrefs } from '@/engine/model/prefs';
+import { settingsFor } from '@/engine/model/settingsForm';
 import { testDevice } from './testDevice';
 
+/** Launches the app's engine on this device; `seen.jobs` follows the history. */
 export const openJobManager = async (device, onJobs = (_records) => {}) => {
   const seen = { jobs: [] };
   const jobManager = new JobManager(device, {
     onJobs: (records) => onJobs((seen.jobs = records)),
+    onDraft() {},
+    onTasks() {},
     onProgress() {},
   });
   await jobManager.open();
-  return Object.assign(jobManager, { seen });
+  await jobManager.settled();
+  const recordOf = (id) => seen.jobs.find(({ job }) => job.id === id);
+  return Object.assign(jobManager, { seen, recordOf });
 };
 
-/** Imports `[name, bytes]` pairs and gives the record of a job on them. */
-export const draftJob = async (
-  device,
-  sources,
-  { action = 'compress', ...settings } = {},
-) => {
-  const id = device.newId();
-  const items = [];
-  for (const [name, bytes] of sources) {
-    const item = await importPhoto(device, id, device.picked(name, bytes));
-    if (item) items.push(item);
-  }
-  const defaults = settingsFormSchema.parse(
-    defaultFields(action, defaultPrefs),
+/** Selects `[name, bytes]` pairs; a third entry is the edit, or `{ kind, edit }`. */
+export const select = async (jobManager, sources, action = 'compress') => {
+  const { device, draft } = jobManager;
+  await draft.open(action);
+  await draft.add(
+    sources.map(([name, bytes, extra]) => ({
+      ...device.picked(name, bytes),
+      ...(extra && 'rotation' in extra ? { edit: extra } : extra),
+    })),
   );
-  const target = settings.targetKB ? { mode: 'target', resize: 'auto' } : {};
-  const chosen = { ...defaults, ...target, ...settings };
-  return newRecord({ id, action, items }, chosen, defaultPrefs.namePattern);
+  return draft.current;
 };
+
+/** Quality mode unless there is a target, which brings Resize on Auto. */
+export const settingsOf = ({ action = 'compress', ...settings } = {}) => ({
+  ...settingsFor({ action, items: [], changedFields: {} }, defaultPrefs),
+  ...(action !== 'pdf' && { resize: 'none' }),
+  mode: 'quality',
+  targetKB: null,
+  targetScope: 'each',
+  format: 'keep',
+  ...(settings.targetKB && { mode: 'target', resize: 'auto' }),
+  ...settings,
+});
+
+export const processDraft = (jobManager, settings = {}) =>
+  jobManager.process(settingsOf(settings), defaultPrefs.namePattern);
 
 /** Runs a whole job; `calls` then holds what the job itself asked of the codec. */
 export const runOn = async (sources, settings = {}, device = testDevice()) => {
   const jobManager = await openJobManager(device);
-  const draft = await draftJob(device, sources, settings);
+  await select(jobManager, sources, settings.action);
   device.calls.decode.length = device.calls.encode.length = 0;
-  await jobManager.start(draft);
-  await jobManager.settled(draft.job.id);
-  const storedJob = jobManager.storedJob(draft.job.id);
-  const { record } = storedJob;
+  const id = await processDraft(jobManager, settings);
+  await jobManager.settled();
+  const record = jobManager.recordOf(id);
   const images = orderedImages(record);
   const saved = await Promise.all(
     images.map(async ({ uri }) => Buffer.from(await device.files.read(uri))),
   );
-  return { device, jobManager, storedJob, record, images, saved };
+  return { device, jobManager, id, record, images, saved };
 };
 
 export const runOne = async (bytes, settings = {}, device = testDevice()) => {

@@ -1,139 +1,240 @@
-import { Failure } from '../failure';
-import { limits } from '../limits';
-import type { Device } from '../ports';
-import {
-  deleteJob,
-  loadHistory,
-  newestFirst,
-  storedJobIds,
-  sweepStorage,
-} from './history';
-import { openStoredJob, setStatus } from '../model/storedJob';
-import type { StoredJob } from '../model/storedJob';
+import { previewsFolder } from '../model/paths';
 import type { JobRecord } from '../model/record';
-import { reopen } from './reopen';
+import { RecordStore } from '../model/recordStore';
+import type { ChosenSettings } from '../model/settings';
+import type { SourceImage } from '../model/sourceItem';
+import { changeJob } from '../model/storedJob';
+import type { Device } from '../ports';
 import { assertJobFits } from '../processing/assertJobFits';
+import type { JobContext } from '../processing/context';
 import { processJob } from '../processing/processJob';
+import { readMissingTexts } from '../processing/readText';
+import { DraftManager } from './draft/draftManager';
+import { StoredDraft } from './draft/storedDraft';
+import type { OpenDraft } from './draft/storedDraft';
+import * as exporting from './exporting';
+import { JobHistory } from './jobHistory';
+import { loadRecords } from './loadRecords';
+import { noteMissingFiles } from './missingFiles';
+import { newRecord } from './newRecord';
+import { renameOutput } from './renameOutput';
+import { reopened } from './retry';
+import type { Revision } from './retry';
+import type { SavePlace, SaveReport } from './saving';
+import { sweepStorage } from './sweep';
+import { Tasks } from './tasks';
+import type { Task } from './tasks';
 
 export interface Listener {
   /** Newest first. */
   onJobs(records: JobRecord[]): void;
+  onDraft(draft: OpenDraft | null): void;
+  onTasks(tasks: Task[]): void;
   onProgress(jobId: string, id: string, fraction: number | null): void;
 }
 
-interface Running {
-  controller: AbortController;
-  ended: Promise<void>;
-}
-
-/** Holds the job history, and starts, cancels and retries its jobs. */
+/** Owns every operation on a job, from its selection on, so Clear can cancel them all. */
 export class JobManager {
-  private readonly storedJobs = new Map<string, StoredJob>();
-  private readonly runs = new Map<string, Running>();
+  readonly draft: DraftManager;
+  private readonly records: RecordStore;
+  private readonly tasks: Tasks;
+  private readonly history: JobHistory;
+  private tidied: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly device: Device,
     private readonly listener: Listener,
-  ) {}
+  ) {
+    const records = (this.records = new RecordStore(device.store));
+    const tasks = (this.tasks = new Tasks(listener.onTasks));
+    this.history = new JobHistory(
+      device.files,
+      records,
+      tasks,
+      listener.onJobs,
+    );
+    const draft = new StoredDraft(records, listener.onDraft);
+    this.draft = new DraftManager({ device, draft, tasks });
+  }
 
-  /** Loads the history and clears away whatever the last run left half done. */
+  /** Loads what is stored. The sweep that follows neither delays nor fails the launch. */
   async open(): Promise<void> {
-    const records = await loadHistory(this.device);
-    this.storedJobs.clear();
-    for (const record of records) this.adopt(record);
-    await this.prune();
-    await sweepStorage(this.device, records);
-    this.announce();
+    const stored = await loadRecords(this.records);
+    this.history.load(stored.jobs);
+    await this.draft.resume(stored.drafts[0]);
+    const drafts = stored.drafts.map((draft) =>
+      draft.id === this.draft.current?.id ? this.draft.current : draft,
+    );
+    const swept = sweepStorage(this.device.files, { ...stored, drafts });
+    this.tasks.startAfter(swept);
+    this.trimAfter(swept);
   }
 
-  storedJob(id: string): StoredJob {
-    const storedJob = this.storedJobs.get(id);
-    if (!storedJob) throw new Failure('missing', 'This job was cleared.');
-    return storedJob;
-  }
-
-  /** True once the job is under way, false if it already was; rejects if refused. */
-  async start(record: JobRecord): Promise<boolean> {
+  /** Turns the selection into a job. Null if it already was; rejects if refused. */
+  async process(
+    settings: ChosenSettings,
+    namePattern: string,
+  ): Promise<string | null> {
+    await this.tasks.settled({ kind: 'import' });
+    const draft = this.draft.current;
+    if (!draft) return null;
+    const record = newRecord(draft, settings, namePattern);
     await assertJobFits(this.device.files, record);
-    if (this.storedJobs.has(record.job.id)) return false;
-    this.run(this.adopt(record), () => this.prune());
-    return true;
+    if (this.draft.current !== draft)
+      return this.process(settings, namePattern);
+    this.history.add(record);
+    this.startProcessing(draft.id);
+    await this.draft.handOver();
+    return draft.id;
   }
 
-  /** Does what is left; `withAuto` also redoes missed targets with Resize on Auto. */
-  async retry(id: string, withAuto = false): Promise<void> {
-    await this.settled(id);
-    const storedJob = this.storedJob(id);
-    await assertJobFits(this.device.files, storedJob.record);
-    if (this.runs.has(id)) return;
-    this.run(storedJob, () => reopen(this.device.files, storedJob, withAuto));
+  /** Makes what is left or missing, and what the revision names. */
+  async retry(jobId: string, revision?: Revision): Promise<void> {
+    await this.tasks.settled({ jobId, kind: 'process' });
+    await this.tasks.settled({ jobId, kind: 'export' });
+    await this.checkFiles(jobId);
+    const { record } = this.history.get(jobId);
+    await assertJobFits(this.device.files, {
+      ...record,
+      ...reopened(record, revision),
+    });
+    if (!this.tasks.has({ jobId, kind: 'process' })) {
+      this.startProcessing(jobId, revision);
+    }
   }
 
   /** Takes effect at once; a photo in hand is dropped at its next step. */
-  async cancel(id: string): Promise<void> {
-    const storedJob = this.storedJob(id);
+  async cancel(jobId: string): Promise<void> {
+    const storedJob = this.history.get(jobId);
     if (storedJob.record.job.status !== 'running') return;
-    this.runs.get(id)?.controller.abort();
-    await setStatus(storedJob, 'cancelled');
+    this.stop(jobId, 'process');
+    await changeJob(storedJob, { status: 'cancelled' });
   }
 
-  async settled(id: string): Promise<void> {
-    await this.runs.get(id)?.ended;
+  stop(jobId: string, kind: Task['kind']): void {
+    this.tasks.abort({ jobId, kind });
   }
 
+  async checkFiles(jobId: string): Promise<void> {
+    await noteMissingFiles(this.device.files, this.history.get(jobId));
+  }
+
+  async rename(jobId: string, outputId: string, typed: string): Promise<void> {
+    await renameOutput(this.history.get(jobId), outputId, typed);
+  }
+
+  /** Null, as for each way out, where the job is already being saved or shared. */
+  save(jobId: string, place: SavePlace): Promise<SaveReport | null> {
+    return this.export(jobId, (job) => exporting.saveResults(job, place));
+  }
+
+  async share(jobId: string): Promise<void> {
+    await this.export(jobId, exporting.shareResults);
+  }
+
+  async shareAsZip(jobId: string): Promise<void> {
+    if (this.tasks.has({ jobId, kind: 'pack' })) return;
+    const archive = await this.start(
+      { jobId, kind: 'pack' },
+      exporting.packResults,
+    );
+    await this.export(jobId, (job) => exporting.share(job, [archive]));
+  }
+
+  async openResult(jobId: string): Promise<void> {
+    await this.export(jobId, exporting.openResult);
+  }
+
+  async shareText(jobId: string, text: string): Promise<void> {
+    await this.export(jobId, (job) => exporting.shareText(job, text));
+  }
+
+  async noteTextCopied(jobId: string): Promise<void> {
+    await this.export(jobId, exporting.noteTextTaken);
+  }
+
+  /** Reads the pages that have no text yet; each fails alone. */
+  async extractText(
+    jobId: string,
+    onFailure: (item: SourceImage, reason: string) => void,
+  ): Promise<void> {
+    const earlier = { jobId, kind: 'text' } as const;
+    this.tasks.abort(earlier);
+    const stopped = this.tasks.settled(earlier);
+    await this.start(earlier, async (job) => {
+      await stopped;
+      await this.checkFiles(jobId);
+      await readMissingTexts(job, onFailure);
+    });
+  }
+
+  /** Frees the app's copies of picked photos, as far as nothing still needs them. */
+  freeCopies(): Promise<void> {
+    return this.history.freeCopies(0);
+  }
+
+  delete(jobId: string): Promise<void> {
+    return this.history.delete(jobId);
+  }
+
+  /** Deletes every job and the selection, and what no record could be read for. */
   async clear(): Promise<void> {
-    const stored = await storedJobIds(this.device);
-    for (const id of new Set([...this.storedJobs.keys(), ...stored])) {
-      await this.forget(id);
-    }
+    const stored = this.records.ids();
+    const known = this.history.records.map(({ job }) => job.id);
+    await Promise.all([
+      ...known.map((id) => this.history.delete(id)),
+      stored,
+      this.draft.discard(),
+      this.draft.finaliseRemoval(),
+    ]);
+    await Promise.all((await stored).map((id) => this.history.delete(id)));
+    await this.device.files.remove(previewsFolder);
+    await this.device.files.sweepTemporaries();
   }
 
-  private run(storedJob: StoredJob, prepare: () => Promise<void>): void {
-    const { id } = storedJob.record.job;
-    const controller = new AbortController();
-    const started = setStatus(storedJob, 'running');
-    const ended = processJob(
-      {
-        device: this.device,
-        storedJob,
-        signal: controller.signal,
-        report: (part, fraction) =>
-          this.listener.onProgress(id, part, fraction),
-      },
-      started.then(prepare),
-    ).finally(() => this.runs.delete(id));
-    this.runs.set(id, { controller, ended });
+  /** Resolves when no work is in hand. */
+  async settled(): Promise<void> {
+    await this.tasks.settled({});
+    await this.tidied;
   }
 
-  private adopt(record: JobRecord): StoredJob {
-    const storedJob = openStoredJob(this.device.store, record, () =>
-      this.announce(),
+  private startProcessing(jobId: string, revision?: Revision): void {
+    const started = this.history.get(jobId).update((record) => ({
+      ...reopened(record, revision),
+      job: { ...record.job, status: 'running', error: null },
+    }));
+    started.catch(() => undefined);
+    const task = { jobId, kind: 'process' } as const;
+    this.trimAfter(this.start(task, (job) => processJob(job, started)));
+  }
+
+  private async export<Result>(
+    jobId: string,
+    work: (job: JobContext) => Promise<Result>,
+  ): Promise<Result | null> {
+    const task = { jobId, kind: 'export' } as const;
+    if (this.tasks.has(task)) return null;
+    const result = this.start(task, work);
+    this.trimAfter(result);
+    return result;
+  }
+
+  private start<Result>(
+    task: Task,
+    work: (job: JobContext) => Promise<Result>,
+  ): Promise<Result> {
+    const { device, listener } = this;
+    const storedJob = this.history.get(task.jobId);
+    const report: JobContext['report'] = (id, fraction) =>
+      listener.onProgress(task.jobId, id, fraction);
+    return this.tasks.start(task, (signal) =>
+      work({ device, storedJob, signal, report }),
     );
-    this.storedJobs.set(record.job.id, storedJob);
-    return storedJob;
   }
 
-  private async forget(id: string): Promise<void> {
-    this.runs.get(id)?.controller.abort();
-    await this.settled(id);
-    this.storedJobs.delete(id);
-    this.announce();
-    await deleteJob(this.device, id);
-  }
-
-  private async prune(): Promise<void> {
-    for (const { job } of this.records().slice(limits.recentJobs)) {
-      if (!this.runs.has(job.id)) await this.forget(job.id);
-    }
-  }
-
-  private records(): JobRecord[] {
-    return newestFirst(
-      [...this.storedJobs.values()].map(({ record }) => record),
-    );
-  }
-
-  private announce(): void {
-    this.listener.onJobs(this.records());
+  /** A trim that fails is made up for by the next. */
+  private trimAfter(work: Promise<unknown>): void {
+    const trimmed = work.then(() => this.history.trim());
+    this.tidied = Promise.allSettled([this.tidied, trimmed]);
   }
 }

@@ -16,7 +16,7 @@ export const newRecord = (
       action === 'pdf' && items.every(({ kind }) => kind === 'scan')
         ? 'scan'
         : action,
-    status: 'draft',
+    status: 'running',
     createdAt: dayjs().toISOString(),
     settingsId: id,
     itemIds: [],

@@ -7,7 +7,7 @@ export const isReadable = (item: SourceItem): item is SourceImage =>
   item.facts !== null;
 
 export const filesOfItem = (item: SourceItem): string[] =>
-  isReadable(item) ? [item.uri, item.thumbnail] : [];
+  isReadable(item) ? [...(item.gone ? [] : [item.uri]), item.thumbnail] : [];
 
 export const itemLabel = ({ name, kind, order }: SourceItem): string =>
   name ?? `${kind === 'scan' ? 'Scan' : 'Photo'} ${order + 1}`;
@@ -30,14 +30,27 @@ export const orderedImages = (record: JobRecord): OutputFile[] =>
 export const presentImages = (record: JobRecord): OutputFile[] =>
   orderedImages(record).filter(({ gone }) => !gone);
 
+export const presentBundle = ({ bundle }: JobRecord): OutputFile | null =>
+  bundle?.gone === false ? bundle : null;
+
 /** It exists, and no retry has to make it again. */
 export const isCurrent = (output: OutputFile | null | undefined): boolean =>
   output?.gone === false && !output.outdated;
 
-/** What Save and Share hand over. */
-export const outputsOf = (record: JobRecord): OutputFile[] =>
-  record.bundle ? [record.bundle] : orderedImages(record);
+/** What Save and Share hand over: the ZIP or PDF, or else the images. */
+export const outputsOf = (record: JobRecord): OutputFile[] => {
+  const bundle = presentBundle(record);
+  return bundle ? [bundle] : presentImages(record);
+};
 
+/** Something made from it can be saved, though a retry may yet replace it. */
+export const hasResult = (record: JobRecord, item: SourceItem): boolean => {
+  if (record.job.action === 'ocr') return textOf(record, item) !== undefined;
+  const image = imageOf(record, item);
+  return image !== undefined && (!image.gone || presentBundle(record) !== null);
+};
+
+/** Processing has nothing left to do for it. */
 export const isFinished = (record: JobRecord, item: SourceItem): boolean =>
   record.job.action === 'ocr'
     ? textOf(record, item) !== undefined
@@ -46,9 +59,18 @@ export const isFinished = (record: JobRecord, item: SourceItem): boolean =>
 export const unfinishedItems = (record: JobRecord): SourceImage[] =>
   record.items.filter(isReadable).filter((item) => !isFinished(record, item));
 
-export const canRetry = (record: JobRecord): boolean =>
-  unfinishedItems(record).length > 0 ||
-  (record.job.status !== 'done' && record.items.some(isReadable));
+export const needsBundle = (record: JobRecord): boolean =>
+  record.settings.output !== 'files' &&
+  presentImages(record).length > 0 &&
+  !isCurrent(record.bundle);
+
+/** Every file that the record counts on. */
+export const filesOf = (record: JobRecord): string[] => [
+  ...record.items.flatMap(filesOfItem),
+  ...[presentImages(record), presentBundle(record) ?? [], record.texts]
+    .flat()
+    .map(({ uri }) => uri),
+];
 
 export const totalBytes = (files: { bytes: number }[]): number =>
   sum(files.map(({ bytes }) => bytes));

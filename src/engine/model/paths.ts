@@ -2,6 +2,9 @@ import type { SourceFormat } from '../picture';
 
 export const jobsFolder = 'jobs';
 
+/** Pictures made only to be shown. No record names them. */
+export const previewsFolder = 'previews';
+
 export const jobFolder = (jobId: string): string => `${jobsFolder}/${jobId}`;
 
 /** Stored files are named by id, so no text of the user's reaches a path. */

@@ -1,22 +1,21 @@
-import pLimit from 'p-limit';
-import { Failure, reasonOf } from '../failure';
-import type { KeyValueStore } from '../ports';
-import { isFinished, outputsOf, totalBytes } from './lookups';
+import { cancelled } from '../failure';
+import { hasResult, outputsOf, totalBytes } from './lookups';
 import type { OutputFile } from './outputFile';
 import type { JobRecord } from './record';
-
-export const keyPrefix = 'job:';
+import type { RecordStore } from './recordStore';
 
 /** The one live copy of a job's record. */
 export interface StoredJob {
   readonly record: JobRecord;
   /** Takes effect at once, and resolves when it is stored. */
   update(change: (record: JobRecord) => Partial<JobRecord>): Promise<void>;
+  /** Deletes the record for good: later updates are refused. */
+  delete(): Promise<void>;
 }
 
 const withTotals = (record: JobRecord): JobRecord => {
   const outputs = outputsOf(record);
-  const sources = record.items.filter((item) => isFinished(record, item));
+  const sources = record.items.filter((item) => hasResult(record, item));
   return {
     ...record,
     job: {
@@ -30,54 +29,45 @@ const withTotals = (record: JobRecord): JobRecord => {
 };
 
 export const openStoredJob = (
-  store: KeyValueStore,
+  records: RecordStore,
   initial: JobRecord,
-  onChange: (record: JobRecord) => void,
+  onChange: () => void,
 ): StoredJob => {
-  const inTurn = pLimit(1);
+  const { id } = initial.job;
   let record = initial;
-  let stored: JobRecord | null = null;
-
-  const write = async (): Promise<void> => {
-    const latest = record;
-    if (latest === stored) return;
-    await store
-      .setItem(keyPrefix + latest.job.id, JSON.stringify(latest))
-      .catch((error: unknown) => {
-        throw new Failure(
-          'diskFull',
-          `The job could not be recorded. Free some space and retry. (${reasonOf(error)})`,
-        );
-      });
-    stored = latest;
-  };
+  let deleted = false;
 
   return {
     get record() {
       return record;
     },
-    update(change) {
+    async update(change) {
+      if (deleted) throw cancelled();
       record = withTotals({ ...record, ...change(record) });
-      onChange(record);
-      return inTurn(write);
+      const written = records.write(id, record);
+      onChange();
+      await written;
+    },
+    delete() {
+      deleted = true;
+      return records.write(id, null);
     },
   };
 };
 
-export const setStatus = (
+export const changeJob = (
   storedJob: StoredJob,
-  status: JobRecord['job']['status'],
-  error: string | null = null,
+  change: Partial<JobRecord['job']>,
 ): Promise<void> =>
-  storedJob.update(({ job }) => ({ job: { ...job, status, error } }));
+  storedJob.update(({ job }) => ({ job: { ...job, ...change } }));
 
-export const changeOutput = (
+export const changeOutputs = (
   storedJob: StoredJob,
-  id: string,
+  ids: string[],
   change: Partial<OutputFile>,
 ): Promise<void> => {
   const changed = (output: OutputFile): OutputFile =>
-    output.id === id ? { ...output, ...change } : output;
+    ids.includes(output.id) ? { ...output, ...change } : output;
   return storedJob.update(({ images, bundle }) => ({
     images: images.map(changed),
     bundle: bundle && changed(bundle),

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { isFailure, reasonOf, throwIfCancelled } from '../failure';
+import { copyIsGone, isFailure, reasonOf, throwIfCancelled } from '../failure';
 import type { Device } from '../ports';
 import type { StoredJob } from '../model/storedJob';
 import type { SourceImage } from '../model/sourceItem';
@@ -35,6 +35,7 @@ export const forEachItem = async (
   const attempt = async (item: SourceImage): Promise<void> => {
     throwIfCancelled(context.signal);
     try {
+      if (item.gone) throw copyIsGone();
       await work(item);
     } catch (error) {
       if (isFailure(error, 'cancelled', 'diskFull')) throw error;

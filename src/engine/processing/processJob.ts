@@ -1,17 +1,37 @@
 import { targetWindow } from '../compress/window';
-import { reasonOf, throwIfCancelled } from '../failure';
+import { Failure, reasonOf, throwIfCancelled } from '../failure';
+import {
+  hasResult,
+  needsBundle,
+  presentBundle,
+  unfinishedItems,
+} from '../model/lookups';
+import { changeJob } from '../model/storedJob';
 import { makeBundle } from './bundle';
-import { fitWhole } from './fitWhole';
-import { setStatus } from '../model/storedJob';
-import { isCurrent, isFinished, unfinishedItems } from '../model/lookups';
-import { makeImages } from './makeImages';
-import { readText } from './readText';
 import { forEachItem } from './context';
 import type { JobContext } from './context';
+import { fitWhole } from './fitWhole';
+import { makeImages } from './makeImages';
+import { readText } from './readText';
+
+const pack = async (context: JobContext): Promise<void> => {
+  const { record } = context.storedJob;
+  const { output } = record.settings;
+  if (output === 'files' || !needsBundle(record)) return;
+  if (presentBundle(record) && record.images.some(({ gone }) => gone)) {
+    throw new Failure(
+      'missing',
+      `The earlier ${output.toUpperCase()} stays, as it holds a picture that cannot be made again.`,
+    );
+  }
+  await makeBundle(context, output).finally(() =>
+    context.report('bundle', null),
+  );
+};
 
 const doWhatIsLeft = async (context: JobContext): Promise<void> => {
   const { record } = context.storedJob;
-  const { targetKB, targetScope, output } = record.settings;
+  const { targetKB, targetScope } = record.settings;
   const left = unfinishedItems(record);
   if (record.job.action === 'ocr') {
     return forEachItem(context, left, 1, (item) => {
@@ -22,33 +42,28 @@ const doWhatIsLeft = async (context: JobContext): Promise<void> => {
   const window = targetKB ? targetWindow(targetKB) : null;
   if (window && targetScope === 'whole') await fitWhole(context, window);
   else await makeImages(context, left, () => window);
-
-  const { images, bundle } = context.storedJob.record;
-  if (output !== 'files' && images.length > 0 && !isCurrent(bundle)) {
-    await makeBundle(context, output).finally(() =>
-      context.report('bundle', null),
-    );
-  }
+  await pack(context);
 };
 
-/** Runs or resumes a job to its final status; whoever cancels sets that one. */
+/** Takes a job to its final status; whoever cancels sets that one. */
 export const processJob = async (
   context: JobContext,
-  prepared: Promise<void>,
+  recorded: Promise<void>,
 ): Promise<void> => {
   const { storedJob, signal } = context;
   try {
-    await prepared;
+    await recorded;
     await doWhatIsLeft(context);
     throwIfCancelled(signal);
     const { record } = storedJob;
-    const anyDone = record.items.some((item) => isFinished(record, item));
-    await setStatus(storedJob, anyDone ? 'done' : 'failed');
+    const anyDone = record.items.some((item) => hasResult(record, item));
+    await changeJob(storedJob, { status: anyDone ? 'done' : 'failed' });
   } catch (error) {
     if (signal.aborted) return;
     // On a full disk this is not stored, and the job reads as interrupted later.
-    await setStatus(storedJob, 'failed', reasonOf(error)).catch(
-      () => undefined,
-    );
+    await changeJob(storedJob, {
+      status: 'failed',
+      error: reasonOf(error),
+    }).catch(() => undefined);
   }
 };

@@ -4,7 +4,7 @@ import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
 import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
-import { reasonOf, throwIfCancelled } from '../failure';
+import { copyIsGone, isFailure, reasonOf, throwIfCancelled } from '../failure';
 import { boundSize, longestSide } from '../picture';
 import type { Device, Files } from '../ports';
 import { isReadable, textOf } from '../model/lookups';
@@ -38,9 +38,10 @@ const pageJpeg = async (
 
 /** Reads one page from its source, never from a compressed copy, and records it. */
 export const readText = async (
-  { device, storedJob, signal }: Omit<JobContext, 'report'>,
+  { device, storedJob, signal }: JobContext,
   item: SourceImage,
 ): Promise<void> => {
+  if (item.gone) throw copyIsGone();
   const { files, textReader } = device;
   const id = device.newId();
   const page = jobFile(storedJob.record.job.id, id, 'jpg');
@@ -68,26 +69,17 @@ export const readText = async (
 
 /** Reads the pages of a finished job that have no text yet; each fails alone. */
 export const readMissingTexts = async (
-  context: Omit<JobContext, 'report'>,
+  context: JobContext,
   onFailure: (item: SourceImage, reason: string) => void,
 ): Promise<void> => {
   for (const item of context.storedJob.record.items.filter(isReadable)) {
     throwIfCancelled(context.signal);
     if (textOf(context.storedJob.record, item)) continue;
-    await readText(context, item).catch((error: unknown) =>
-      onFailure(item, reasonOf(error)),
-    );
+    await readText(context, item).catch((error: unknown) => {
+      if (isFailure(error, 'cancelled')) throw error;
+      onFailure(item, reasonOf(error));
+    });
   }
-};
-
-export const shareText = async (
-  { files, exporter }: Device,
-  jobId: string,
-  text: string,
-): Promise<void> => {
-  const path = jobFile(jobId, 'shared', 'txt');
-  await files.write(path, strToU8(`${text}\n`));
-  await exporter.share([{ path, name: 'text.txt', mime: 'text/plain' }]);
 };
 
 export const storedText = async (

@@ -1,23 +1,23 @@
 import { expect, test } from 'vitest';
 import { diskFull } from '@/engine/failure';
 import { orderedImages } from '@/engine/model/lookups';
-import { saveToFolder, saveToGallery } from '@/engine/jobs/saving';
 import { runOn } from '../../support/jobs';
 import { photoJpeg } from '../../support/photos';
 
 const photo = await photoJpeg({ width: 64, height: 48 });
 
-const saveWith = async (save, exporter) => {
-  const { storedJob, images } = await runOn([
+const saveWith = async (place, exporter) => {
+  const { device, jobManager, id } = await runOn([
     ['a.jpg', photo],
     ['b.jpg', photo],
   ]);
   const shared = [];
   const share = async (files) => shared.push(...files.map(({ name }) => name));
-  const report = await save({ ...exporter, share }, storedJob, images).catch(
-    (error) => error,
+  device.exporter = { ...exporter, share };
+  const report = await jobManager.save(id, place).catch((error) => error);
+  const places = orderedImages(jobManager.recordOf(id)).map(
+    ({ savedTo }) => savedTo,
   );
-  const places = orderedImages(storedJob.record).map(({ savedTo }) => savedTo);
   return { report, places, shared };
 };
 
@@ -27,7 +27,7 @@ test('a folder keeps what it holds, whatever its letter case', async () => {
     takenNames: async () => ['A_SMALL.JPG'],
     add: async ({ name }) => added.push(name),
   };
-  const { places } = await saveWith(saveToFolder, {
+  const { places } = await saveWith('files', {
     chooseFolder: async () => folder,
   });
   expect(added).toEqual(['a_small_2.jpg', 'b_small.jpg']);
@@ -41,12 +41,12 @@ test('only what really reached the folder counts as saved', async () => {
       name === 'b_small.jpg' && Promise.reject(diskFull()),
   };
   expect(
-    await saveWith(saveToFolder, { chooseFolder: async () => folder }),
+    await saveWith('files', { chooseFolder: async () => folder }),
   ).toMatchObject({
     report: { code: 'diskFull' },
     places: ['files', 'none'],
   });
-  const dismissed = await saveWith(saveToFolder, {
+  const dismissed = await saveWith('files', {
     chooseFolder: async () => null,
   });
   expect(dismissed.places).toEqual(['none', 'none']);
@@ -54,7 +54,7 @@ test('only what really reached the folder counts as saved', async () => {
 
 test('a denied gallery falls back to Share, which is not a save', async () => {
   const gallery = { requestAccess: async () => false };
-  expect(await saveWith(saveToGallery, { gallery })).toEqual({
+  expect(await saveWith('gallery', { gallery })).toEqual({
     report: { saved: 0, shared: 2 },
     places: ['none', 'none'],
     shared: ['a_small.jpg', 'b_small.jpg'],
@@ -67,8 +67,22 @@ test('a file that the gallery refuses is shared, and the rest are saved', async 
     add: async ({ name }) =>
       name === 'a_small.jpg' && Promise.reject(new Error('3302')),
   };
-  expect(await saveWith(saveToGallery, { gallery })).toMatchObject({
+  expect(await saveWith('gallery', { gallery })).toMatchObject({
     places: ['none', 'gallery'],
     shared: ['a_small.jpg'],
   });
+});
+
+test('a result takes a typed name, made safe and distinct from the others', async () => {
+  const { jobManager, id, images } = await runOn([
+    ['a.jpg', photo],
+    ['b.jpg', photo],
+  ]);
+  const names = () =>
+    orderedImages(jobManager.recordOf(id)).map(({ name }) => name);
+  await jobManager.rename(id, images[0].id, 'Passport');
+  await jobManager.rename(id, images[1].id, 'passport.JPG');
+  expect(names()).toEqual(['Passport.jpg', 'passport_2.jpg']);
+  await jobManager.rename(id, images[1].id, '../up');
+  expect(names()[1]).toMatch(/^[^/.]*up\.jpg$/);
 });
