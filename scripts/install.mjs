@@ -26,6 +26,7 @@ const groups = {
   readers: [
     program('exiftool', 'libimage-exiftool-perl', 'exiftool'),
     program('qpdf', 'qpdf'),
+    program('djpeg', 'libjpeg-turbo-progs', 'jpeg-turbo'),
     program('pdftoppm', 'poppler-utils', 'poppler'),
     program('unzip', 'unzip'),
     program('7z', 'p7zip-full', 'p7zip'),
