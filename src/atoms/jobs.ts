@@ -1,34 +1,25 @@
 import { atom } from 'jotai';
 import { device } from '@/device';
-import type { JobRecord } from '@/engine/model/record';
+import type { OpenDraft } from '@/engine/jobs/draft/storedDraft';
 import { JobManager } from '@/engine/jobs/jobManager';
+import type { Task } from '@/engine/jobs/tasks';
+import type { JobRecord } from '@/engine/model/record';
+import { reportProgress } from './progress';
 import { store } from './store';
 
 export const jobsAtom = atom<JobRecord[]>([]);
+
+export const openDraftAtom = atom<OpenDraft | null>(null);
+
+export const tasksAtom = atom<Task[]>([]);
 
 export const anyRunningAtom = atom((get) =>
   get(jobsAtom).some(({ job }) => job.status === 'running'),
 );
 
-/** By job, then by item id or `bundle`: how far each part in hand has got. */
-type Progress = Record<string, Record<string, number | null> | undefined>;
-
-export const progressAtom = atom<Progress>({});
-
-// Drawing every report would take processor time from the job itself.
-const redrawMs = 100;
-let unshown: Progress | null = null;
-
-const showProgress = (): void => {
-  store.set(progressAtom, unshown ?? {});
-  unshown = null;
-};
-
 export const jobManager = new JobManager(device, {
   onJobs: (records) => store.set(jobsAtom, records),
-  onProgress(jobId, id, fraction) {
-    if (!unshown) setTimeout(showProgress, redrawMs);
-    const all = unshown ?? store.get(progressAtom);
-    unshown = { ...all, [jobId]: { ...all[jobId], [id]: fraction } };
-  },
+  onDraft: (draft) => store.set(openDraftAtom, draft),
+  onTasks: (tasks) => store.set(tasksAtom, tasks),
+  onProgress: reportProgress,
 });

@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import { device } from '@/device';
+import type { DraftAction } from '@/engine/model/record';
 import type { PickedFile } from '@/engine/ports';
-import { countOf, listOf } from '@/helpers/words';
 import { toast } from '@/helpers/toasts';
-import { addFiles } from './draft';
+import { countOf, listOf } from '@/helpers/words';
+import { jobManager } from './jobs';
+import { beginSelection } from './newSelection';
 import { prefsAtom } from './prefs';
 import { store } from './store';
 
@@ -17,8 +20,14 @@ export const pickPhotos = async (): Promise<PickedFile[]> => {
     .finally(() => (picking = false));
 };
 
+const discard = (files: PickedFile[]): Promise<unknown> =>
+  Promise.all(files.map((file) => file.discard()));
+
 /** Adds a pick to the selection, and says what was left out of it. */
 export const addPick = async (picked: PickedFile[]): Promise<void> => {
+  if (picked.length === 0) return;
+  const { draft } = jobManager;
+  if (!draft.current) await draft.open('compress');
   const { batchLimit } = store.get(prefsAtom);
   const extra = picked.slice(batchLimit);
   const overLimit =
@@ -28,11 +37,26 @@ export const addPick = async (picked: PickedFile[]): Promise<void> => {
         ]
       : [];
   if (overLimit[0]) toast('warning', overLimit[0]);
-  for (const file of extra) await file.discard();
 
-  const skipped = await addFiles(picked.slice(0, batchLimit));
+  const [skipped] = await Promise.all([
+    draft.add(picked.slice(0, batchLimit)),
+    discard(extra),
+  ]);
   if (skipped.length === 0) return;
   const names = listOf(skipped.map(({ name }) => name ?? 'a file'));
   const otherType = `Skipped ${names}: not JPEG, PNG or WebP.`;
   toast('warning', [otherType, ...overLimit].join(' '));
+};
+
+/** Opens Selection on these files, after asking about one that is waiting. */
+export const receiveFiles = async (
+  picked: PickedFile[],
+  action: DraftAction = 'compress',
+): Promise<void> => {
+  if (picked.length === 0) return;
+  if (!(await beginSelection(action))) return void (await discard(picked));
+  const added = addPick(picked);
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/selection');
+  await added;
 };

@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { fonts, radius, space, typeScale } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
@@ -9,10 +10,22 @@ export interface FieldProps extends TextInputProps {
   label: string;
   error?: string | null;
   ref?: Ref<TextInput>;
+  /** Lifts the sheet around it clear of the keyboard. */
+  inSheet?: boolean;
 }
 
-export const Field = ({ label, error, ...props }: FieldProps): ReactNode => {
+// The sheet's own input calls an API that react-native-web lacks.
+const SheetInput: ComponentType<TextInputProps> =
+  Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
+
+export const Field = ({
+  label,
+  error,
+  inSheet,
+  ...props
+}: FieldProps): ReactNode => {
   const palette = usePalette();
+  const Input = inSheet ? SheetInput : TextInput;
   const look = {
     color: palette.text,
     borderColor: error ? palette.danger : palette.outline,
@@ -22,7 +35,7 @@ export const Field = ({ label, error, ...props }: FieldProps): ReactNode => {
       <Label small tone="muted">
         {label}
       </Label>
-      <TextInput
+      <Input
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}

@@ -21,12 +21,25 @@ interface Props {
   message: string;
   /** Quiet buttons that answer the message. */
   children?: ReactNode;
+  /** A button that stands beside a short message. */
+  trailing?: ReactNode;
 }
 
-export const Notice = ({ tone, message, children }: Props): ReactNode => {
+export const Notice = ({
+  tone,
+  message,
+  children,
+  trailing,
+}: Props): ReactNode => {
   const palette = usePalette();
   return (
-    <Row style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
+    <Row
+      style={[
+        styles.notice,
+        trailing !== undefined && styles.oneLine,
+        { backgroundColor: palette[`${tone}Tint`] },
+      ]}
+    >
       <Icon name={icons[tone]} size={20} tone={tone} />
       <View style={styles.body}>
         <Label small role="alert">
@@ -36,12 +49,14 @@ export const Notice = ({ tone, message, children }: Props): ReactNode => {
           {children}
         </Row>
       </View>
+      {trailing}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: 12, borderRadius: radius.md },
+  oneLine: { alignItems: 'center', paddingVertical: space.xs },
   body: { flex: 1 },
   actions: { columnGap: space.lg, rowGap: 0 },
 });

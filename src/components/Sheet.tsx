@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants';
+import { shortName } from '@/helpers/words';
 import { usePalette } from '@/hooks/usePalette';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
@@ -55,6 +56,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={top + space.xl}
+      keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={null}
       handleComponent={null}
@@ -62,6 +64,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
     >
       <BottomSheetScrollView
         role="dialog"
+        keyboardShouldPersistTaps="handled"
         aria-label={title}
         contentContainerStyle={[
           styles.content,
@@ -69,7 +72,9 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
         ]}
       >
         <Row>
-          <Heading style={styles.title}>{title}</Heading>
+          <Heading numberOfLines={2} style={styles.title}>
+            {shortName(title, 28)}
+          </Heading>
           <IconButton
             icon="close-outline"
             label="Close"
@@ -85,5 +90,5 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   content: { gap: 12, paddingHorizontal: space.md, paddingTop: 12 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

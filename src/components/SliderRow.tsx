@@ -32,6 +32,7 @@ export const SliderRow = ({
       </Row>
       <Row>
         <IconButton
+          repeatable
           icon="remove-circle-outline"
           label={`Lower ${subject}`}
           disabled={value <= min}
@@ -54,6 +55,7 @@ export const SliderRow = ({
           style={styles.slider}
         />
         <IconButton
+          repeatable
           icon="add-circle-outline"
           label={`Raise ${subject}`}
           disabled={value >= max}

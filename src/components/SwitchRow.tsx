@@ -25,6 +25,7 @@ export const SwitchRow = ({
   const webLook = { activeThumbColor: palette.onAccent };
   return (
     <Tappable
+      repeatable
       role="switch"
       aria-checked={value}
       aria-disabled={!onChange}

@@ -3,23 +3,34 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DimensionValue } from 'react-native';
 import { radius } from '@/constants';
+import type { OutputFile } from '@/engine/model/outputFile';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { useFileLink } from '@/hooks/useFileLink';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
+import { TransparencyBacking } from './TransparencyBacking';
 
-const StoredImage = ({ path }: { path: string }): ReactNode => {
+const StoredImage = ({
+  path,
+  transparent,
+}: {
+  path: string;
+  transparent: boolean;
+}): ReactNode => {
   const uri = useFileLink(path);
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
   return (
-    <Image
-      accessibilityLabel=""
-      source={uri}
-      recyclingKey={path}
-      cachePolicy="memory"
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {transparent && <TransparencyBacking />}
+      <Image
+        accessibilityLabel=""
+        source={uri}
+        recyclingKey={path}
+        cachePolicy="memory"
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 };
 
@@ -28,13 +39,17 @@ interface Props {
   width: DimensionValue;
 }
 
+/** A source, cut to a square. */
 export const Thumbnail = ({ item, width }: Props): ReactNode => {
   const palette = usePalette();
   const backgroundColor = item?.facts ? palette.mutedTint : palette.dangerTint;
   return (
-    <View aria-hidden style={[styles.frame, { width, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, styles.square, { width, backgroundColor }]}
+    >
       {item?.facts ? (
-        <StoredImage path={item.thumbnail} />
+        <StoredImage path={item.thumbnail} transparent={item.transparent} />
       ) : (
         <Icon name="alert-circle-outline" size={28} tone="danger" />
       )}
@@ -42,12 +57,35 @@ export const Thumbnail = ({ item, width }: Props): ReactNode => {
   );
 };
 
+/** A result as it will be saved: uncut, with a border that shows where white ends. */
+export const ResultThumbnail = ({
+  image: { uri, mime, width, height },
+  side,
+}: {
+  image: OutputFile;
+  side: number;
+}): ReactNode => {
+  const palette = usePalette();
+  const ratio = (width ?? 1) / (height ?? 1);
+  const look = {
+    width: side * Math.min(1, ratio),
+    height: side / Math.max(1, ratio),
+    borderColor: palette.outline,
+  };
+  return (
+    <View aria-hidden style={[styles.frame, { width: side, height: side }]}>
+      <View
+        testID="result-picture"
+        style={[styles.frame, styles.outlined, look]}
+      >
+        <StoredImage path={uri} transparent={mime !== 'image/jpeg'} />
+      </View>
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
-  frame: {
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-    overflow: 'hidden',
-  },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  square: { aspectRatio: 1, borderRadius: radius.md },
+  outlined: { minWidth: 4, minHeight: 4, borderWidth: 1, borderRadius: 2 },
 });

@@ -2,9 +2,9 @@ import type { IconName } from '@/constants';
 import type { JobAction } from '@/engine/model/record';
 
 interface ActionWords {
-  /** On Home. */
+  /** On Home, and as the title of its screens. */
   title: string;
-  /** In the action chooser. */
+  /** In the action chooser, which also shows the title where the two differ. */
   choice: string;
   hint: string;
   icon: IconName;

@@ -1,14 +1,37 @@
 import Toast from 'react-native-toast-message';
 import { isFailure, reasonOf } from '@/engine/failure';
 
-export type ToastTone = 'good' | 'warning' | 'danger';
+export type ToastTone = 'muted' | 'good' | 'warning' | 'danger';
 
-export const toast = (tone: ToastTone, message: string): void =>
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export const undoMs = 8000;
+
+const visibleMs = { muted: undoMs, good: 2500, warning: 6000, danger: 6000 };
+
+let shown: ToastTone | null = null;
+
+export const toast = (
+  tone: ToastTone,
+  message: string,
+  action?: ToastAction,
+): void => {
+  shown = tone;
   Toast.show({
     type: tone,
     text1: message,
-    visibilityTime: tone === 'good' ? 2500 : 6000,
+    props: { action },
+    visibilityTime: visibleMs[tone],
   });
+};
+
+/** "Saved" and "Undo" belong to their screen. Trouble stays until it can have been read. */
+export const hideScreenToast = (): void => {
+  if (shown === 'good' || shown === 'muted') Toast.hide();
+};
 
 /** Starts work from a tap, and shows the reason if it fails. */
 export const attempt = (work: Promise<unknown>): void =>

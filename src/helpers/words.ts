@@ -1,3 +1,6 @@
+import { presentBundle, presentImages } from '@/engine/model/lookups';
+import type { JobRecord } from '@/engine/model/record';
+import type { SourceItem } from '@/engine/model/sourceItem';
 import type { Size } from '@/engine/picture';
 
 export const countOf = (count: number, noun: string): string =>
@@ -19,4 +22,39 @@ export const changeInSize = (before: number, after: number): string => {
   const percent = Math.floor((Math.abs(before - after) / before) * 100);
   if (!percent) return 'about the same';
   return `${percent}% ${after < before ? 'smaller' : 'larger'}`;
+};
+
+/** "2 photos and 1 scanned page". */
+export const selectionWords = (items: SourceItem[]): string => {
+  const scans = items.filter(({ kind }) => kind === 'scan').length;
+  const photos = items.length - scans;
+  return [
+    ...(photos > 0 ? [countOf(photos, 'photo')] : []),
+    ...(scans > 0 ? [countOf(scans, 'scanned page')] : []),
+  ].join(' and ');
+};
+
+/** Cuts a long name in the middle, so that its end and its extension stay. */
+export const shortName = (name: string, most = 40): string => {
+  const letters = [...name];
+  if (letters.length <= most) return name;
+  return `${letters.slice(0, most - 12).join('')}…${letters.slice(-11).join('')}`;
+};
+
+const formatNames: Record<string, string | undefined> = {
+  'image/jpeg': 'JPEG',
+  'image/png': 'PNG',
+  'image/webp': 'WebP',
+};
+
+/** "PDF of 3 pages", "2 JPEGs", or "4 pictures" of mixed formats. */
+export const outputWords = (record: JobRecord): string => {
+  const { output } = record.settings;
+  if (presentBundle(record)) {
+    const noun = output === 'pdf' ? 'page' : 'photo';
+    return `${output.toUpperCase()} of ${countOf(record.images.length, noun)}`;
+  }
+  const images = presentImages(record);
+  const [format, other] = new Set(images.map(({ mime }) => formatNames[mime]));
+  return countOf(images.length, format && !other ? format : 'picture');
 };

@@ -7,7 +7,7 @@ const slowMs = 10_000;
 
 type Request = 'purchase' | 'restore';
 
-interface AdFree {
+export interface AdFree {
   busy: boolean;
   problem: { message: string; retry?: () => void } | null;
   ask: (request: Request) => void;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAdFree } from '@/hooks/useAdFree';
+import type { AdFree } from '@/hooks/useAdFree';
 import { useLoaded } from '@/hooks/useLoaded';
 import { services } from '@/services';
 import type { Product } from '@/services/billing';
@@ -10,8 +10,23 @@ import { Section } from '../Section';
 const priceOf = async (id: Product['id']): Promise<string> =>
   (await services.billing.getProduct(id)).price;
 
-export const AdsSection = ({ owned }: { owned: boolean }): ReactNode => {
-  const { busy, problem, ask } = useAdFree();
+/** Stands in the screen's footer, as the buttons can be at the very edge of the view. */
+export const StoreProblem = ({
+  message,
+  retry,
+}: NonNullable<AdFree['problem']>): ReactNode => (
+  <Notice
+    tone="warning"
+    message={message}
+    trailing={retry && <Button kind="quiet" label="Retry" onPress={retry} />}
+  />
+);
+
+export const AdsSection = ({
+  owned,
+  busy,
+  ask,
+}: AdFree & { owned: boolean }): ReactNode => {
   const price = useLoaded(priceOf, 'ad_free' as const).value;
   return (
     <Section title="Ads">
@@ -30,13 +45,6 @@ export const AdsSection = ({ owned }: { owned: boolean }): ReactNode => {
         disabled={busy}
         onPress={() => ask('restore')}
       />
-      {problem && (
-        <Notice tone="warning" message={problem.message}>
-          {problem.retry && (
-            <Button kind="quiet" label="Retry" onPress={problem.retry} />
-          )}
-        </Notice>
-      )}
     </Section>
   );
 };

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { changePrefs, prefsAtom } from '@/atoms/prefs';
 import { isDevVariant } from '@/constants';
 import { qualityRange } from '@/engine/model/settings';
+import { useAdFree } from '@/hooks/useAdFree';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Label } from '../Label';
@@ -13,14 +14,15 @@ import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { SliderRow } from '../SliderRow';
 import { SwitchRow } from '../SwitchRow';
-import { AdsSection } from './AdsSection';
-import { HistorySection } from './HistorySection';
+import { AdsSection, StoreProblem } from './AdsSection';
+import { StorageSection } from './StorageSection';
 import { PatternSection } from './PatternSection';
 
 export const AppSettingsScreen = (): ReactNode => {
   const prefs = useAtomValue(prefsAtom);
+  const purchase = useAdFree();
   return (
-    <Screen>
+    <Screen footer={purchase.problem && <StoreProblem {...purchase.problem} />}>
       <FormScroll>
         <Section title="Defaults">
           <SliderRow
@@ -31,14 +33,23 @@ export const AppSettingsScreen = (): ReactNode => {
           />
           <SwitchRow
             label="Privacy mode by default"
-            hint="New jobs remove location, camera and date."
+            hint={
+              prefs.defaultStrip
+                ? 'New jobs remove location, camera and date.'
+                : 'Off: new jobs keep location, camera and date. Clean Metadata always removes them.'
+            }
             value={prefs.defaultStrip}
             onChange={(defaultStrip) => changePrefs({ defaultStrip })}
           />
         </Section>
         <PatternSection saved={prefs.namePattern} />
-        <HistorySection />
-        <AdsSection owned={prefs.adFree} />
+        <StorageSection />
+        <AdsSection owned={prefs.adFree} {...purchase} />
+        <Button
+          kind="quiet"
+          label="Privacy policy"
+          onPress={() => router.navigate('/privacy')}
+        />
         {isDevVariant && (
           <Button
             label="Check this device"

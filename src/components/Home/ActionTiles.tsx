@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { startDraft } from '@/atoms/draft';
-import { addPick, pickPhotos } from '@/atoms/picking';
+import { beginSelection } from '@/atoms/newSelection';
+import { pickPhotos, receiveFiles } from '@/atoms/picking';
 import { radius, space } from '@/constants';
 import { actionWords } from '@/helpers/actions';
 import { attempt } from '@/helpers/toasts';
@@ -15,15 +15,8 @@ import { Tappable } from '../Tappable';
 const actions = ['compress', 'clean', 'scan', 'pdf'] as const;
 
 const begin = async (action: (typeof actions)[number]): Promise<void> => {
-  if (action === 'scan') {
-    router.navigate('/scanner');
-    return startDraft('pdf');
-  }
-  const picked = await pickPhotos();
-  if (picked.length === 0) return;
-  const work = [startDraft(action), addPick(picked)];
-  router.navigate('/selection');
-  await Promise.all(work);
+  if (action !== 'scan') return receiveFiles(await pickPhotos(), action);
+  if (await beginSelection('pdf')) router.navigate('/scanner');
 };
 
 export const ActionTiles = (): ReactNode => {

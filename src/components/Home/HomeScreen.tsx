@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { jobsAtom } from '@/atoms/jobs';
 import { prefsAtom } from '@/atoms/prefs';
 import { space } from '@/constants';
-import { limits } from '@/engine/limits';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
@@ -14,7 +13,7 @@ import { DraftNotice } from './DraftNotice';
 import { JobRow } from './JobRow';
 
 export const HomeScreen = (): ReactNode => {
-  const jobs = useAtomValue(jobsAtom).slice(0, limits.recentJobs);
+  const jobs = useAtomValue(jobsAtom);
   const { adFree } = useAtomValue(prefsAtom);
   return (
     <Screen>

@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isReadable } from '@/engine/model/lookups';
+import { space } from '@/constants';
+import { hasUnsavedScans } from '@/engine/jobs/retention';
+import { illegibleImages } from '@/engine/jobs/verdict';
+import { isReadable, itemLabel, outputsOf } from '@/engine/model/lookups';
 import type { Job, JobRecord } from '@/engine/model/record';
 import { formatBytes } from '@/engine/units';
 import { actionWords } from '@/helpers/actions';
 import { openJob } from '@/helpers/openJob';
-import { countOf } from '@/helpers/words';
+import { overLimitWords } from '@/helpers/verdictWords';
+import { countOf, outputWords, shortName } from '@/helpers/words';
 import { Chip } from '../Chip';
 import type { ChipProps } from '../Chip';
 import { Icon } from '../Icon';
@@ -21,27 +25,52 @@ const statusChips: Partial<Record<Job['status'], ChipProps>> = {
   failed: { label: 'Failed', tone: 'danger' },
 };
 
+const nameOf = (record: JobRecord): string => {
+  const outputs = outputsOf(record).map(({ name }) => name);
+  const [first = '', ...rest] =
+    outputs.length > 0 ? outputs : record.items.map(itemLabel);
+  return shortName(first, 22) + (rest.length > 0 ? ` +${rest.length}` : '');
+};
+
+const contentsOf = (record: JobRecord): string => {
+  const { job, items } = record;
+  if (outputsOf(record).length === 0) return countOf(items.length, 'file');
+  const saved = job.totalInBytes - job.totalOutBytes;
+  return [
+    outputWords(record),
+    formatBytes(job.totalOutBytes),
+    ...(saved > 0 ? [`${formatBytes(saved)} smaller`] : []),
+  ].join(' · ');
+};
+
 export const JobRow = ({ record }: { record: JobRecord }): ReactNode => {
   const { job, items } = record;
-  const saved = job.totalInBytes - job.totalOutBytes;
-  const chip = statusChips[job.status];
+  const status = statusChips[job.status];
+  const overLimit = overLimitWords(record);
   return (
     <Tappable testID="job" onPress={() => openJob(job.id)} style={styles.row}>
       <Thumbnail item={items.find(isReadable)} width={56} />
       <View style={styles.words}>
-        <Row wrap style={styles.title}>
-          <Label strong>{actionWords[job.action].title}</Label>
-          {chip && <Chip {...chip} />}
-        </Row>
-        <Label small tone="muted">
-          {countOf(items.length, 'file')}
-          {job.action !== 'ocr' &&
-            saved > 0 &&
-            ` · ${formatBytes(saved)} saved`}
+        <Label strong numberOfLines={1}>
+          {nameOf(record)}
         </Label>
         <Label small tone="muted">
+          {contentsOf(record)}
+        </Label>
+        <Label small tone="muted">
+          {actionWords[job.action].title} ·{' '}
           {dayjs(job.createdAt).format('D MMM YYYY, HH:mm')}
         </Label>
+        <Row wrap style={styles.chips}>
+          {status && <Chip {...status} />}
+          {overLimit && <Chip tone="warning" label={overLimit} />}
+          {illegibleImages(record).length > 0 && (
+            <Chip tone="warning" label="Text too small" />
+          )}
+          {hasUnsavedScans(record) && job.status !== 'running' && (
+            <Chip tone="warning" icon="scan-outline" label="Scans not saved" />
+          )}
+        </Row>
       </View>
       <Icon name="chevron-forward-outline" size={18} tone="outline" />
     </Tappable>
@@ -51,5 +80,5 @@ export const JobRow = ({ record }: { record: JobRecord }): ReactNode => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
-  title: { rowGap: 0 },
+  chips: { gap: space.xs },
 });

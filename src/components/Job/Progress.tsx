@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { progressAtom, jobManager } from '@/atoms/jobs';
+import { jobManager } from '@/atoms/jobs';
+import { progressAtom } from '@/atoms/progress';
 import { space } from '@/constants';
 import { isFinished, itemLabel } from '@/engine/model/lookups';
 import type { JobRecord } from '@/engine/model/record';

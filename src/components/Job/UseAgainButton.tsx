@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { JobRecord } from '@/engine/model/record';
-import { selectAgain } from '@/components/Job/selectAgain';
+import { selectAgain } from '@/atoms/selectAgain';
 import { attempt } from '@/helpers/toasts';
 import { ToolButton } from '../ToolButton';
 
@@ -12,7 +12,7 @@ export const UseAgainButton = ({
   <ToolButton
     icon="options-outline"
     label="Use again"
-    accessibilityHint="Selects the same pictures for other settings"
+    accessibilityHint="Selects the same pictures, with this job's settings"
     onPress={() => attempt(selectAgain(record))}
   />
 );

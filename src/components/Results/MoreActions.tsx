@@ -1,60 +1,47 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { jobManager } from '@/atoms/jobs';
+import { extractText } from '@/atoms/text';
 import { space } from '@/constants';
-import { device } from '@/device';
+import { isReadable, outputsOf, presentBundle } from '@/engine/model/lookups';
 import type { JobRecord } from '@/engine/model/record';
-import { asNamedFile } from '@/engine/jobs/saving';
 import { attempt } from '@/helpers/toasts';
 import { UseAgainButton } from '../Job/UseAgainButton';
 import { Row } from '../Row';
 import { ToolButton } from '../ToolButton';
-import { ShareZipSheet } from './ShareZipSheet';
-import type { Saving } from './useSaving';
+import { ShareZipButton } from './ShareZipButton';
+import { useSave, usualPlace } from './useSave';
 
-interface Props {
-  record: JobRecord;
-  saving: Saving;
-}
-
-export const MoreActions = ({ record, saving }: Props): ReactNode => {
-  const { job, bundle, images, settings } = record;
-  const [zipping, setZipping] = useState(false);
+export const MoreActions = ({ record }: { record: JobRecord }): ReactNode => {
+  const { job, items, settings } = record;
+  const { save, question } = useSave(record, 'files');
+  const outputs = outputsOf(record);
+  const readText = (): void => {
+    extractText(job.id);
+    router.navigate({ pathname: '/text', params: { job: job.id } });
+  };
+  if (!items.some(isReadable)) return null;
   return (
     <Row style={styles.actions}>
-      {bundle && settings.output === 'pdf' && (
+      {presentBundle(record) && settings.output === 'pdf' && (
         <ToolButton
           icon="open-outline"
           label="Open PDF"
-          onPress={() => attempt(device.exporter.open(asNamedFile(bundle)))}
+          onPress={() => attempt(jobManager.openResult(job.id))}
         />
       )}
-      {saving.place === 'gallery' && (
+      {outputs.length > 0 && usualPlace(record) === 'gallery' && (
         <ToolButton
           icon="folder-outline"
           label="Save to folder"
-          onPress={() => saving.save('files')}
+          onPress={save}
         />
       )}
-      {!bundle && images.length > 1 && (
-        <ToolButton
-          icon="archive-outline"
-          label="Share as ZIP"
-          onPress={() => setZipping(true)}
-        />
-      )}
-      <ToolButton
-        icon="text-outline"
-        label="Extract text"
-        onPress={() =>
-          router.navigate({ pathname: '/text', params: { job: job.id } })
-        }
-      />
+      {outputs.length > 1 && <ShareZipButton jobId={job.id} />}
+      <ToolButton icon="text-outline" label="Extract text" onPress={readText} />
       <UseAgainButton record={record} />
-      {zipping && (
-        <ShareZipSheet jobId={job.id} onClose={() => setZipping(false)} />
-      )}
+      {question}
     </Row>
   );
 };

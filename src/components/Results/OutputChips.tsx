@@ -5,38 +5,46 @@ import type { OutputFile, OutputNote } from '@/engine/model/outputFile';
 import { Chip } from '../Chip';
 import type { ChipProps } from '../Chip';
 import { Row } from '../Row';
+import { privacyChip } from './privacyChip';
 
 const noteChips: Record<OutputNote, ChipProps> = {
   alreadyOptimal: { label: 'Already optimal' },
   exactPixels: { label: 'Exact pixels kept' },
   fromHeic: { label: 'Converted from HEIC' },
+  pngToJpeg: { label: 'Converted to JPEG' },
+  fewColours: { label: 'PNG with fewer colours' },
+  padded: { label: 'Padded to reach the minimum' },
   reduced: { label: 'Reduced: too large to keep whole', tone: 'warning' },
   firstFrame: { label: 'First frame only', tone: 'warning' },
-  padded: { label: 'Padded to reach the minimum' },
-  pngToJpeg: { label: 'Converted to JPEG' },
-  fewColours: { label: 'Fewer colours' },
-  textTooSmall: { label: 'Text may be unreadable', tone: 'warning' },
   whiteBackground: { label: 'White background added', tone: 'warning' },
+  textTooSmall: { label: 'Text too small', tone: 'warning' },
 };
 
 const places = { gallery: 'Saved to gallery', files: 'Saved' };
 
-export const OutputChips = ({ output }: { output: OutputFile }): ReactNode => {
-  const { privacy, carried, targetMet, renamed, savedTo } = output;
+interface Props {
+  output: OutputFile;
+  /** What its source weighed. */
+  before: number;
+}
+
+export const OutputChips = ({ output, before }: Props): ReactNode => {
+  const { bytes, targetMet, renamed, savedTo, notes } = output;
+  const readable = !notes.includes('textTooSmall');
+  // A ZIP or PDF always adds its wrapping.
+  const grew = output.sourceId !== null && bytes > before * 1.01;
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap testID="chips" style={styles.chips}>
       {targetMet && (
-        <Chip tone="good" icon="checkmark-outline" label="Target met" />
-      )}
-      {privacy !== 'off' && (
         <Chip
-          tone="good"
-          icon="shield-checkmark-outline"
-          label="Metadata removed"
+          tone={readable ? 'good' : 'muted'}
+          icon="checkmark-outline"
+          label="Target met"
         />
       )}
-      {carried.length > 0 && <Chip tone="warning" label="Metadata kept" />}
-      {output.notes.map((note) => (
+      <Chip {...privacyChip(output)} />
+      {grew && <Chip tone="warning" label="Larger than the original" />}
+      {notes.map((note) => (
         <Chip key={note} {...noteChips[note]} />
       ))}
       {renamed && <Chip label="Renamed" />}

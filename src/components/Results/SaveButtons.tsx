@@ -1,22 +1,34 @@
 import type { ReactNode } from 'react';
+import { jobManager } from '@/atoms/jobs';
+import type { JobRecord } from '@/engine/model/record';
+import { attempt } from '@/helpers/toasts';
+import { useTask } from '@/hooks/useTask';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import type { Saving } from './useSaving';
+import { useSave, usualPlace } from './useSave';
 
-export const SaveButtons = ({ saving }: { saving: Saving }): ReactNode => (
-  <ButtonRow>
-    <Button
-      icon="share-outline"
-      label="Share"
-      disabled={saving.busy}
-      onPress={saving.share}
-    />
-    <Button
-      kind="primary"
-      icon="download-outline"
-      label={saving.place === 'gallery' ? 'Save to gallery' : 'Save'}
-      disabled={saving.busy}
-      onPress={() => saving.save(saving.place)}
-    />
-  </ButtonRow>
-);
+export const SaveButtons = ({ record }: { record: JobRecord }): ReactNode => {
+  const place = usualPlace(record);
+  const { save, question } = useSave(record, place);
+  const busy = useTask(record.job.id, 'export');
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          icon="share-outline"
+          label="Share"
+          disabled={busy}
+          onPress={() => attempt(jobManager.share(record.job.id))}
+        />
+        <Button
+          kind="primary"
+          icon="download-outline"
+          label={place === 'gallery' ? 'Save to gallery' : 'Save'}
+          disabled={busy}
+          onPress={save}
+        />
+      </ButtonRow>
+      {question}
+    </>
+  );
+};

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { openDraft } from '@/atoms/draft';
+import { jobManager } from '@/atoms/jobs';
 import type { DraftAction } from '@/engine/model/record';
 import { actionWords } from '@/helpers/actions';
+import { attempt } from '@/helpers/toasts';
 import { Icon } from '../Icon';
 import { IconLine } from '../IconLine';
 import { Sheet } from '../Sheet';
@@ -17,18 +18,24 @@ interface Props {
 export const ActionSheet = ({ current, onClose }: Props): ReactNode => (
   <Sheet title="Choose an action" onClose={onClose}>
     {actions.map((action) => {
-      const { choice, hint, icon } = actionWords[action];
+      const { title, choice, hint, icon } = actionWords[action];
       return (
         <Tappable
           key={action}
           role="radio"
           aria-checked={action === current}
           onPress={() => {
-            openDraft(action);
+            attempt(jobManager.draft.open(action));
             onClose();
           }}
         >
-          <IconLine icon={icon} title={choice} detail={hint}>
+          <IconLine
+            icon={icon}
+            title={choice}
+            detail={
+              title.endsWith(choice) ? hint : `${title}: ${hint.toLowerCase()}`
+            }
+          >
             {action === current && <Icon name="checkmark-outline" />}
           </IconLine>
         </Tappable>

@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { removeFromDraft, reorderDraft } from '@/atoms/draft';
+import { removeFromDraft } from '@/atoms/draft';
+import { jobManager } from '@/atoms/jobs';
 import { columnWidth, space } from '@/constants';
 import type { Draft } from '@/engine/model/draft';
 import type { SourceItem } from '@/engine/model/sourceItem';
@@ -18,8 +19,11 @@ interface Props {
   scroller: AnimatedRef<Animated.ScrollView>;
 }
 
+const reorder = (items: SourceItem[]): void =>
+  attempt(jobManager.draft.reorder(items.map(({ id }) => id)));
+
 export const ItemGrid = ({
-  draft: { id, items, action },
+  draft: { items, action },
   scroller,
 }: Props): ReactNode => {
   const { width, fontScale } = useWindowDimensions();
@@ -28,7 +32,7 @@ export const ItemGrid = ({
   const moveTo = (item: SourceItem, place: number): void => {
     const order = items.filter((other) => other !== item);
     order.splice(Math.max(0, place), 0, item);
-    reorderDraft(id, order);
+    reorder(order);
   };
 
   return (
@@ -40,14 +44,14 @@ export const ItemGrid = ({
       scrollableRef={scroller}
       itemEntering={null}
       itemExiting={null}
-      onDragEnd={({ data }) => reorderDraft(id, data)}
+      onDragEnd={({ data }) => reorder(data)}
       renderItem={({ item, index }) => (
         <ItemTile
           item={item}
           order={index}
           flattens={action !== 'clean'}
           onMove={(step) => moveTo(item, index + step)}
-          onRemove={() => attempt(removeFromDraft(id, item))}
+          onRemove={(label) => removeFromDraft(item.id, label)}
         />
       )}
     />

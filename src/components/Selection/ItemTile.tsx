@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
 import { itemLabel } from '@/engine/model/lookups';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { formatBytes } from '@/engine/units';
-import { dimensionsOf } from '@/helpers/words';
+import { dimensionsOf, shortName } from '@/helpers/words';
 import { usePalette } from '@/hooks/usePalette';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
@@ -18,7 +19,7 @@ interface Props {
   /** The chosen action keeps only an animation's first frame. */
   flattens: boolean;
   onMove: (step: number) => void;
-  onRemove: () => void;
+  onRemove: (label: string) => void;
 }
 
 // A screen reader cannot drag.
@@ -39,10 +40,13 @@ export const ItemTile = ({
   const badge = [styles.badge, { backgroundColor: palette.ground }];
   return (
     <View testID="item">
-      <View
-        accessible
-        role="img"
-        aria-label={name}
+      <Tappable
+        testID="picture"
+        aria-label={`Edit ${name}`}
+        onPress={() =>
+          item.facts &&
+          router.navigate({ pathname: '/editor', params: { item: item.id } })
+        }
         accessibilityActions={moves}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(nativeEvent.actionName === 'earlier' ? -1 : 1)
@@ -54,10 +58,15 @@ export const ItemTile = ({
             {order + 1}
           </Label>
         </View>
-      </View>
+        {item.facts && (
+          <View style={[badge, styles.edit]}>
+            <Icon name="crop-outline" size={16} tone="text" />
+          </View>
+        )}
+      </Tappable>
       <Tappable
         aria-label={`Remove ${name}`}
-        onPress={onRemove}
+        onPress={() => onRemove(shortName(name, 24))}
         style={styles.remove}
       >
         <View style={badge}>
@@ -95,6 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   place: { position: 'absolute', top: space.xs, left: space.xs },
+  edit: { position: 'absolute', bottom: space.xs, right: space.xs },
   remove: {
     position: 'absolute',
     top: 0,

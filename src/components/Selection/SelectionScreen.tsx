@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { draftAtom } from '@/atoms/draft';
-import type { OpenDraft } from '@/atoms/draft';
-import { processDraft, startingFields } from '@/atoms/processing';
+import { prefsAtom } from '@/atoms/prefs';
+import { processDraft } from '@/atoms/processing';
+import { store } from '@/atoms/store';
 import { space } from '@/constants';
-import { totalBytes } from '@/engine/model/lookups';
-import { settingsFormSchema } from '@/engine/model/settingsForm';
+import type { Draft } from '@/engine/model/draft';
+import { isReadable, totalBytes } from '@/engine/model/lookups';
+import { settingsFor } from '@/engine/model/settingsForm';
 import { formatBytes } from '@/engine/units';
-import { actionWords } from '@/helpers/actions';
 import { openJob } from '@/helpers/openJob';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
@@ -21,22 +22,21 @@ import { Label } from '../Label';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { GoHome } from '../Shell/GoHome';
-import { ActionSheet } from './ActionSheet';
+import { ActionChooser } from './ActionChooser';
 import { AddButtons } from './AddButtons';
 import { ItemGrid } from './ItemGrid';
 import { SelectionNotices } from './SelectionNotices';
 
-const proceed = async (draft: OpenDraft): Promise<void> => {
+const proceed = async (draft: Draft): Promise<void> => {
   if (draft.action !== 'ocr') return router.navigate('/job-settings');
   // Reading text has no settings to ask for.
-  const settings = settingsFormSchema.parse(startingFields(draft));
-  if (await processDraft(draft, settings)) openJob(draft.id);
+  const id = await processDraft(settingsFor(draft, store.get(prefsAtom)));
+  if (id) openJob(id);
 };
 
 export const SelectionScreen = (): ReactNode => {
   const draft = useAtomValue(draftAtom);
   const [openedEmpty] = useState(draft === null);
-  const [choosing, setChoosing] = useState(false);
   const scroller = useAnimatedRef<Animated.ScrollView>();
   if (!draft) return openedEmpty && <GoHome />;
 
@@ -44,16 +44,11 @@ export const SelectionScreen = (): ReactNode => {
   const total = items.length + arriving;
   const footer = (
     <ButtonRow>
-      <Button
-        icon="chevron-up-outline"
-        label={actionWords[action].choice}
-        aria-label={`Action: ${actionWords[action].choice}`}
-        onPress={() => setChoosing(true)}
-      />
+      <ActionChooser action={action} />
       <Button
         kind="primary"
         label="Continue"
-        disabled={arriving > 0 || items.length === 0}
+        disabled={arriving > 0 || !items.some(isReadable)}
         onPress={() => attempt(proceed(draft))}
       />
     </ButtonRow>
@@ -64,6 +59,7 @@ export const SelectionScreen = (): ReactNode => {
       <Stack.Screen options={{ title: `${total} selected` }} />
       <Animated.ScrollView
         ref={scroller}
+        testID={arriving > 0 ? 'selection' : 'selection-read'}
         contentContainerStyle={styles.content}
       >
         {total === 0 && (
@@ -80,14 +76,13 @@ export const SelectionScreen = (): ReactNode => {
         {items.length > 0 && (
           <Label small tone="muted">
             {formatBytes(totalBytes(items))}
-            {items.length > 1 && ' in all. Hold and drag to reorder.'}
+            {items.length > 1
+              ? ' in all. Tap to edit; hold and drag to reorder.'
+              : '. Tap to crop, rotate or straighten.'}
           </Label>
         )}
         <ItemGrid draft={draft} scroller={scroller} />
       </Animated.ScrollView>
-      {choosing && (
-        <ActionSheet current={action} onClose={() => setChoosing(false)} />
-      )}
     </Screen>
   );
 };

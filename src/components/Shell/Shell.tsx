@@ -13,6 +13,7 @@ import { Launcher } from './Launcher';
 import { Navigator } from './Navigator';
 import { StayAwake } from './StayAwake';
 import { Toasts } from './Toasts';
+import { WaitingSelectionSheet } from './WaitingSelectionSheet';
 
 void preventAutoHideAsync();
 
@@ -29,6 +30,7 @@ export const Shell = (): ReactNode => {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <BottomSheetModalProvider>
                 <Navigator />
+                <WaitingSelectionSheet />
               </BottomSheetModalProvider>
             </ErrorBoundary>
             <StayAwake />

@@ -1,10 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { jobManager } from '@/atoms/jobs';
 import { space } from '@/constants';
 import { device } from '@/device';
+import { joinPages } from '@/engine/joinPages';
 import { textOf } from '@/engine/model/lookups';
-import { shareText, storedText } from '@/engine/processing/readText';
+import { storedText } from '@/engine/processing/readText';
 import type { JobRecord, OcrResult } from '@/engine/model/record';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { attempt, toast } from '@/helpers/toasts';
@@ -24,9 +26,12 @@ const loadTexts = async (
   return new Map(results.map(({ id }, index) => [id, texts[index] ?? null]));
 };
 
-const copy = async (text: string): Promise<void> => {
-  if (await setStringAsync(text).catch(() => false)) toast('good', 'Copied.');
-  else toast('danger', 'The text could not be copied. Share it as .txt.');
+const copy = async (jobId: string, text: string): Promise<void> => {
+  if (!(await setStringAsync(text).catch(() => false))) {
+    return toast('danger', 'The text could not be copied. Share it as .txt.');
+  }
+  toast('good', 'Copied.');
+  await jobManager.noteTextCopied(jobId);
 };
 
 interface Props {
@@ -53,10 +58,7 @@ export const TextResult = ({
       coming: reading || result !== undefined,
     };
   });
-  const all = pages
-    .map(({ text }) => text)
-    .filter(Boolean)
-    .join('\n\n');
+  const all = joinPages(pages.map(({ text }) => text));
 
   const footer = (
     <ButtonRow>
@@ -64,14 +66,14 @@ export const TextResult = ({
         icon="share-outline"
         label="Share as .txt"
         disabled={reading || !all}
-        onPress={() => attempt(shareText(device, record.job.id, all))}
+        onPress={() => attempt(jobManager.shareText(record.job.id, all))}
       />
       <Button
         kind="primary"
         icon="copy-outline"
         label="Copy all"
         disabled={reading || !all}
-        onPress={() => attempt(copy(all))}
+        onPress={() => attempt(copy(record.job.id, all))}
       />
     </ButtonRow>
   );

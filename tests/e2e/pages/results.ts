@@ -20,13 +20,23 @@ export class Results extends Screen {
     return (await this.text(/^Failed\./).isVisible()) ? 'failed' : 'done';
   }
 
+  /** What is said above the rows. */
+  warnings() {
+    return this.page
+      .getByTestId('summary')
+      .getByRole('alert')
+      .allTextContents();
+  }
+
   /** Scrolls through the list, which draws only the rows near the screen. */
   async rows(count: number) {
     const rows = [];
     for (let order = 0; order < count; order++) {
       const { words, reason } = await this.row(order).evaluate((row) => {
         row.scrollIntoView();
-        const chips = [...row.children].slice(1);
+        const chips = [
+          ...row.querySelectorAll('[data-testid=chips], [role=alert]'),
+        ];
         return {
           words: chips.map((part) => part.textContent).join(),
           reason: row.querySelector('[data-testid=reason]')?.textContent,

@@ -3,19 +3,50 @@ import { Screen } from './screen';
 export class Selection extends Screen {
   readonly tiles = this.page.getByTestId('item');
 
-  /** Presses a button that opens the picker, and waits for the files to be read. */
+  /**
+   * Presses a button that opens the picker. Gives the milliseconds, by the page's
+   * clock, from handing over the files until they are read and Continue can be pressed.
+   */
   async pickWith(button: string, files) {
+    const clock = await this.handOver(button, files);
+    const read = await this.page.waitForFunction(
+      (times) =>
+        document.querySelector('[data-testid=selection-read]') && {
+          ms: Math.round(performance.now() - times.picked),
+        },
+      clock,
+      { timeout: 0 },
+    );
+    return (await read.jsonValue()).ms;
+  }
+
+  /** Hands the files to the picker, and does not wait for them to be read. */
+  async handOver(button: string, files) {
+    const clock = await this.page.evaluateHandle(() => {
+      const times = {};
+      addEventListener(
+        'change',
+        () => (times.picked ??= performance.now()),
+        true,
+      );
+      return times;
+    });
     const chooser = this.page.waitForEvent('filechooser');
     await this.button(button).click();
     await (await chooser).setFiles(files);
-    await this.settled();
+    await this.page.waitForFunction((times) => times.picked, clock);
+    return clock;
   }
 
-  async settled() {
-    await this.button('Add more').waitFor();
-    await this.page.waitForFunction(
-      () => !document.querySelector('[aria-label="Reading photos"]'),
-    );
+  edit(index: number) {
+    const place = this.page.getByText(String(index + 1), { exact: true });
+    return this.tap(this.tiles.getByTestId('picture').filter({ has: place }));
+  }
+
+  settled() {
+    return this.page
+      .getByTestId('selection-read')
+      .waitFor({ state: 'attached' });
   }
 
   addMore(files) {
@@ -26,10 +57,10 @@ export class Selection extends Screen {
   async items() {
     const tiles = await this.tiles.evaluateAll((all) =>
       all.map((tile) => {
-        const picture = tile.querySelector('[role=img]');
+        const picture = tile.querySelector('[data-testid=picture]');
         return {
           place: parseInt(picture.textContent.replace(/\D/g, ''), 10),
-          name: picture.getAttribute('aria-label'),
+          name: picture.getAttribute('aria-label').replace('Edit ', ''),
           hadGps: tile.textContent.includes('Location'),
         };
       }),

@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { jobManager } from '@/atoms/jobs';
-import { changeOutput } from '@/engine/model/storedJob';
 import type { OutputFile } from '@/engine/model/outputFile';
-import { safeFileName } from '@/engine/names';
 import { attempt } from '@/helpers/toasts';
 import { Field } from '../Field';
+import type { FieldProps } from '../Field';
 
-export const BundleName = ({ bundle }: { bundle: OutputFile }): ReactNode => {
+export const NameField = ({
+  output,
+  ...props
+}: Pick<FieldProps, 'inSheet' | 'onSubmitEditing'> & {
+  output: OutputFile;
+}): ReactNode => {
   const [typed, setTyped] = useState<string | null>(null);
-  const extension = bundle.uri.slice(bundle.uri.lastIndexOf('.') + 1);
   return (
     <Field
+      {...props}
       label="File name"
-      value={typed ?? bundle.name}
+      value={typed ?? output.name}
       onChangeText={(text) => {
         setTyped(text);
-        attempt(
-          changeOutput(jobManager.storedJob(bundle.jobId), bundle.id, {
-            name: safeFileName(text, extension),
-          }),
-        );
+        attempt(jobManager.rename(output.jobId, output.id, text));
       }}
       // Shows the safe name that the typing became.
       onBlur={() => setTyped(null)}
