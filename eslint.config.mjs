@@ -7,6 +7,47 @@ const fence = (files, ignores, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+/** Each row of folders may import from the rows after it, and never from those before. */
+const layers = (root, ...rows) =>
+  rows.slice(1).map((row, above) => ({
+    target: row.map((folder) => `${root}/${folder}`),
+    from: rows
+      .slice(0, above + 1)
+      .flat()
+      .map((folder) => `${root}/${folder}`),
+    message: 'Imports run one way; see docs/development/architecture.md.',
+  }));
+
+const directions = [
+  ...layers(
+    'src',
+    ['app'],
+    ['components'],
+    ['hooks'],
+    ['atoms'],
+    ['helpers'],
+    ['device', 'services'],
+    ['engine'],
+  ),
+  ...layers(
+    'src/engine',
+    ['jobs'],
+    ['processing', 'intake', 'previews'],
+    ['compress', 'graphics'],
+    ['raster', 'zip', 'pdf'],
+    ['metadata', 'vision', 'scan', 'names', 'model', 'ports'],
+  ),
+  {
+    target: ['app', 'components', 'hooks', 'atoms', 'helpers'].map(
+      (folder) => `src/${folder}`,
+    ),
+    from: ['processing', 'model/storedJob.ts', 'model/recordStore.ts'].map(
+      (part) => `src/engine/${part}`,
+    ),
+    message: 'Work on a job goes through the job manager.',
+  },
+];
+
 const browserOnly = {
   group: [
     '@techstark/*',
@@ -17,10 +58,6 @@ const browserOnly = {
     '*.worker',
   ],
   message: 'Browser-only code belongs in a .web.ts adapter or in device/web.',
-};
-const upward = {
-  regex: '(^@|\\.\\.)/(app|components|hooks|atoms|helpers)/',
-  message: 'Adapters translate for the engine and know nothing of screens.',
 };
 
 export default defineConfig([
@@ -34,6 +71,7 @@ export default defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      'import/no-restricted-paths': ['error', { zones: directions }],
       'no-console': 'error',
       'no-restricted-syntax': [
         'error',
@@ -61,12 +99,9 @@ export default defineConfig([
     ['src/device/**'],
     ['**/*.web.{ts,tsx}', 'src/device/web/**'],
     browserOnly,
-    upward,
   ),
-  fence(['src/device/**/*.web.{ts,tsx}', 'src/device/web/**'], [], upward),
   fence(['src/engine/**'], [], browserOnly, {
-    regex:
-      '^(@/|node:|react|expo|@expo|@react|jotai)|\\.\\./(app|components|hooks|atoms|helpers|device|services)(/|$)',
+    regex: '^(@/|node:|react|expo|@expo|@react|jotai)',
     message: 'The engine is pure: add a port to reach the device.',
   }),
   {

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { strFromU8 } from 'fflate';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { jobManager } from '@/atoms/jobs';
@@ -6,7 +7,6 @@ import { space } from '@/constants';
 import { device } from '@/device';
 import { joinPages } from '@/engine/joinPages';
 import { textOf } from '@/engine/model/lookups';
-import { storedText } from '@/engine/processing/readText';
 import type { JobRecord, OcrResult } from '@/engine/model/record';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { attempt, toast } from '@/helpers/toasts';
@@ -21,7 +21,9 @@ const loadTexts = async (
   results: OcrResult[],
 ): Promise<Map<string, string | null>> => {
   const texts = await Promise.all(
-    results.map((result) => storedText(device.files, result).catch(() => null)),
+    results.map(({ uri }) =>
+      device.files.read(uri).then(strFromU8, () => null),
+    ),
   );
   return new Map(results.map(({ id }, index) => [id, texts[index] ?? null]));
 };

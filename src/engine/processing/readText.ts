@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
 import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
 import { copyIsGone, isFailure, reasonOf, throwIfCancelled } from '../failure';
 import { boundSize, longestSide } from '../picture';
-import type { Device, Files } from '../ports';
+import type { Device } from '../ports';
 import { isReadable, textOf } from '../model/lookups';
 import { jobFile } from '../model/paths';
 import type { OcrResult } from '../model/record';
@@ -81,8 +81,3 @@ export const readMissingTexts = async (
     });
   }
 };
-
-export const storedText = async (
-  files: Files,
-  { uri }: OcrResult,
-): Promise<string> => strFromU8(await files.read(uri));
