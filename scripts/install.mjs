@@ -35,7 +35,17 @@ const groups = {
     program('identify', 'imagemagick'),
     program('fc-match', 'fontconfig'),
   ],
-  bench: [program('butteraugli_main', 'libjxl-devtools', 'jpeg-xl')],
+  firefox: [
+    {
+      present: () => Boolean(process.env.FIREFOX) || onPath('firefox-esr'),
+      debian: 'firefox-esr',
+      brew: 'firefox',
+    },
+  ],
+  bench: [
+    program('butteraugli_main', 'libjxl-devtools', 'jpeg-xl'),
+    program('tesseract', 'tesseract-ocr', 'tesseract'),
+  ],
   native: [
     program('g++', 'g++'),
     program('pkg-config', 'pkg-config'),
@@ -76,5 +86,20 @@ const installPrograms = (needs) => {
   process.exit(1);
 };
 
-installPrograms(process.argv.slice(2).flatMap((group) => groups[group]));
+// At 133 MB, the VM stays out of the project's own packages.
+const installHermes = () => {
+  if (existsSync('build/hermes/node_modules/hermes-engine-cli')) return;
+  run(
+    'npm',
+    'install',
+    '--prefix=build/hermes',
+    '--no-audit',
+    '--no-fund',
+    'hermes-engine-cli@0.12.0',
+  );
+};
+
+const wanted = process.argv.slice(2);
+installPrograms(wanted.flatMap((group) => groups[group]));
 installPackages();
+if (wanted.includes('bench')) installHermes();
