@@ -1,19 +1,30 @@
 import { loadPdfLib } from '@/engine/pdf/loadPdfLib';
 import type { PdfRenderer } from '@/engine/ports';
-import { files } from './files.web';
 
 export const pdfRenderer: PdfRenderer = {
-  // pdf-lib copies a picture byte by byte, so a longer batch would hold up the page.
-  pagesPerBatch: 1,
+  pagesPerBatch: 25,
 
   async render(batch) {
-    const pdf = await loadPdfLib().PDFDocument.create();
-    for (const { path, page, image } of batch) {
-      const jpeg = await pdf.embedJpg(await files.read(path));
-      pdf.addPage([page.width, page.height]).drawImage(jpeg, {
-        ...image,
-        y: page.height - image.y - image.height,
-      });
+    const { PDFDocument, concatTransformationMatrix, drawObject } =
+      loadPdfLib();
+    const pdf = await PDFDocument.create();
+    const standIn = pdf.context.register(
+      pdf.context.stream(new Uint8Array(1), {
+        Subtype: 'Image',
+        Width: 1,
+        Height: 1,
+        BitsPerComponent: 8,
+        ColorSpace: 'DeviceGray',
+      }),
+    );
+    for (const { page, image } of batch) {
+      const { x, y, width, height } = image;
+      const sheet = pdf.addPage([page.width, page.height]);
+      const bottom = page.height - y - height;
+      sheet.pushOperators(
+        concatTransformationMatrix(width, 0, 0, height, x, bottom),
+        drawObject(sheet.node.newXObject('Image', standIn)),
+      );
     }
     return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
   },

@@ -1,7 +1,6 @@
 import { Failure } from '../failure';
 import { limits } from '../limits';
 import type { Device } from '../ports';
-import type { PackOptions } from '../zip';
 import { createPacer } from '../pacer';
 import { writeChecked } from '../writeChecked';
 import { checkPdf } from './checkPdf';
@@ -10,12 +9,23 @@ import { writePdf, type PdfWork } from './writePdf';
 
 const shareOfProgress = { written: 0.8, checked: 0.19 };
 
-/** A page for each upright JPEG, in order. Gives the size. */
+export interface PdfOptions extends PageSettings {
+  /** A lighter PDF is brought up to this with blank padding. */
+  minBytes?: number;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** The most that a PDF weighs beyond its pages' files, padding aside. */
+export const pdfOverheadBytes = (pageCount: number): number =>
+  280 + 570 * pageCount;
+
+/** A page for each upright JPEG or 1-bit PNG, in order. Gives the size. */
 export const buildPdf = async (
   { files, pdfRenderer }: Pick<Device, 'files' | 'pdfRenderer'>,
   images: PdfImage[],
   destination: string,
-  { privacy, signal, onProgress, ...settings }: PageSettings & PackOptions,
+  { minBytes = 0, signal, onProgress, ...settings }: PdfOptions,
 ): Promise<number> => {
   if (images.length === 0)
     throw new Failure('empty', 'There are no pages for the PDF.');
@@ -35,9 +45,10 @@ export const buildPdf = async (
       onProgress((done += shareOfProgress[step] / images.length)),
   };
   const pages = images.map((image) => layOutPage(image, settings));
+  const paths = images.map(({ path }) => path);
   const bytes = await writeChecked(files, destination, {
-    write: (writer) => writePdf(work, pages, writer),
-    check: (draft) => checkPdf(work, draft, { pages: pages.length, privacy }),
+    write: (writer) => writePdf(work, { pages, paths, minBytes }, writer),
+    check: (draft) => checkPdf(work, draft, pages.length),
   });
   onProgress(1);
   return bytes;

@@ -41,7 +41,7 @@ const turnedLike = (image: Size, paper: Size): Size =>
 
 /** The image whole, centred and as large as the margin lets it be. */
 export const layOutPage = (
-  image: PdfImage,
+  image: Size,
   { pageSize, marginMm }: PageSettings,
 ): PdfPage => {
   const margin = marginMm * pointsPerMm;
@@ -58,7 +58,7 @@ export const layOutPage = (
   );
   const x = Math.max(0, page.width - drawn.width) / 2;
   const y = Math.max(0, page.height - drawn.height) / 2;
-  return { path: image.path, page, image: { x, y, ...drawn } };
+  return { page, image: { x, y, ...drawn } };
 };
 
 /** Groups neighbouring pages of one size, in order. */

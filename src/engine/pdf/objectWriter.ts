@@ -29,11 +29,15 @@ export class ObjectWriter {
     return this.writer.write(join(this.waiting.splice(0)));
   }
 
+  /** What the file would weigh if it ended here. */
+  finishedBytes(): number {
+    return this.bytes + pdfEnding(this.offsets, this.bytes).length;
+  }
+
   /** Gives the size of the whole file. */
   async finish(): Promise<number> {
-    const ending = pdfEnding(this.offsets, this.bytes);
-    this.waiting.push(ending);
+    this.waiting.push(pdfEnding(this.offsets, this.bytes));
     await this.flush();
-    return this.bytes + ending.length;
+    return this.finishedBytes();
   }
 }

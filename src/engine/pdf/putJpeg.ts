@@ -1,16 +1,25 @@
 import type { PDFContext, PDFRef } from 'pdf-lib';
 import { Failure } from '../failure';
+import { join } from '../metadata/bytes';
 import { orientationIn } from '../metadata/exif/tiff';
 import { writeProfile } from '../metadata/icc/write';
 import { jpegProfile } from '../metadata/jpeg/inspect';
 import { leadingSegments, readJpeg } from '../metadata/jpeg/read';
-import { exifBlocks } from '../metadata/jpeg/segments';
+import { exifBlocks, headerSegments, markers } from '../metadata/jpeg/segments';
 import type { ObjectWriter } from './objectWriter';
 
-export const deviceSpace = (channels: number): string =>
+const deviceSpace = (channels: number): string =>
   channels === 1 ? 'DeviceGray' : channels === 3 ? 'DeviceRGB' : 'DeviceCMYK';
 
-/** Embeds the file as it is, with its profile where PDF readers look for one. */
+const withoutProfile = (bytes: Uint8Array): Uint8Array => {
+  const parts = headerSegments(bytes).filter(
+    ({ marker }) => marker === markers.profile,
+  );
+  const starts = [0, ...parts.map(({ end }) => end)];
+  return join(starts.map((at, n) => bytes.subarray(at, parts[n]?.start)));
+};
+
+/** Embeds the coded picture as it is, and moves its profile to where PDF readers look. */
 export const putJpeg = (
   output: ObjectWriter,
   context: PDFContext,
@@ -27,8 +36,7 @@ export const putJpeg = (
     profile &&
     output.put(context.stream(writeProfile(profile), { N: channels }));
   return output.put(
-    context.stream(bytes, {
-      Type: 'XObject',
+    context.stream(profile ? withoutProfile(bytes) : bytes, {
       Subtype: 'Image',
       Filter: 'DCTDecode',
       Width: width,

@@ -1,40 +1,30 @@
-import type { PDFPage, PDFRef } from 'pdf-lib';
-import type { Size } from '../picture';
-import { drawingCopier } from './drawingCopier';
-import { loadPdfLib } from './loadPdfLib';
+import type { PDFContext, PDFRef } from 'pdf-lib';
+import { sniffFormat } from '../metadata';
+import type { PdfPage } from '../ports';
 import type { ObjectWriter } from './objectWriter';
+import { putBilevelPng } from './putBilevelPng';
 import { putJpeg } from './putJpeg';
 
 const rounded = (points: number): number => Math.round(points * 100) / 100;
 
-/** A page of exactly this size, cut from the top left of the renderer's sheet. */
 export const putPage = (
   output: ObjectWriter,
+  context: PDFContext,
   parent: PDFRef,
-  { sheet, size, jpeg }: { sheet: PDFPage; size: Size; jpeg: Uint8Array },
+  { page, image, file }: PdfPage & { file: Uint8Array },
 ): PDFRef => {
-  const { PDFArray, PDFName } = loadPdfLib();
-  const { node } = sheet;
-  const { context } = node;
-  const picture = putJpeg(output, context, jpeg);
-
-  const box = sheet.getMediaBox();
-  const lift = rounded(size.height - box.y - box.height);
-  const shift = context.stream(`1 0 0 1 ${rounded(-box.x)} ${lift} cm\n`);
-  const contents = node.Contents();
-  const streams =
-    contents instanceof PDFArray
-      ? contents.asArray()
-      : [node.get(PDFName.Contents)];
-
-  const copy = drawingCopier(output, context, picture);
+  const putPicture = sniffFormat(file) === 'png' ? putBilevelPng : putJpeg;
+  const picture = putPicture(output, context, file);
+  const bottom = page.height - image.y - image.height;
+  const matrix = [image.width, 0, 0, image.height, image.x, bottom];
+  const drawing = `${matrix.map(rounded).join(' ')} cm /I Do`;
   return output.put(
     context.obj({
       Type: 'Page',
       Parent: parent,
-      MediaBox: [0, 0, rounded(size.width), rounded(size.height)],
-      Resources: copy(node.Resources()),
-      Contents: [output.put(shift), ...streams.map(copy)],
+      MediaBox: [0, 0, rounded(page.width), rounded(page.height)],
+      Resources: { XObject: { I: picture } },
+      Contents: output.put(context.stream(drawing)),
     }),
   );
 };

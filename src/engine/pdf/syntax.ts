@@ -1,9 +1,14 @@
-import type { PDFObject } from 'pdf-lib';
+import type { PDFObject, PDFStream } from 'pdf-lib';
 import type { Piece } from '../metadata/bytes';
 import { loadPdfLib } from './loadPdfLib';
 
 // The second line tells mail and transfer tools that the file is binary.
 export const pdfHeader = '%PDF-1.7\n%âãÏÓ\n';
+
+export const isImage = ({ dict }: PDFStream): boolean => {
+  const { PDFName } = loadPdfLib();
+  return dict.lookup(PDFName.of('Subtype')) === PDFName.of('Image');
+};
 
 export const objectOpening = (number: number): string => `${number} 0 obj\n`;
 

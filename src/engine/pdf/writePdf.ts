@@ -1,13 +1,11 @@
-import pTimeout from 'p-timeout';
 import type { PDFRef } from 'pdf-lib';
-import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
 import type { YieldToUi } from '../pacer';
-import { drawnPages } from './drawnPages';
 import { splitIntoBatches } from './layout';
 import { loadPdfLib } from './loadPdfLib';
 import { ObjectWriter } from './objectWriter';
 import { putPage } from './putPage';
+import { renderBatch } from './renderBatch';
 
 export interface PdfWork {
   files: Files;
@@ -18,16 +16,20 @@ export interface PdfWork {
   advance(step: 'written' | 'checked'): void;
 }
 
-const notDrawn = (first: number, count: number, reason: string): Failure => {
-  const pages =
-    count === 1 ? `Page ${first}` : `Pages ${first} to ${first + count - 1}`;
-  return new Failure('badOutput', `${pages} could not be drawn: ${reason}`);
-};
+interface PdfPlan {
+  pages: PdfPage[];
+  /** Each page's picture. */
+  paths: string[];
+  minBytes: number;
+}
 
-/** Renders the pages in batches and joins them as they come. Gives the size. */
+// Less than an empty stream and its line in the table weigh.
+const paddingObjectBytes = 70;
+
+/** Writes the pages as their batches are rendered. Gives the size. */
 export const writePdf = async (
   { files, pdfRenderer, signal, yieldToUi, advance }: PdfWork,
-  pages: PdfPage[],
+  { pages, paths, minBytes }: PdfPlan,
   writer: FileWriter,
 ): Promise<number> => {
   const context = loadPdfLib().PDFContext.create();
@@ -36,27 +38,12 @@ export const writePdf = async (
   const kids: PDFRef[] = [];
 
   for (const batch of splitIntoBatches(pages, pdfRenderer.pagesPerBatch)) {
-    const first = kids.length + 1;
     await yieldToUi();
-    // A print engine cannot be stopped, so a cancel walks away from it.
-    const sheets = await pTimeout(pdfRenderer.render(batch), {
-      milliseconds: Infinity,
-      signal,
-    })
-      .then(drawnPages)
-      .catch((error: unknown) => {
-        throwIfCancelled(signal);
-        if (error instanceof Failure) throw error;
-        throw notDrawn(first, batch.length, reasonOf(error));
-      });
-
-    for (const [index, { path, page }] of batch.entries()) {
-      const sheet = sheets[index];
-      if (!sheet || sheets.length !== batch.length)
-        throw notDrawn(first, batch.length, 'a picture is missing or split.');
-      const jpeg = await files.read(path);
+    const first = kids.length + 1;
+    for (const page of await renderBatch(pdfRenderer, batch, first, signal)) {
+      const file = await files.read(paths[kids.length] ?? '');
       await yieldToUi();
-      kids.push(putPage(output, tree, { sheet, size: page, jpeg }));
+      kids.push(putPage(output, context, tree, { ...page, file }));
       await yieldToUi();
       await output.flush();
       advance('written');
@@ -68,5 +55,10 @@ export const writePdf = async (
     context.obj({ Type: 'Pages', Kids: kids, Count: kids.length }),
     tree,
   );
+  const lacking = minBytes - output.finishedBytes();
+  if (lacking > 0) {
+    const blank = new Uint8Array(Math.max(0, lacking - paddingObjectBytes));
+    output.put(context.stream(blank));
+  }
   return output.finish();
 };

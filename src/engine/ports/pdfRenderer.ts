@@ -2,8 +2,6 @@ import type { Rect, Size } from '../picture';
 
 /** Lengths are in points, from the top left of the page. */
 export interface PdfPage {
-  /** An upright JPEG. */
-  path: string;
   page: Size;
   image: Rect;
 }
@@ -12,8 +10,9 @@ export interface PdfRenderer {
   /** How many pages one call may be given. */
   readonly pagesPerBatch: number;
   /**
-   * Draws a batch of pages of one size. Blank pages may follow them, and a sheet
-   * may be larger than its page: the engine cuts it from the top left.
+   * Draws a batch of pages of one size, each with any small image in the place
+   * of its picture. Blank pages may follow them, and a sheet may be larger than
+   * its page: the engine measures from the top left.
    */
   render(batch: PdfPage[]): Promise<Uint8Array>;
 }

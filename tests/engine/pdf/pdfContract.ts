@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { keepOnlyPicture } from '@/engine/metadata';
-import { buildPdf } from '@/engine/pdf';
+import { buildPdf, pdfOverheadBytes } from '@/engine/pdf';
 import {
   assertSoundPdf,
   pdfPageSizes,
@@ -44,7 +44,6 @@ export const makePdf = (device, images, options = {}) =>
   buildPdf(device, images, 'out/all.pdf', {
     pageSize: 'a4',
     marginMm: 0,
-    privacy: true,
     signal: new AbortController().signal,
     onProgress() {},
     ...options,
@@ -171,7 +170,7 @@ export const pdfContract = ({ it, expect }, device, at) => {
       images.map(({ jpeg }) => Buffer.from(jpeg).toString('hex')),
     );
     const pictures = images.reduce((sum, { jpeg }) => sum + jpeg.length, 0);
-    expect(bytes - pictures).toBeLessThan(3500);
+    expect(bytes - pictures).toBeLessThanOrEqual(pdfOverheadBytes(3));
     expect(pdfTags(pdf)).toEqual([]);
     expect(readFileSync(pdf, 'latin1')).not.toMatch(
       /Info|Metadata|Date|\/ID|Producer|Fictophone/,
