@@ -18,7 +18,7 @@ export interface PdfOptions extends PageSettings {
 
 /** The most that a PDF weighs beyond its pages' files, padding aside. */
 export const pdfOverheadBytes = (pageCount: number): number =>
-  280 + 570 * pageCount;
+  280 + 550 * pageCount;
 
 /** A page for each upright JPEG or 1-bit PNG, in order. Gives the size. */
 export const buildPdf = async (

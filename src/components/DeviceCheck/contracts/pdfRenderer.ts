@@ -1,7 +1,9 @@
 import { buildPdf } from '@/engine/pdf';
 import { loadPdfLib } from '@/engine/pdf/loadPdfLib';
+import { placementsIn } from '@/engine/pdf/placements';
+import type { Rect } from '@/engine/picture';
 import { contract, type Workbench } from './contract';
-import { ensure, ensureEqual, ensureNear } from './ensure';
+import { ensureEqual, ensureNear } from './ensure';
 import { quadrantsSize, sample } from './pictures';
 
 const storedPage = async ({ files, at }: Workbench): Promise<string> => {
@@ -23,7 +25,6 @@ export const samplePdf = async (
     {
       pageSize: 'a4',
       marginMm: 10,
-      privacy: true,
       signal: new AbortController().signal,
       onProgress() {},
     },
@@ -33,29 +34,21 @@ export const samplePdf = async (
 
 export const pdfRendererContract = contract('PDF', [
   {
-    title: 'Every page of a batch has room and a picture',
-    async run(bench) {
-      const { PDFDocument, PDFName } = loadPdfLib();
-      const path = await storedPage(bench);
-      const page = quadrantsSize;
-      const batch = Array.from(
-        { length: Math.min(3, bench.pdfRenderer.pagesPerBatch) },
-        () => ({ path, page, image: { x: 0, y: 0, ...page } }),
+    title: 'Every picture of a batch is printed in its place',
+    async run({ pdfRenderer }) {
+      const page = { width: 595.28, height: 841.89 };
+      const batch = [0, 30, 60].map((x) => ({
+        page,
+        image: { x, y: 2 * x, width: 595 - 2 * x, height: 841 - 4 * x },
+      }));
+      const places = await placementsIn(await pdfRenderer.render(batch));
+      ensureEqual(places.length, batch.length);
+      const sides = ({ x, y, width, height }: Rect) => [x, y, width, height];
+      ensureNear(
+        places.flatMap(sides),
+        batch.flatMap(({ image }) => sides(image)),
+        2,
       );
-      const pdf = await PDFDocument.load(await bench.pdfRenderer.render(batch));
-      const sheets = pdf.getPages().slice(0, batch.length);
-      ensureEqual(sheets.length, batch.length);
-      for (const [at, sheet] of sheets.entries()) {
-        // The engine cuts a larger sheet to size.
-        ensure(
-          sheet.getWidth() >= page.width && sheet.getHeight() >= page.height,
-          `Page ${at + 1} is too small.`,
-        );
-        ensure(
-          sheet.node.Resources()?.has(PDFName.of('XObject')),
-          `Page ${at + 1} is blank.`,
-        );
-      }
     },
   },
   {
