@@ -1,46 +1,70 @@
+import { latinDigits } from './latinDigits';
+
 export interface NumberRule {
   min: number;
   max: number;
   unit: 'KB' | 'px' | 'mm' | 'dpi';
   decimals?: boolean;
-  /** A minimum counts 1,024 KB to the MB, so that it holds however a portal counts. */
+  /** Counts 1,024 KB to the MB, so that it holds however a portal counts. */
   isMinimum?: boolean;
 }
 
-const multipliers: Record<NumberRule['unit'], Record<string, number>> = {
-  KB: { '': 1, k: 1, kb: 1, m: 1000, mb: 1000 },
-  px: { '': 1, px: 1 },
-  mm: { '': 1, mm: 1 },
-  dpi: { '': 1, dpi: 1 },
+// A KiB is read as a KB, since a target is met under both ways of counting.
+const kilobytes = /^(k|ki?b|ki?o|kt|kilobytes?|кб)?$/;
+const megabytes = /^(m|mi?b|mi?o|mt|megabytes?|мб)$/;
+
+const multiplierOf = (
+  suffix: string,
+  { unit, isMinimum }: Pick<NumberRule, 'unit' | 'isMinimum'>,
+): number | undefined => {
+  const spellings: Record<NumberRule['unit'], [RegExp, number][]> = {
+    KB: [
+      [kilobytes, 1],
+      [megabytes, isMinimum ? 1024 : 1000],
+    ],
+    px: [[/^(px|pixels?)?$/, 1]],
+    mm: [
+      [/^(mm)?$/, 1],
+      [/^cm$/, 10],
+      [/^(in|inch|inches)$/, 25.4],
+    ],
+    dpi: [[/^(dpi|ppi)?$/, 1]],
+  };
+  return spellings[unit].find(([spelling]) => spelling.test(suffix))?.[1];
 };
 
-// Arabic, Persian and Devanagari keypads type their own digits.
-const zeroCodes = [0x660, 0x6f0, 0x966];
-const latinDigits = (text: string): string =>
-  text.normalize('NFKC').replace(/[^ -~]/g, (letter) => {
-    const code = letter.charCodeAt(0);
-    const zero = zeroCodes.find((start) => code >= start && code <= start + 9);
-    return zero ? String(code - zero) : letter;
-  });
+/** Without direction marks, and with the digits and separators of any keypad made plain. */
+const plainText = (typed: string): string =>
+  latinDigits(typed.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',')
+    .trim()
+    .toLowerCase();
+
+const splitSuffix = (text: string): [digits: string, suffix: string] => {
+  const [, digits = '', suffix = ''] = /^(.*?)\s*(\p{L}*)$/u.exec(text) ?? [];
+  return [digits, suffix];
+};
 
 const grouped = /^[1-9]\d{0,2}([,.'’ ]\d{3})+$/;
 const decimal = /^(\d+[.,]?\d*|[.,]\d+)$/;
 
 const withCommas = (value: number): string => value.toLocaleString('en-US');
 
-/** The whole number that was typed, or a sentence that says what is wrong. */
+/** The number that was typed, or a sentence that says what is wrong. */
 export const readTypedNumber = (
   typed: string,
-  { min, max, unit }: NumberRule,
+  rule: NumberRule,
 ): number | string => {
+  const { min, max, unit, decimals, isMinimum } = rule;
   const range = (): string =>
     `from ${withCommas(min)} to ${withCommas(max)} ${unit}`;
-  const [, digits = '', suffix = ''] =
-    /^(.*?)\s*([a-z]*)$/.exec(latinDigits(typed).trim().toLowerCase()) ?? [];
-  const multiplier = multipliers[unit][suffix];
+  const [digits, suffix] = splitSuffix(plainText(typed));
+  const multiplier = multiplierOf(suffix, rule);
   // "1.500" is fifteen hundred, but "1.500 MB" is one and a half.
-  const isGrouped = multiplier === 1 && grouped.test(digits);
-  if (typeof multiplier !== 'number' || !(isGrouped || decimal.test(digits))) {
+  const isGrouped = multiplier === 1 && !decimals && grouped.test(digits);
+  if (!multiplier || !(isGrouped || decimal.test(digits))) {
     return `Enter a number ${range()}.`;
   }
   const plain = isGrouped
@@ -48,5 +72,27 @@ export const readTypedNumber = (
     : digits.replace(',', '.');
   const value = Number((Number(plain) * multiplier).toFixed(6));
   if (value < min || value > max) return `Choose ${range()}.`;
-  return Number.isInteger(value) ? value : `Use a whole number of ${unit}.`;
+  if (isMinimum && multiplier > 1) return Math.ceil(value);
+  return decimals || Number.isInteger(value)
+    ? value
+    : `Use a whole number of ${unit}.`;
+};
+
+interface TypedSize {
+  width: string;
+  height: string;
+  unit?: 'px' | 'mm';
+}
+
+/** Both sides of a size such as `200x230` or `3.5 × 4.5 cm`; null for anything else. */
+export const splitTypedSize = (typed: string): TypedSize | null => {
+  const [, first, height] =
+    /^(\d.*?)\s*(?:[x×х*]|by)\s*(\d.*)$/.exec(plainText(typed)) ?? [];
+  if (!first || !height) return null;
+  const [, suffix] = splitSuffix(height);
+  const width = splitSuffix(first)[1] ? first : `${first} ${suffix}`.trim();
+  const unit = (['px', 'mm'] as const).find(
+    (unit) => suffix && multiplierOf(suffix, { unit }),
+  );
+  return unit ? { width, height, unit } : { width, height };
 };

@@ -1,5 +1,5 @@
 import { limits } from '../limits';
-import { readTypedNumber } from '../typedNumber';
+import { readTypedNumber, splitTypedSize } from '../typedNumber';
 import type { NumberRule } from '../typedNumber';
 import { kilobyte } from '../units';
 import { exactSize, numberRules } from './settings';
@@ -33,12 +33,14 @@ export const readFields = (
   fields: SettingsFields,
 ): { settings: ChosenSettings; problems: Problems } => {
   const problems: Problems = new Map();
+  const width = splitTypedSize(fields.width)?.width ?? fields.width;
+  const typed = { ...fields, width };
   const read = (
     name: TypedField,
     rule: NumberRule,
     needed: boolean,
   ): number | null => {
-    const value = needed ? readTypedNumber(fields[name], rule) : null;
+    const value = needed ? readTypedNumber(typed[name], rule) : null;
     if (typeof value !== 'string') return value;
     problems.set(name, value);
     return null;
