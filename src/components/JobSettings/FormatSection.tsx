@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
+import { device } from '@/device';
 import { Section } from '../Section';
-import { FormPills, useFields } from './formParts';
+import { ConvertOffer } from './ConvertOffer';
+import { FormPills, Hint } from './formParts';
+import { formatNames, optionsOf } from './settingsWords';
+import { useJobSettings } from './useSettingsForm';
 
-// A PDF's pages are always JPEG.
-export const FormatSection = (): ReactNode =>
-  useFields().output !== 'pdf' && (
+export const FormatSection = (): ReactNode => {
+  const { format } = useJobSettings().fields;
+  const options = optionsOf(formatNames).filter(
+    ([option]) => option !== 'webp' || device.codec.encodesWebp,
+  );
+  return (
     <Section title="Format">
-      <FormPills
-        name="format"
-        label="Format"
-        options={[
-          ['keep', 'Keep'],
-          ['jpeg', 'JPEG'],
-          ['webp', 'WebP'],
-        ]}
-      />
+      <FormPills name="format" label="Format" options={options} />
+      {format === 'auto' && (
+        <Hint>
+          Picks the format that suits each picture, and never loses
+          transparency.
+        </Hint>
+      )}
+      {format === 'keep' && <ConvertOffer />}
     </Section>
   );
+};

@@ -1,40 +1,32 @@
 import type { ReactNode } from 'react';
-import { Label } from '../Label';
+import { withOutput } from '@/engine/model/settingsForm';
 import { Section } from '../Section';
-import { FormPills, useFields } from './formParts';
-import { PageSection } from './PageSection';
+import { FormPills, Hint } from './formParts';
+import {
+  kilobytesOf,
+  optionsOf,
+  outputNames,
+  scopeNames,
+} from './settingsWords';
+import { useJobSettings } from './useSettingsForm';
 
 export const OutputSection = (): ReactNode => {
-  const { mode, output } = useFields();
+  const { draft, settings, change } = useJobSettings();
+  const { output, targetScope, targetKB } = settings;
   return (
-    <>
-      <Section title="Output">
-        <FormPills
-          name="output"
-          label="Output"
-          options={[
-            ['files', 'Separate files'],
-            ['zip', 'ZIP'],
-            ['pdf', 'PDF'],
-          ]}
-        />
-        {output === 'zip' && mode === 'target' && (
-          <>
-            <Label small tone="muted">
-              The target size applies to
-            </Label>
-            <FormPills
-              name="targetScope"
-              label="Target applies to"
-              options={[
-                ['each', 'Each photo'],
-                ['whole', 'Whole ZIP'],
-              ]}
-            />
-          </>
-        )}
-      </Section>
-      {output === 'pdf' && <PageSection />}
-    </>
+    <Section title="Output">
+      <FormPills
+        name="output"
+        label="Output"
+        options={optionsOf(outputNames)}
+        onChange={(to) => change(withOutput(draft, to))}
+      />
+      {/* The limit can follow the output, and is out of sight from here. */}
+      {targetKB && (
+        <Hint>
+          {scopeNames(output)[targetScope]}: at most {kilobytesOf(targetKB)}.
+        </Hint>
+      )}
+    </Section>
   );
 };

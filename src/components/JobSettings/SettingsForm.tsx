@@ -1,46 +1,32 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { processDraft, startingFields } from '@/atoms/processing';
+import { processDraft } from '@/atoms/processing';
 import { reasonOf } from '@/engine/failure';
-import { isReadable } from '@/engine/model/lookups';
 import type { Draft } from '@/engine/model/draft';
-import { settingsFormSchema } from '@/engine/model/settingsForm';
 import { openJob } from '@/helpers/openJob';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
-import { CleanSection } from './CleanSection';
-import { ExtrasSection } from './ExtrasSection';
-import { FormatSection } from './FormatSection';
-import { ModeSection } from './ModeSection';
+import { CompressSections } from './CompressSections';
 import { OutputSection } from './OutputSection';
 import { PageSection } from './PageSection';
-import { ResizeSection } from './ResizeSection';
+import { PrivacySection } from './PrivacySection';
 import { SourceWarnings } from './SourceWarnings';
-import { useKeptFields } from './useKeptFields';
+import { SettingsFormContext, useSettingsForm } from './useSettingsForm';
 
 export const SettingsForm = ({ draft }: { draft: Draft }): ReactNode => {
-  const form = useForm({
-    resolver: zodResolver(settingsFormSchema),
-    defaultValues: startingFields(draft),
-    mode: 'onTouched',
-  });
+  const state = useSettingsForm(draft);
   const [refusal, setRefusal] = useState<string | null>(null);
-  useKeptFields(draft, form.getValues);
 
-  const process = form.handleSubmit((settings) =>
-    processDraft(draft, settings).then(
-      (started) => started && openJob(draft.id),
+  const process = state.form.handleSubmit((settings) =>
+    processDraft(settings).then(
+      (id) => id && openJob(id),
       (error: unknown) => setRefusal(reasonOf(error)),
     ),
   );
 
-  const { action } = draft;
-  const items = draft.items.filter(isReadable);
   const footer = (
     <>
       {refusal && (
@@ -52,18 +38,21 @@ export const SettingsForm = ({ draft }: { draft: Draft }): ReactNode => {
     </>
   );
   return (
-    <FormProvider {...form}>
+    <SettingsFormContext value={state}>
       <Screen footer={footer}>
         <FormScroll>
-          {action === 'pdf' && <PageSection />}
-          {action === 'clean' ? <CleanSection /> : <ModeSection />}
-          <SourceWarnings items={items} cleaning={action === 'clean'} />
-          {action !== 'pdf' && <OutputSection />}
-          {action === 'compress' && <FormatSection />}
-          {action !== 'clean' && <ResizeSection />}
-          {action !== 'clean' && <ExtrasSection />}
+          {draft.action === 'clean' ? (
+            <>
+              <PrivacySection />
+              <SourceWarnings />
+              <OutputSection />
+              {state.fields.output === 'pdf' && <PageSection />}
+            </>
+          ) : (
+            <CompressSections />
+          )}
         </FormScroll>
       </Screen>
-    </FormProvider>
+    </SettingsFormContext>
   );
 };

@@ -1,68 +1,49 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { outputFormat } from '@/engine/compress/plan';
-import { itemLabel } from '@/engine/model/lookups';
+import { plannedFormat } from '@/engine/compress/plan';
+import { isReadable, itemLabel } from '@/engine/model/lookups';
+import { isEdited } from '@/engine/model/sourceItem';
 import type { SourceImage } from '@/engine/model/sourceItem';
-import type { SettingsFields } from '@/engine/model/settingsForm';
 import { listOf } from '@/helpers/words';
-import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { useFields } from './formParts';
-
-interface Props {
-  items: SourceImage[];
-  cleaning: boolean;
-}
+import { useJobSettings } from './useSettingsForm';
 
 /** What these settings would cost these photos, said before Process. */
-export const SourceWarnings = ({ items, cleaning }: Props): ReactNode => {
-  const { setValue } = useFormContext<SettingsFields>();
-  const fields = useFields();
-  const named = (applies: (item: SourceImage) => boolean): string =>
-    listOf(items.filter(applies).map(itemLabel));
-
-  const pngs = named((item) => outputFormat(item, fields) === 'png');
-  const whitened = named(
-    (item) => item.transparent && outputFormat(item, fields) === 'jpeg',
-  );
-  const animated = named(({ facts }) => facts.animated);
-  const heic = named(({ facts }) => facts.format === 'heic');
+export const SourceWarnings = (): ReactNode => {
+  const { draft, settings } = useJobSettings();
+  const { keepPixels, output } = settings;
+  const warning = (
+    applies: (item: SourceImage) => boolean,
+    words: (names: string) => string,
+  ): ReactNode => {
+    const names = draft.items.filter(isReadable).filter(applies).map(itemLabel);
+    return (
+      names.length > 0 && (
+        <Notice tone="warning" message={words(listOf(names))} />
+      )
+    );
+  };
+  const keepsFrames = draft.action === 'clean' && output !== 'pdf';
   return (
     <>
-      {pngs !== '' && !cleaning && (
-        <Notice
-          tone="accent"
-          message={`PNG has no quality setting, so ${pngs} can only shrink in dimensions. Convert for a smaller file?`}
-        >
-          <Button
-            kind="quiet"
-            label="Use JPEG"
-            onPress={() => setValue('format', 'jpeg')}
-          />
-          <Button
-            kind="quiet"
-            label="Use WebP"
-            onPress={() => setValue('format', 'webp')}
-          />
-        </Notice>
+      {warning(
+        (item) => item.transparent && plannedFormat(item, settings) === 'jpeg',
+        (names) =>
+          `JPEG has no transparency, so ${names} will get a white background.`,
       )}
-      {whitened !== '' && (
-        <Notice
-          tone="warning"
-          message={`JPEG has no transparency, so ${whitened} will get a white background.`}
-        />
+      {warning(
+        (item) => item.facts.animated && (!keepsFrames || isEdited(item)),
+        (names) =>
+          `Only the first frame of ${names} is kept. Clean Metadata keeps an unedited animation.`,
       )}
-      {animated !== '' && (!cleaning || fields.output === 'pdf') && (
-        <Notice
-          tone="warning"
-          message={`Compressing keeps only the first frame of ${animated}. Clean only keeps the animation.`}
-        />
+      {warning(
+        ({ facts }) => keepPixels && facts.format === 'heic',
+        (names) =>
+          `HEIC is saved as JPEG, so ${names} cannot keep exact pixels.`,
       )}
-      {heic !== '' && fields.keepPixels && (
-        <Notice
-          tone="warning"
-          message={`HEIC is saved as JPEG, so ${heic} cannot keep exact pixels.`}
-        />
+      {warning(
+        (item) => keepPixels && isEdited(item),
+        (names) =>
+          `Edits are encoded again, so ${names} cannot keep exact pixels.`,
       )}
     </>
   );

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { FieldPathByValue } from 'react-hook-form';
-import type { SettingsFields } from '@/engine/model/settingsForm';
-import { Field } from '../Field';
+import type { SettingsFields } from '@/engine/model/settingsFields';
+import { Label } from '../Label';
 import { PillGroup } from '../PillGroup';
 import type { PillGroupProps } from '../PillGroup';
 import { SwitchRow } from '../SwitchRow';
+import { useJobSettings } from './useSettingsForm';
 
-export const useFields = (): SettingsFields => useWatch() as SettingsFields;
+export const Hint = ({ children }: { children: ReactNode }): ReactNode => (
+  <Label small tone="muted">
+    {children}
+  </Label>
+);
 
 export const FormPills = <Name extends keyof SettingsFields>({
   name,
@@ -15,19 +19,18 @@ export const FormPills = <Name extends keyof SettingsFields>({
   ...props
 }: Pick<PillGroupProps<SettingsFields[Name]>, 'label' | 'options'> & {
   name: Name;
+  /** In place of setting this field alone. */
   onChange?: (value: SettingsFields[Name]) => void;
 }): ReactNode => {
-  const { field } = useController({ name });
-  const { clearErrors } = useFormContext();
+  const { fields, change } = useJobSettings();
   return (
     <PillGroup
       {...props}
-      value={field.value as SettingsFields[Name]}
+      value={fields[name]}
       onChange={(value) => {
-        field.onChange(value);
-        // A choice can change another field's range, or hide it.
-        clearErrors();
-        onChange?.(value);
+        if (value === fields[name]) return;
+        if (onChange) onChange(value);
+        else change({ [name]: value });
       }}
     />
   );
@@ -41,31 +44,12 @@ export const FormSwitch = ({
   label: string;
   hint: string;
 }): ReactNode => {
-  const { field } = useController<SettingsFields, typeof name>({ name });
-  return <SwitchRow {...props} value={field.value} onChange={field.onChange} />;
-};
-
-export const FormNumber = ({
-  name,
-  label,
-}: {
-  name: 'targetKB' | 'longestPx' | 'width' | 'height' | 'marginMm';
-  label: string;
-}): ReactNode => {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController<SettingsFields, typeof name>({ name });
+  const { fields, change } = useJobSettings();
   return (
-    <Field
-      ref={ref}
-      label={label}
-      inputMode="numeric"
-      selectTextOnFocus
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error?.message}
+    <SwitchRow
+      {...props}
+      value={fields[name]}
+      onChange={(value) => change({ [name]: value })}
     />
   );
 };

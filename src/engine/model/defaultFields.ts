@@ -9,6 +9,8 @@ export const commonLimitsKB = {
   together: [1000, 2000, 5000, 10_000, 18_000],
 };
 
+export const printDpi = 300;
+
 const readablePageKB = 300;
 
 /** The smallest common limit that leaves every page readable. */
@@ -54,7 +56,7 @@ export const defaultFields = (
     width: '',
     height: '',
     unit: 'px',
-    dpi: unit === 'mm' ? '300' : '',
+    dpi: unit === 'mm' ? String(printDpi) : '',
     lockRatio: false,
     fit: 'crop',
     subject: 'any',

@@ -1,9 +1,7 @@
-import { defaultPrefs } from './prefs';
 import type { Prefs, Preset } from './prefs';
-import type { ChosenSettings } from './settings';
 import { validFields } from './settingsFields';
 import type { ChangedFields } from './settingsFields';
-import { changedFieldsOf, settingsFor } from './settingsForm';
+import { changedFieldsOf } from './settingsForm';
 import type { DraftChoices } from './settingsForm';
 
 /** A preset as the settings screen offers it. */
@@ -20,27 +18,65 @@ export const builtInPresets: PresetChoice[] = [
   {
     id: 'formPhoto',
     name: 'Form photo',
-    fields: { ...portrait, ...limited, width: '200', height: '230', minKB: '20', targetKB: '50' },
+    fields: {
+      ...portrait,
+      ...limited,
+      width: '200',
+      height: '230',
+      minKB: '20',
+      targetKB: '50',
+    },
   },
   {
     id: 'signature',
     name: 'Signature',
-    fields: { ...exactJpeg, ...limited, subject: 'signature', fit: 'pad', paper: 'white', width: '140', height: '60', minKB: '10', targetKB: '20' },
+    fields: {
+      ...exactJpeg,
+      ...limited,
+      subject: 'signature',
+      fit: 'pad',
+      paper: 'white',
+      width: '140',
+      height: '60',
+      minKB: '10',
+      targetKB: '20',
+    },
   },
   {
     id: 'visaSquare',
     name: 'Visa square',
-    fields: { ...portrait, ...limited, width: '600', height: '600', minKB: '54', targetKB: '240' },
+    fields: {
+      ...portrait,
+      ...limited,
+      width: '600',
+      height: '600',
+      minKB: '54',
+      targetKB: '240',
+    },
   },
   {
     id: 'passportPrint',
     name: 'Passport print',
-    fields: { ...portrait, mode: 'quality', quality: 95, width: '35', height: '45', unit: 'mm', dpi: '300' },
+    fields: {
+      ...portrait,
+      mode: 'quality',
+      quality: 95,
+      width: '35',
+      height: '45',
+      unit: 'mm',
+      dpi: '300',
+    },
   },
   {
     id: 'documentPdf',
     name: 'Document PDF',
-    fields: { ...limited, output: 'pdf', pageSize: 'a4', paper: 'white', wholeKB: '300' },
+    fields: {
+      ...limited,
+      output: 'pdf',
+      pageSize: 'a4',
+      paper: 'white',
+      wholeKB: '300',
+    },
   },
   {
     id: 'email',
@@ -49,16 +85,23 @@ export const builtInPresets: PresetChoice[] = [
   },
 ];
 
-export const lastUsedName = 'Last used';
+const lastUsedName = 'Last used';
 
 /** The user's own come first. Images to PDF leaves out those that make something else. */
 export const presetsFor = (
   action: DraftChoices['action'],
   { lastUsed, presets }: Prefs,
 ): PresetChoice[] => {
-  const last = lastUsed && { id: 'lastUsed', name: lastUsedName, settings: lastUsed };
+  const last = lastUsed && {
+    id: 'lastUsed',
+    name: lastUsedName,
+    settings: lastUsed,
+  };
   const own = [...(last ? [last] : []), ...presets].map(
-    ({ settings, ...preset }) => ({ ...preset, fields: changedFieldsOf(settings) }),
+    ({ settings, ...preset }) => ({
+      ...preset,
+      fields: changedFieldsOf(settings),
+    }),
   );
   return [...own, ...builtInPresets].filter(
     ({ fields: { output, resize } }) =>
@@ -79,20 +122,18 @@ export const withPreset = (
   return { privacy: privacy === 'keepDate' ? 'full' : privacy, ...fields };
 };
 
-/** What a preset gives on this selection, whatever the user's defaults are. */
-export const presetSettings = (
-  draft: DraftChoices,
-  { fields }: PresetChoice,
-): ChosenSettings =>
-  settingsFor({ ...draft, changedFields: fields }, defaultPrefs);
-
 const longestName = 40;
 
 /** What is wrong with a name for one of the user's presets, if anything. */
-export const presetNameProblem = (name: string, others: Preset[]): string | null => {
-  const folded = (text: string): string => text.normalize().trim().toLowerCase();
+export const presetNameProblem = (
+  name: string,
+  others: Preset[],
+): string | null => {
+  const folded = (text: string): string =>
+    text.normalize().trim().toLowerCase();
   if (folded(name) === '') return 'Enter a name.';
-  if (name.trim().length > longestName) return `Use at most ${longestName} characters.`;
+  if (name.trim().length > longestName)
+    return `Use at most ${longestName} characters.`;
   const taken = [...others, ...builtInPresets, { name: lastUsedName }];
   return taken.some((preset) => folded(preset.name) === folded(name))
     ? 'Another preset has this name.'

@@ -22,6 +22,8 @@ export type ChangedFields = Partial<SettingsFields>;
 
 export type TypedField = keyof typeof typedFields;
 
+export const typedFieldNames = z.object(typedFields).keyof().options;
+
 /** Each scope keeps its own numbers, as a limit for one photo does not suit twenty. */
 export const limitFields = {
   each: { most: 'targetKB', least: 'minKB' },

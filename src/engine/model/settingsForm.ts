@@ -60,6 +60,16 @@ export const withChange = (
   );
 };
 
+/** A limit that was typed before choosing PDF is meant for the PDF. */
+export const withOutput = (
+  { changedFields }: DraftChoices,
+  output: SettingsFields['output'],
+): ChangedFields => {
+  const { targetKB, minKB, wholeKB, wholeMinKB } = validFields(changedFields);
+  if (output !== 'pdf' || wholeKB || wholeMinKB) return { output };
+  return validFields({ output, wholeKB: targetKB, wholeMinKB: minKB });
+};
+
 /** A typed value that is invalid falls back to its default. */
 export const settingsFor = (
   draft: DraftChoices,

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { device } from '@/device';
+import { isReadable, itemLabel } from '@/engine/model/lookups';
+import { listOf } from '@/helpers/words';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { formatNames } from './settingsWords';
+import { useJobSettings } from './useSettingsForm';
+
+export const ConvertOffer = (): ReactNode => {
+  const { draft, fields, change } = useJobSettings();
+  const pngs = listOf(
+    draft.items
+      .filter(isReadable)
+      .filter(({ facts }) => facts.format === 'png')
+      .map(itemLabel),
+  );
+  if (pngs === '') return null;
+  const answer = (
+    label: string,
+    convertPng: typeof fields.convertPng,
+  ): ReactNode => (
+    <Button kind="quiet" label={label} onPress={() => change({ convertPng })} />
+  );
+  return fields.convertPng ? (
+    <Notice
+      tone="accent"
+      message={`${pngs} will become ${formatNames[fields.convertPng]} if that is smaller. Other formats are kept.`}
+    >
+      {answer('Keep PNG', null)}
+    </Notice>
+  ) : (
+    <Notice
+      tone="accent"
+      message={`PNG has no quality setting, so ${pngs} can only lose colours or pixels. Convert for a smaller file?`}
+    >
+      {answer('Use JPEG', 'jpeg')}
+      {device.codec.encodesWebp && answer('Use WebP', 'webp')}
+    </Notice>
+  );
+};

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '@/constants';
+
+/** One row that scrolls out to the screen's edges. */
+export const SideScroll = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.bleed}
+    contentContainerStyle={styles.content}
+  >
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  bleed: { flexGrow: 0, marginHorizontal: -space.md },
+  content: { paddingHorizontal: space.md },
+});

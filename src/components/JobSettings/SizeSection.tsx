@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { commonLimitsKB } from '@/engine/model/defaultFields';
+import { qualityRange } from '@/engine/model/settings';
+import { limitFields } from '@/engine/model/settingsFields';
+import { Section } from '../Section';
+import { SliderRow } from '../SliderRow';
+import { Columns } from './Columns';
+import { FormNumber } from './FormNumber';
+import { FormPills } from './formParts';
+import { kilobytesOf, optionsOf, scopeNames } from './settingsWords';
+import { SideScroll } from './SideScroll';
+import { useJobSettings } from './useSettingsForm';
+
+const LimitFields = (): ReactNode => {
+  const { fields, draft } = useJobSettings();
+  const { output, targetScope } = fields;
+  const { most, least } = limitFields[targetScope];
+  const scopes = scopeNames(output);
+  const whole = output === 'pdf' ? 'pdf' : 'together';
+  const limits = commonLimitsKB[targetScope === 'each' ? 'each' : whole];
+  const oneFile = draft.items.length === 1 && output === 'files';
+  return (
+    <>
+      <Columns key={targetScope} shares={[3, 2]}>
+        <FormNumber name={most} label={`${scopes[targetScope]} at most (KB)`} />
+        <FormNumber name={least} label="At least (KB)" placeholder="Optional" />
+      </Columns>
+      <SideScroll>
+        <FormPills
+          name={most}
+          label="Common limits"
+          options={limits.map((limit) => [String(limit), kilobytesOf(limit)])}
+        />
+      </SideScroll>
+      {(!oneFile || targetScope === 'whole') && (
+        <FormPills
+          name="targetScope"
+          label="Limit applies to"
+          options={optionsOf(scopes)}
+        />
+      )}
+    </>
+  );
+};
+
+export const SizeSection = (): ReactNode => {
+  const { fields, change } = useJobSettings();
+  return (
+    <Section title="File size">
+      <FormPills
+        name="mode"
+        label="Mode"
+        options={optionsOf({ target: 'Target size', quality: 'Quality' })}
+      />
+      {fields.mode === 'target' ? (
+        <LimitFields />
+      ) : (
+        <SliderRow
+          label="Quality"
+          range={qualityRange}
+          value={fields.quality}
+          onChange={(quality) => change({ quality })}
+        />
+      )}
+    </Section>
+  );
+};
