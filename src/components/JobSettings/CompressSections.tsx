@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isReadable } from '@/engine/model/lookups';
-import { FramedPreview } from '../Editor/FramedPreview';
 import { Section } from '../Section';
 import { FormatSection } from './FormatSection';
 import { FormSwitch } from './formParts';
@@ -19,14 +17,12 @@ import { useJobSettings } from './useSettingsForm';
 /** For Compress and Images to PDF. The common choices come first. */
 export const CompressSections = (): ReactNode => {
   const { draft, settings } = useJobSettings();
-  const first = draft.items.find(isReadable);
   const pdfAction = draft.action === 'pdf';
   const forPdf = settings.output === 'pdf';
   return (
     <>
       <View style={styles.top}>
         <PresetRow />
-        {first && <FramedPreview item={first} settings={settings} />}
       </View>
       <SizeSection />
       {pdfAction ? <PageSection /> : <ResizeSection />}

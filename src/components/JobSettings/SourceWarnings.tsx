@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { plannedFormat } from '@/engine/compress/plan';
+import { outputFormat } from '@/engine/compress/plan';
 import { isReadable, itemLabel } from '@/engine/model/lookups';
 import { isEdited } from '@/engine/model/sourceItem';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -26,7 +26,7 @@ export const SourceWarnings = (): ReactNode => {
   return (
     <>
       {warning(
-        (item) => item.transparent && plannedFormat(item, settings) === 'jpeg',
+        (item) => item.transparent && outputFormat(item, settings) === 'jpeg',
         (names) =>
           `JPEG has no transparency, so ${names} will get a white background.`,
       )}

@@ -23,7 +23,7 @@ export const deletePreset = (deleted: Preset): void => {
   const others = (presets: Preset[]): Preset[] =>
     presets.filter(({ id }) => id !== deleted.id);
   changePresets(others);
-  toast('good', `Deleted ${deleted.name}`, {
+  toast('muted', `Deleted ${deleted.name}`, {
     label: 'Undo',
     onPress: () => changePresets((presets) => [deleted, ...others(presets)]),
   });

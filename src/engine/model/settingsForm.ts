@@ -1,8 +1,4 @@
-import {
-  defaultFields as defaultsUnder,
-  defaultScope,
-  fixedFields,
-} from './defaultFields';
+import { defaultFields, defaultScope, fixedFields } from './defaultFields';
 import type { Draft } from './draft';
 import type { Prefs } from './prefs';
 import { readFields } from './readFields';
@@ -10,9 +6,6 @@ import type { DraftAction } from './record';
 import type { ChosenSettings } from './settings';
 import { limitFields, validFields } from './settingsFields';
 import type { ChangedFields, SettingsFields } from './settingsFields';
-
-export { settingsFormSchema } from './readFields';
-export type { SettingsFields } from './settingsFields';
 
 export type DraftChoices = Pick<Draft, 'action' | 'items' | 'changedFields'>;
 
@@ -25,7 +18,7 @@ export const fieldsFor = (
     ...validFields(draft.changedFields),
     ...fixedFields[draft.action],
   };
-  const defaults = defaultsUnder(draft, prefs, chosen);
+  const defaults = defaultFields(draft, prefs, chosen);
   const fields = { ...defaults, ...chosen };
   if (fields.resize === 'auto' && fields.mode === 'quality') {
     fields.resize = defaults.resize;
@@ -36,12 +29,6 @@ export const fieldsFor = (
   return fields;
 };
 
-export const defaultFields = (
-  action: DraftAction,
-  prefs: Prefs,
-): SettingsFields =>
-  fieldsFor({ action, items: [], changedFields: { mode: 'quality' } }, prefs);
-
 /** A value that is set back to its default follows the default again. */
 export const withChange = (
   draft: DraftChoices,
@@ -49,7 +36,7 @@ export const withChange = (
   change: ChangedFields,
 ): ChangedFields => {
   const changed = { ...validFields(draft.changedFields), ...change };
-  const defaults: Record<string, unknown> = defaultsUnder(draft, prefs, {
+  const defaults: Record<string, unknown> = defaultFields(draft, prefs, {
     ...changed,
     ...fixedFields[draft.action],
   });
