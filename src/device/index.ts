@@ -6,6 +6,7 @@ import { files } from './files';
 import { exporter } from './exporter';
 import { pdfRenderer } from './pdfRenderer';
 import { picker } from './picker';
+import { pixelWorker } from './pixelWorker';
 import { textReader } from './textReader';
 import { vision } from './vision';
 
@@ -15,6 +16,7 @@ export const device: Device = {
   files,
   codec,
   vision,
+  pixelWorker,
   textReader,
   pdfRenderer,
   picker,

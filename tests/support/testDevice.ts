@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { missingFile, undecodable } from '@/engine/failure';
+import { applyRoutine } from '@/engine/graphics/routines';
 import type { Device, PickedFile } from '@/engine/ports';
 import { diskFiles } from './diskFiles';
 import { nodeVision, rasterFromSharp, sharpOf } from './nodeVision';
@@ -32,7 +33,7 @@ const memoryStore = () => {
 export const testDevice = ({ lanes = 2 } = {}) => {
   const files = diskFiles();
   const held = new Set();
-  const calls = { decode: [], encode: [], sharpen: 0 };
+  const calls = { decode: [], encode: [], routines: [], sharpen: 0 };
   const tracked = (raster, mayBeTransparent = raster.mayBeTransparent) => {
     const one = {
       ...raster,
@@ -57,6 +58,15 @@ export const testDevice = ({ lanes = 2 } = {}) => {
     vision: {
       ...vision,
       sharpen: (raster) => (calls.sharpen++, vision.sharpen(raster)),
+    },
+    pixelWorker: {
+      async apply(raster, name, request) {
+        live(raster);
+        calls.routines.push(name);
+        const data = new Uint8Array(raster.data);
+        return applyRoutine({ ...raster, data }, name, request);
+      },
+      profileChunks: async () => [],
     },
     codec: {
       lanes,

@@ -3,6 +3,7 @@ import type { Exporter } from './exporter';
 import type { Files, KeyValueStore } from './files';
 import type { PdfRenderer } from './pdfRenderer';
 import type { Picker } from './picker';
+import type { PixelWorker } from './pixelWorker';
 import type { TextReader } from './textReader';
 import type { Vision } from './vision';
 
@@ -11,6 +12,7 @@ export type * from './exporter';
 export type * from './files';
 export type * from './pdfRenderer';
 export type * from './picker';
+export type * from './pixelWorker';
 export type * from './textReader';
 export type * from './vision';
 
@@ -18,6 +20,7 @@ export interface Device {
   files: Files;
   codec: Codec;
   vision: Vision;
+  pixelWorker: PixelWorker;
   textReader: TextReader;
   pdfRenderer: PdfRenderer;
   picker: Picker;

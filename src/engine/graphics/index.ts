@@ -1,0 +1,4 @@
+export { compressGraphic } from './compressGraphic';
+export { encodeBilevelPng } from './indexedPng';
+export { isTextTooSmall } from './legibility';
+export type { CompressedGraphic, GraphicTask } from './task';
