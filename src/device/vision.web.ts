@@ -1,7 +1,9 @@
-import { transfer, wrap, type Remote } from 'comlink';
+import { wrap, type Remote } from 'comlink';
 import type { Vision } from '@/engine/ports';
 import { createVision } from '@/engine/vision';
+import type { Found } from '@/engine/vision/search';
 import { codec } from './codec.web';
+import { handOver } from './web/pixels';
 import { pixelsOf, rasterFromPixels } from './web/rasters';
 import type { VisionWorker } from './web/vision.worker';
 
@@ -12,18 +14,16 @@ const worker = () =>
     new Worker(new URL('./web/vision.worker', window.location.href)),
   ));
 
-const handOver = (pixels: ImageData) => transfer(pixels, [pixels.data.buffer]);
-
 export const vision: Vision = createVision(
   {
     async applyEdit(raster, edit) {
       const pixels = handOver(await pixelsOf(raster));
-      return rasterFromPixels(
-        await worker().applyEdit(pixels, raster.mayBeTransparent, edit),
-      );
+      return rasterFromPixels(await worker().applyEdit(pixels, edit));
     },
-    findPage: async (raster) =>
-      worker().findPage(handOver(await pixelsOf(raster))),
+    async find(raster, kind) {
+      const pixels = handOver(await pixelsOf(raster));
+      return (await worker().find(pixels, kind)) as Found[typeof kind];
+    },
   },
   codec,
 );

@@ -32,7 +32,7 @@ const creators = {
   point2f: (x, y) => [x, y],
   point2f_vector: (points) =>
     cv.matFromArray(4, 1, cv.CV_32FC2, points.flatMap(stored)),
-  scalar: (value) => new cv.Scalar(value),
+  scalar: (a, b = 0, c = 0, d = 0) => new cv.Scalar(a, b, c, d),
   size: (width, height) => new cv.Size(width, height),
 };
 
@@ -79,6 +79,9 @@ export const OpenCV = {
 
   matToBuffer: (mat) => ({ buffer: stored(mat).data.slice() }),
 
+  bufferToMat: (_, rows, columns, planes, samples) =>
+    keep(cv.matFromArray(rows, columns, cv[`CV_8UC${planes}`], samples)),
+
   /** Keeps alpha and 16 bits, and drops the profile. */
   base64ToMat(text) {
     const file = Buffer.from(text, 'base64');
@@ -97,9 +100,10 @@ export const OpenCV = {
     const file = magick(
       Buffer.from(mat.data),
       ...['-size', `${mat.cols}x${mat.rows}`, '-depth', '8'],
-      mat.channels() === 4 ? 'bgra:-' : 'bgr:-',
+      `${{ 1: 'gray', 3: 'bgr', 4: 'bgra' }[mat.channels()]}:-`,
       ...['-strip', '-quality', format === 'png' ? '10' : `${level * 100}`],
-      format === 'png' ? 'png32:-' : 'jpeg:-',
+      ...['-define', `png:color-type=${{ 1: 0, 3: 2, 4: 6 }[mat.channels()]}`],
+      ...['-define', 'png:bit-depth=8', `${format}:-`],
     );
     writeToDisk(path.replace('file://', ''), file);
   },

@@ -49,6 +49,6 @@ export const phoneRoutines = async () => {
     };
   return {
     editParcel: onHost(routines.editParcel),
-    findPageInParcel: onHost(routines.findPageInParcel),
+    findInParcel: onHost(routines.findInParcel),
   };
 };

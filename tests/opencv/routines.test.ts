@@ -9,7 +9,7 @@ import { nodeVision, rasterFromSharp } from '../support/nodeVision';
 import { cornerError, deskScene } from '../support/pageScenes';
 import { phoneRoutines } from './phoneRoutines';
 
-const { editParcel, findPageInParcel } = await phoneRoutines();
+const { editParcel, findInParcel } = await phoneRoutines();
 
 const parcelOf = async (image) => {
   const file = await image.toBuffer();
@@ -27,7 +27,10 @@ const phone = createVision(
   {
     async applyEdit(parcel, edit) {
       const file = path.join(scratchFolder(), `result.${parcel.format}`);
-      editParcel(parcel, edit, `file://${file}`);
+      editParcel(parcel, edit, {
+        path: `file://${file}`,
+        format: parcel.format,
+      });
       return readFileSync(file);
     },
   },
@@ -105,13 +108,13 @@ describe('finding a page', () => {
   ])('in %s scene %i', async (_, seed, encode) => {
     const scene = await deskScene(seed);
     const parcel = await parcelOf(encode(frame(scene.jpeg)));
-    const found = findPageInParcel(parcel);
+    const found = findInParcel(parcel, 'page');
     expect(cornerError(found, scene.corners, parcel)).toBeLessThan(0.01);
   });
 
   test('gives null on an empty desk', async () => {
     const { jpeg } = await deskScene(5, { empty: true });
-    expect(findPageInParcel(await parcelOf(frame(jpeg).jpeg()))).toBeNull();
+    expect(findInParcel(await parcelOf(frame(jpeg).jpeg()), 'page')).toBeNull();
   });
 });
 

@@ -1,10 +1,8 @@
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { withOpenCvJs } from '@/device/web/opencvBinding';
+import { editPixels, findInPixels } from '@/device/web/opencvBinding';
 import type { Size } from '@/engine/picture';
 import { createVision } from '@/engine/vision';
-import { findPage } from '@/engine/vision/detect/findPage';
-import { applyEdit } from '@/engine/vision/edit';
 
 /** Straight RGBA, a byte each. */
 export type Pixels = Size & { data: Uint8Array };
@@ -44,31 +42,32 @@ export const nodeVision = ({
   pixelsOf = (raster): Pixels | Promise<Pixels> => raster,
   rasterOf = plainRaster,
 } = {}) => {
-  const run = async (pixels, mayBeTransparent, routine) => {
-    const { cv } = await loadOpenCv();
-    const { width, height } = pixels;
-    return withOpenCvJs(cv, pixels, (binding, image) =>
-      routine(binding, { image, width, height, mayBeTransparent }),
-    );
-  };
+  const loaded = async (raster) => ({
+    ...(await loadOpenCv()),
+    pixels: {
+      ...(await pixelsOf(raster)),
+      mayBeTransparent: raster.mayBeTransparent,
+    },
+  });
   return createVision(
     {
-      applyEdit: async (raster, edit) =>
-        run(await pixelsOf(raster), raster.mayBeTransparent, (cv, picture) => {
-          const { image, width, height, mayBeTransparent } = applyEdit(
-            cv,
-            picture,
-            edit,
-          );
-          const data = cv.samples(image).slice();
-          return rasterOf({ data, width, height }, mayBeTransparent);
-        }),
-      findPage: (small) => run(small, false, findPage),
+      async applyEdit(raster, edit) {
+        const { cv, pixels } = await loaded(raster);
+        const { data, width, height, mayBeTransparent } = editPixels(
+          cv,
+          pixels,
+          edit,
+        );
+        return rasterOf({ data, width, height }, mayBeTransparent);
+      },
+      find: async (small, kind) =>
+        findInPixels((await loadOpenCv()).cv, small, kind),
     },
     {
       resize: async (raster, size) =>
         rasterFromSharp(
           sharpOf(await pixelsOf(raster)).resize({ ...size, fit: 'fill' }),
+          raster.mayBeTransparent,
         ),
     },
   );

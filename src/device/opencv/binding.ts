@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Mat, ObjectType, OpenCVModel } from 'react-native-fast-opencv';
-import type { Corners } from '@/engine/picture';
+import type { Corners, Size } from '@/engine/picture';
 import type { OpenCv } from '@/engine/vision/openCv';
 
 // The library's enums cannot be imported without starting its native half.
@@ -16,11 +16,16 @@ const kinds = {
 };
 const CV_8U = 0;
 const MORPH_RECT = 0;
+const MORPH_ERODE = 0;
+const MORPH_DILATE = 1;
 const MORPH_CLOSE = 3;
 const RETR_LIST = 1;
 const CHAIN_APPROX_NONE = 1;
 const DECOMP_LU = 0;
 const INTER_LINEAR = 1;
+const INTER_AREA = 3;
+const CMP_GT = 1;
+const BORDER_CONSTANT = 0;
 const BORDER_REPLICATE = 1;
 
 export const toEightBits = (cv: OpenCVModel, image: Mat): void =>
@@ -39,6 +44,20 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
       kinds.quad,
       corners.map(({ x, y }) => cv.createObject(kinds.point, x, y)),
     );
+  const morphology = (operation: number) => (image: Mat, side: number) => {
+    const shape = cv.invoke('getStructuringElement', MORPH_RECT, square(side));
+    return made((result) =>
+      cv.invoke('morphologyEx', image, result, operation, shape),
+    );
+  };
+  const resize =
+    (filter: number) =>
+    (image: Mat, { width, height }: Size) => {
+      const size = cv.createObject(kinds.size, width, height);
+      return made((result) =>
+        cv.invoke('resize', image, result, size, 0, 0, filter),
+      );
+    };
   return {
     split(image) {
       const planes = cv.createObject(kinds.mats);
@@ -78,16 +97,27 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
       ),
     median: (image, side) =>
       made((result) => cv.invoke('medianBlur', image, result, side)),
-    close(image, side) {
-      const shape = cv.invoke(
-        'getStructuringElement',
-        MORPH_RECT,
-        square(side),
-      );
-      return made((result) =>
-        cv.invoke('morphologyEx', image, result, MORPH_CLOSE, shape),
-      );
-    },
+    close: morphology(MORPH_CLOSE),
+    dilate: morphology(MORPH_DILATE),
+    erode: morphology(MORPH_ERODE),
+    darken: (image, other) => cv.invoke('min', image, other, image),
+    threshold: (image, bar) => cv.invoke('compare', image, bar, image, CMP_GT),
+    shrink: resize(INTER_AREA),
+    enlarge: resize(INTER_LINEAR),
+    border: (image, { top, bottom, left, right }) =>
+      made((result) =>
+        cv.invoke(
+          'copyMakeBorder',
+          image,
+          result,
+          top,
+          bottom,
+          left,
+          right,
+          BORDER_CONSTANT,
+          cv.createObject(kinds.scalar, 255, 255, 255, 255),
+        ),
+      ),
     edges: (image, low, high) =>
       made((result) => cv.invoke('Canny', image, result, low, high)),
     outlines(edges, count, tolerance) {
@@ -119,5 +149,7 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
         ),
       ),
     samples: (image) => cv.matToBuffer(image, 'uint8').buffer,
+    fromSamples: (samples, { width, height }) =>
+      cv.bufferToMat('uint8', height, width, 3, samples),
   };
 };

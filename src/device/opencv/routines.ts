@@ -1,10 +1,10 @@
 'worklet';
 
 import type { Mat, OpenCVModel } from 'react-native-fast-opencv';
-import type { Corners, Size } from '@/engine/picture';
-import { findPage } from '@/engine/vision/detect/findPage';
+import type { Size } from '@/engine/picture';
 import { applyEdit, type Edit } from '@/engine/vision/edit';
 import type { Picture } from '@/engine/vision/openCv';
+import { find, type Found, type Search } from '@/engine/vision/search';
 import { bindFastOpenCv, toEightBits } from './binding';
 
 /** An encoded picture, the only form in which the library takes a large one. */
@@ -32,24 +32,24 @@ const withPicture = <Result>(
   }
 };
 
-/** Writes the result in the parcel's format; says if it may be transparent. */
+/** Writes the result to a file; says if it may be transparent. */
 export const editParcel = (
   library: OpenCVModel,
   parcel: Parcel,
   edit: Edit,
-  path: string,
+  { path, format }: { path: string; format: Parcel['format'] },
 ): boolean =>
   withPicture(library, parcel, (picture) => {
     const result = applyEdit(bindFastOpenCv(library), picture, edit);
-    const { format } = parcel;
     library.saveMatToFile(result.image, path, format, saveLevel[format]);
     return result.mayBeTransparent;
   });
 
-export const findPageInParcel = (
+export const findInParcel = <Kind extends Search>(
   library: OpenCVModel,
   parcel: Parcel,
-): Corners | null =>
+  kind: Kind,
+): Found[Kind] =>
   withPicture(library, parcel, (picture) =>
-    findPage(bindFastOpenCv(library), picture),
+    find(bindFastOpenCv(library), picture, kind),
   );

@@ -13,6 +13,7 @@ import { discard, encoded, surfaceOf, oriented, pixelsIn } from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
+import { handOver, type Pixels } from './pixels';
 import { resized } from './resize';
 
 export interface SurfaceHandle extends Size {
@@ -88,12 +89,29 @@ const api = {
     return transfer(new Uint8Array(buffer), [buffer]);
   },
 
-  readPixels(id: number): ImageData {
-    const pixels = pixelsIn(held(id));
-    return transfer(pixels, [pixels.data.buffer]);
+  readPixels(id: number): Pixels {
+    const surface = held(id);
+    const { data, width, height } = pixelsIn(surface);
+    return handOver({
+      data: new Uint8Array(data.buffer),
+      width,
+      height,
+      colorSpace: surface.colorSpace,
+      mayBeTransparent: surface.alpha,
+    });
   },
 
-  adoptPixels: (pixels: ImageData): SurfaceHandle => hold(surfaceOf(pixels)),
+  adoptPixels({
+    data,
+    width,
+    height,
+    colorSpace,
+  }: Pixels | ImageData): SurfaceHandle {
+    const clamped = new Uint8ClampedArray(data.buffer);
+    return hold(
+      surfaceOf(new ImageData(clamped, width, height, { colorSpace })),
+    );
+  },
 
   release(id: number): void {
     const surface = surfaces.get(id);

@@ -1,6 +1,9 @@
 import type * as Library from '@techstark/opencv-js';
 import type { Corners, Size } from '@/engine/picture';
-import type { OpenCv } from '@/engine/vision/openCv';
+import { applyEdit, type Edit } from '@/engine/vision/edit';
+import type { OpenCv, Picture } from '@/engine/vision/openCv';
+import { find, type Found, type Search } from '@/engine/vision/search';
+import type { Pixels } from './pixels';
 
 export type OpenCvJs = typeof Library;
 type Mat = Library.Mat;
@@ -24,6 +27,16 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
         corners.flatMap(({ x, y }) => [x, y]),
       ),
     );
+  const morphology = (operation: number) => (image: Mat, side: number) => {
+    const shape = own(cv.getStructuringElement(cv.MORPH_RECT, square(side)));
+    return made((result) => cv.morphologyEx(image, result, operation, shape));
+  };
+  const resize =
+    (filter: number) =>
+    (image: Mat, { width, height }: Size) =>
+      made((result) =>
+        cv.resize(image, result, new cv.Size(width, height), 0, 0, filter),
+      );
   return {
     split(image) {
       const planes = own(new cv.MatVector());
@@ -45,12 +58,26 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
       made((result) => cv.GaussianBlur(image, result, square(side), 0)),
     median: (image, side) =>
       made((result) => cv.medianBlur(image, result, side)),
-    close(image, side) {
-      const shape = own(cv.getStructuringElement(cv.MORPH_RECT, square(side)));
-      return made((result) =>
-        cv.morphologyEx(image, result, cv.MORPH_CLOSE, shape),
-      );
-    },
+    close: morphology(cv.MORPH_CLOSE),
+    dilate: morphology(cv.MORPH_DILATE),
+    erode: morphology(cv.MORPH_ERODE),
+    darken: (image, other) => cv.min(image, other, image),
+    threshold: (image, bar) => cv.compare(image, bar, image, cv.CMP_GT),
+    shrink: resize(cv.INTER_AREA),
+    enlarge: resize(cv.INTER_LINEAR),
+    border: (image, { top, bottom, left, right }) =>
+      made((result) =>
+        cv.copyMakeBorder(
+          image,
+          result,
+          top,
+          bottom,
+          left,
+          right,
+          cv.BORDER_CONSTANT,
+          cv.Scalar.all(255),
+        ),
+      ),
     edges: (image, low, high) =>
       made((result) => cv.Canny(image, result, low, high)),
     outlines(edges, count, tolerance) {
@@ -91,14 +118,16 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
       );
     },
     samples: (image) => image.data,
+    fromSamples: (samples, { width, height }) =>
+      own(cv.matFromArray(height, width, cv.CV_8UC3, samples)),
   };
 };
 
-/** Runs a routine on RGBA pixels, then frees all that it made. */
-export const withOpenCvJs = <Result>(
+/** Runs a routine, then frees all that it made. */
+const withOpenCvJs = <Result>(
   library: OpenCvJs,
-  { width, height, data }: Size & { data: ArrayLike<number> },
-  routine: (cv: OpenCv<Mat>, image: Mat) => Result,
+  { data, width, height, mayBeTransparent }: Pixels,
+  routine: (cv: OpenCv<Mat>, picture: Picture<Mat>) => Result,
 ): Result => {
   const owned: { delete(): void }[] = [];
   const own: Own = (object) => {
@@ -108,7 +137,12 @@ export const withOpenCvJs = <Result>(
   try {
     const image = own(new library.Mat(height, width, library.CV_8UC4));
     image.data.set(data);
-    return routine(bind(library, own), image);
+    return routine(bind(library, own), {
+      image,
+      width,
+      height,
+      mayBeTransparent,
+    });
   } catch (error) {
     // A C++ exception arrives as its address.
     throw typeof error === 'number'
@@ -118,3 +152,25 @@ export const withOpenCvJs = <Result>(
     for (const object of owned) object.delete();
   }
 };
+
+export const editPixels = (
+  library: OpenCvJs,
+  pixels: Pixels,
+  edit: Edit,
+): Pixels =>
+  withOpenCvJs(library, pixels, (cv, picture) => {
+    const { image, ...look } = applyEdit(cv, picture, edit);
+    if (image.channels() < 4) {
+      const { COLOR_GRAY2RGBA, COLOR_RGB2RGBA } = library;
+      const toRgba = image.channels() === 1 ? COLOR_GRAY2RGBA : COLOR_RGB2RGBA;
+      library.cvtColor(image, image, toRgba);
+    }
+    return { ...pixels, ...look, data: image.data.slice() };
+  });
+
+export const findInPixels = <Kind extends Search>(
+  library: OpenCvJs,
+  pixels: Pixels,
+  kind: Kind,
+): Found[Kind] =>
+  withOpenCvJs(library, pixels, (cv, picture) => find(cv, picture, kind));

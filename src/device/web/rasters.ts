@@ -1,8 +1,9 @@
-import { transfer, wrap } from 'comlink';
+import { wrap } from 'comlink';
 import type { Remote } from 'comlink';
 import type { Raster } from '@/engine/ports';
 import type { CodecWorker, SurfaceHandle } from './codec.worker';
 import './failureTransfer';
+import { handOver, type Pixels } from './pixels';
 
 /** Pixels stay in the worker that decoded them; a raster is a handle on them. */
 interface Lane {
@@ -58,12 +59,10 @@ export const makeRaster = async (
   return raster;
 };
 
-export const pixelsOf = (raster: Raster): Promise<ImageData> => {
+export const pixelsOf = (raster: Raster): Promise<Pixels> => {
   const { lane, id } = homeOf(raster);
   return lane.worker.readPixels(id);
 };
 
-export const rasterFromPixels = (pixels: ImageData): Promise<Raster> =>
-  makeRaster((worker) =>
-    worker.adoptPixels(transfer(pixels, [pixels.data.buffer])),
-  );
+export const rasterFromPixels = (pixels: Pixels | ImageData): Promise<Raster> =>
+  makeRaster((worker) => worker.adoptPixels(handOver(pixels)));

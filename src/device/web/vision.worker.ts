@@ -1,8 +1,9 @@
-import { expose, transfer } from 'comlink';
-import { findPage } from '@/engine/vision/detect/findPage';
-import { applyEdit, type Edit } from '@/engine/vision/edit';
+import { expose } from 'comlink';
+import type { Edit } from '@/engine/vision/edit';
+import type { Search } from '@/engine/vision/search';
 import './failureTransfer';
-import { withOpenCvJs, type OpenCvJs } from './opencvBinding';
+import { editPixels, findInPixels, type OpenCvJs } from './opencvBinding';
+import { handOver, type Pixels } from './pixels';
 
 declare const importScripts: (url: string) => void;
 declare const cv: OpenCvJs & { then(onReady: () => void): void };
@@ -19,25 +20,13 @@ const load = () => {
 };
 
 const routines = {
-  async applyEdit(pixels: ImageData, mayBeTransparent: boolean, edit: Edit) {
+  async applyEdit(pixels: Pixels, edit: Edit): Promise<Pixels> {
     await load();
-    const { width, height, colorSpace } = pixels;
-    return withOpenCvJs(cv, pixels, (binding, image) => {
-      const picture = { image, width, height, mayBeTransparent };
-      const result = applyEdit(binding, picture, edit);
-      const data = new Uint8ClampedArray(binding.samples(result.image));
-      return transfer(
-        new ImageData(data, result.width, result.height, { colorSpace }),
-        [data.buffer],
-      );
-    });
+    return handOver(editPixels(cv, pixels, edit));
   },
-  async findPage(pixels: ImageData) {
+  async find(pixels: Pixels, kind: Search) {
     await load();
-    const { width, height } = pixels;
-    return withOpenCvJs(cv, pixels, (binding, image) =>
-      findPage(binding, { image, width, height, mayBeTransparent: false }),
-    );
+    return findInPixels(cv, pixels, kind);
   },
 };
 

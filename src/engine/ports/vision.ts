@@ -1,4 +1,4 @@
-import type { Corners, Rotation } from '../picture';
+import type { Corners, Rect, Rotation, Size } from '../picture';
 import type { Raster } from './codec';
 
 /**
@@ -10,6 +10,16 @@ export interface Vision {
   flatten(raster: Raster): Promise<Raster>;
   /** A light unsharp mask; transparency is kept. */
   sharpen(raster: Raster): Promise<Raster>;
+  /**
+   * Takes shadows and tint off a page, and gives an opaque picture. `white`
+   * keeps colours. `bw` gives only black and white pixels, so it comes after
+   * any resizing.
+   */
+  cleanPaper(raster: Raster, look: 'white' | 'bw'): Promise<Raster>;
+  /** The tight box around a signature, in fractions; null on blank paper. */
+  findInk(raster: Raster): Promise<Rect | null>;
+  /** Centres the picture on opaque white of this size, which must hold it. */
+  pad(raster: Raster, size: Size): Promise<Raster>;
   detectPage(raster: Raster): Promise<Corners | null>;
   straighten(
     raster: Raster,

@@ -3,11 +3,15 @@
 import type { Corners, Size } from '../picture';
 import { flatten } from './flatten';
 import type { OpenCv, Picture } from './openCv';
+import { pad } from './pad';
+import { blackAndWhite } from './paper/blackAndWhite';
+import { whitePaper } from './paper/whitePaper';
 import { sharpen } from './sharpen';
 
 /** Plain data, so that it can be sent to another thread. */
 export type Edit =
-  | { kind: 'flatten' | 'sharpen' }
+  | { kind: 'flatten' | 'sharpen' | 'whitePaper' | 'blackAndWhite' }
+  | { kind: 'pad'; size: Size }
   | { kind: 'warp'; from: Corners; to: Corners; size: Size };
 
 /** May draw over the picture that it is given. */
@@ -21,6 +25,12 @@ export const applyEdit = <Image>(
       return flatten(cv, picture);
     case 'sharpen':
       return sharpen(cv, picture);
+    case 'whitePaper':
+      return whitePaper(cv, picture);
+    case 'blackAndWhite':
+      return blackAndWhite(cv, picture);
+    case 'pad':
+      return pad(cv, picture, edit.size);
     case 'warp':
       return {
         ...picture,

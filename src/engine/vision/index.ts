@@ -1,6 +1,7 @@
 import { outOfMemory, reasonOf } from '../failure';
 import { boundSize, type Corners, type Size } from '../picture';
 import type { Codec, Raster, Vision } from '../ports';
+import { consume } from '../raster/consume';
 import {
   frameCorners,
   mapCorners,
@@ -8,14 +9,18 @@ import {
   turnCorners,
 } from '../scan';
 import type { Edit } from './edit';
+import type { Found, Search } from './search';
 
 /** Pages are looked for in a copy whose longest side is at most this. */
 export const detectionSide = 400;
 
+// Large enough for a fine pen's line to stay darker than the paper's grain.
+const inkSide = 1000;
+
 /** Carries a raster to the thread that has OpenCV, and the result back. */
 export interface VisionThread {
   applyEdit(raster: Raster, edit: Edit): Promise<Raster>;
-  findPage(raster: Raster): Promise<Corners | null>;
+  find<Kind extends Search>(raster: Raster, kind: Kind): Promise<Found[Kind]>;
 }
 
 // OpenCV counts from the middle of the first pixel.
@@ -37,6 +42,14 @@ export const createVision = (
 ): Vision => {
   const apply = (raster: Raster, edit: Edit) =>
     thread.applyEdit(raster, edit).catch(explain);
+  const find = async <Kind extends Search>(
+    raster: Raster,
+    kind: Kind,
+    side: number,
+  ) =>
+    consume(await codec.resize(raster, boundSize(raster, side)), (small) =>
+      thread.find(small, kind),
+    );
   return {
     flatten: (raster) => apply(raster, { kind: 'flatten' }),
     sharpen: (raster) => apply(raster, { kind: 'sharpen' }),
@@ -49,16 +62,11 @@ export const createVision = (
         size,
       });
     },
-    async detectPage(raster) {
-      const small = await codec.resize(
-        raster,
-        boundSize(raster, detectionSide),
-      );
-      try {
-        return await thread.findPage(small);
-      } finally {
-        small.release();
-      }
-    },
+    cleanPaper: (raster, look) =>
+      apply(raster, { kind: look === 'bw' ? 'blackAndWhite' : 'whitePaper' }),
+    pad: (raster, { width, height }) =>
+      apply(raster, { kind: 'pad', size: { width, height } }),
+    detectPage: (raster) => find(raster, 'page', detectionSide),
+    findInk: (raster) => find(raster, 'ink', inkSide),
   };
 };

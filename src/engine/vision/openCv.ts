@@ -1,5 +1,7 @@
 import type { Corners, Point, Size } from '../picture';
 
+export type Borders = Record<'top' | 'bottom' | 'left' | 'right', number>;
+
 /**
  * The part of OpenCV that the routines use, on 8-bit images. The binding owns
  * every image and frees them all after a routine. Calls that return nothing
@@ -30,6 +32,20 @@ export interface OpenCv<Image> {
   median(image: Image, side: number): Image;
   /** Fills in dark marks that are narrower than the side. */
   close(image: Image, side: number): Image;
+  /** Each pixel takes the lightest level in the square around it. */
+  dilate(image: Image, side: number): Image;
+  /** Each pixel takes the darkest level in the square around it. */
+  erode(image: Image, side: number): Image;
+  /** Keeps the lower level of the two at each pixel. */
+  darken(image: Image, other: Image): void;
+  /** 255 where the image is above the bar, and 0 elsewhere. */
+  threshold(image: Image, bar: Image): void;
+  /** Averages the pixels that each new one covers. */
+  shrink(image: Image, size: Size): Image;
+  /** Bilinear. */
+  enlarge(image: Image, size: Size): Image;
+  /** Adds white on each side. */
+  border(image: Image, widths: Borders): Image;
   /** Canny's edges, from whichever plane changes most. */
   edges(image: Image, low: number, high: number): Image;
   /** The longest curves of an edge map, as closed polygons. */
@@ -38,6 +54,8 @@ export interface OpenCv<Image> {
   warp(image: Image, from: Corners, to: Corners, size: Size): Image;
   /** Rows of interleaved planes, valid until another image is made. */
   samples(image: Image): Uint8Array;
+  /** Three interleaved planes. */
+  fromSamples(samples: Uint8Array, size: Size): Image;
 }
 
 /**

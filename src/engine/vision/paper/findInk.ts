@@ -1,0 +1,74 @@
+'worklet';
+
+import type { Rect, Size } from '../../picture';
+import type { OpenCv, Picture } from '../openCv';
+import { barePaper, type Tones } from './barePaper';
+import { mainMarks } from './mainMarks';
+import { tonesOf } from './paperLight';
+import { colourPlanes, oddShare } from './planes';
+import { isAtFrame, regionsOf } from './regions';
+
+/** Wider than a marker's stroke, and narrower than a desk or a shadow. */
+const strokeShare = 0.03;
+const faintestInk = 36;
+/** Ruled lines, creases and show-through are fainter than this share of the ink. */
+const inkShare = 0.45;
+
+/** The desk: all that is not paper and can be reached from the frame. */
+const surroundOf = (tones: Tones): number[] => {
+  const bare = barePaper(tones);
+  return regionsOf(tones, (cell) => !bare[cell])
+    .filter(
+      (cells) =>
+        cells.length > bare.length / 50 &&
+        cells.some((cell) => isAtFrame(cell, tones)),
+    )
+    .flat();
+};
+
+/** How much darker than its ground each pixel is, in its darkest colour. */
+const darknessOf = <Image>(
+  cv: OpenCv<Image>,
+  planes: Image[],
+  size: Size,
+): Image => {
+  const colour = cv.blur(cv.merge(planes), 3);
+  cv.divide(colour, cv.close(colour, oddShare(size, strokeShare)));
+  const darkness = cv.split(colour).reduce((darkest, plane) => {
+    cv.darken(darkest, plane);
+    return darkest;
+  });
+  cv.invert(darkness);
+  return darkness;
+};
+
+export const findInk = <Image>(
+  cv: OpenCv<Image>,
+  picture: Picture<Image>,
+): Rect | null => {
+  const planes = colourPlanes(cv, picture);
+  const tones = tonesOf(cv, cv.merge(planes), picture);
+  const darkness = darknessOf(cv, planes, picture);
+  // Each cell takes about its darkest pixel, so a fine line counts in full.
+  const cellSide = oddShare(picture, 1 / Math.sqrt(tones.width * tones.height));
+  const cells = cv
+    .samples(cv.shrink(cv.dilate(darkness, cellSide), tones))
+    .slice();
+  for (const cell of surroundOf(tones)) cells[cell] = 0;
+
+  // A few specks may be darker than the pen.
+  const darkest = cells.slice().sort().at(-Math.min(25, cells.length)) ?? 0;
+  const bar = Math.max(faintestInk, inkShare * darkest);
+  const box = mainMarks(
+    regionsOf(tones, (cell) => (cells[cell] ?? 0) > bar),
+    tones,
+  );
+  return (
+    box && {
+      x: box.left / tones.width,
+      y: box.top / tones.height,
+      width: (box.right - box.left) / tones.width,
+      height: (box.bottom - box.top) / tones.height,
+    }
+  );
+};

@@ -1,0 +1,36 @@
+'worklet';
+
+import type { Size } from '../../picture';
+
+/** The cells beside one in a grid; at the frame, the cell stands in for them. */
+export const neighboursOf = (cell: number, { width, height }: Size) => [
+  cell % width > 0 ? cell - 1 : cell,
+  cell % width < width - 1 ? cell + 1 : cell,
+  cell >= width ? cell - width : cell,
+  cell < width * (height - 1) ? cell + width : cell,
+];
+
+/** Groups the cells that pass the test with their neighbours that do. */
+export const regionsOf = (
+  grid: Size,
+  counts: (cell: number) => boolean,
+): number[][] => {
+  const seen = new Uint8Array(grid.width * grid.height);
+  const regions: number[][] = [];
+  for (let start = 0; start < seen.length; start++) {
+    if (seen[start] || !counts(start)) continue;
+    seen[start] = 1;
+    const region = [start];
+    for (let at = 0; at < region.length; at++) {
+      for (const next of neighboursOf(region[at] ?? 0, grid)) {
+        if (!seen[next] && counts(next)) region.push(next);
+        seen[next] = 1;
+      }
+    }
+    regions.push(region);
+  }
+  return regions;
+};
+
+export const isAtFrame = (cell: number, grid: Size): boolean =>
+  neighboursOf(cell, grid).includes(cell);

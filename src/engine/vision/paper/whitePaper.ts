@@ -1,0 +1,21 @@
+'worklet';
+
+import type { OpenCv, Picture } from '../openCv';
+import { paperLight } from './paperLight';
+import { colourPlanes } from './planes';
+
+/** Grain and show-through lie above this share of the paper's light. */
+const whitePoint = 0.88;
+/** Glare lifts black ink to about this. */
+const blackPoint = 0.06;
+
+export const whitePaper = <Image>(
+  cv: OpenCv<Image>,
+  picture: Picture<Image>,
+): Picture<Image> => {
+  const image = cv.merge(colourPlanes(cv, picture));
+  cv.divide(image, cv.enlarge(paperLight(cv, image, picture), picture));
+  const gain = 1 / (whitePoint - blackPoint);
+  cv.blend(image, gain, image, 0, -255 * blackPoint * gain);
+  return { ...picture, image, mayBeTransparent: false };
+};
