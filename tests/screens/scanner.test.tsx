@@ -11,7 +11,7 @@ import sharp from 'sharp';
 import { draftAtom } from '@/atoms/draft';
 import { store } from '@/atoms/store';
 import { frameCorners } from '@/engine/scan';
-import { cacheFiles } from '../phone/disk';
+import { cacheFiles, leaveFree } from '../phone/disk';
 import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
 
@@ -150,7 +150,7 @@ test('without a page the corners start at the frame, and cannot cross', async ()
   expect(corners[0].x).toBeLessThan(0.5);
 });
 
-test('Retake, and leaving the crop view, delete the picture', async () => {
+test('Retake and Back delete the picture, and return to the camera', async () => {
   await openScanner();
   await capture();
   await press('Retake');
@@ -158,9 +158,27 @@ test('Retake, and leaving the crop view, delete the picture', async () => {
   expect(cacheFiles().filter((at) => at.startsWith('Camera/'))).toHaveLength(1);
 
   act(() => router.back());
+  await sees('Page found');
+  expect(screen.queryByText('Keep')).toBeNull();
+  act(() => router.back());
 
+  expect(screen).toHavePathname('/');
   await leavesNoTemporaries();
   expect(cacheFiles()).toEqual([]);
+});
+
+test('with storage full Keep says so, counts nothing and can be tried again', async () => {
+  await openScanner();
+  await capture();
+  leaveFree(0);
+  await press('Keep');
+  await sees(/This page is not kept yet.+storage/i);
+  expect(store.get(draftAtom)?.items ?? []).toEqual([]);
+
+  leaveFree(1e10);
+  await press('Keep');
+  await press('Done (1)');
+  expect(await keptPages()).toMatchObject([{ corners: near(sheetCorners) }]);
 });
 
 test('a failed capture says why and can be repeated', async () => {

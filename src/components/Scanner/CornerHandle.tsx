@@ -9,6 +9,7 @@ import Animated, {
 import { palettes, radius, touchTarget } from '@/constants';
 import type { Corners, Point, Size } from '@/engine/picture';
 import { moveCorner } from '@/engine/scan';
+import { announcePlace, moveSteps, stepProps } from './steps';
 
 interface Props {
   corners: SharedValue<Corners>;
@@ -18,13 +19,7 @@ interface Props {
 
 const names = ['Top left', 'Top right', 'Bottom right', 'Bottom left'] as const;
 
-const step = 0.02;
-const nudges = [
-  { name: 'left', label: 'Move left', x: -step, y: 0 },
-  { name: 'right', label: 'Move right', x: step, y: 0 },
-  { name: 'up', label: 'Move up', x: 0, y: -step },
-  { name: 'down', label: 'Move down', x: 0, y: step },
-];
+const stepLength = 0.02;
 
 export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
   const { width, height } = size;
@@ -33,7 +28,9 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
   const move = (from: Point, x: number, y: number) => {
     'worklet';
     const target = { x: from.x + x, y: from.y + y };
-    corners.set(moveCorner(corners.get(), index, target));
+    const moved = moveCorner(corners.get(), index, target);
+    corners.set(moved);
+    return moved;
   };
 
   const drag = Gesture.Pan()
@@ -53,6 +50,10 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
       grabbedAt.set(null);
     });
 
+  const steps = moveSteps(stepLength, ({ x, y }) => {
+    announcePlace(move(corners.get()[index], x, y)[index]);
+  });
+
   const place = useAnimatedStyle(() => ({
     transform: [
       { translateX: corners.get()[index].x * width },
@@ -64,17 +65,9 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
   return (
     <GestureDetector gesture={drag}>
       <Animated.View
-        accessible
         role="button"
         aria-label={`${names[index]} corner`}
-        accessibilityActions={nudges.map(({ name, label }) => ({
-          name,
-          label,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const by = nudges.find(({ name }) => name === nativeEvent.actionName);
-          if (by) move(corners.get()[index], by.x, by.y);
-        }}
+        {...stepProps(steps)}
         style={[styles.target, place]}
       >
         <View style={styles.ring} />

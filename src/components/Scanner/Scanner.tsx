@@ -2,6 +2,7 @@ import { Stack, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CameraProblem } from '@/engine/scan/camera';
+import { useBackGuard } from '@/hooks/useBackGuard';
 import { CameraTrouble } from './CameraTrouble';
 import { CaptureView } from './CaptureView';
 import { CropView } from './CropView';
@@ -10,7 +11,9 @@ import { useShot } from './useShot';
 export const Scanner = (): ReactNode => {
   const isFocused = useIsFocused();
   const [problem, setProblem] = useState<CameraProblem | null>(null);
-  const { page, capturing, capture, retake, keep } = useShot();
+  const { page, capturing, keeping, refusal, capture, retake, keep } =
+    useShot();
+  useBackGuard(page !== null, () => keeping || retake());
 
   return (
     <View style={styles.fill}>
@@ -34,7 +37,11 @@ export const Scanner = (): ReactNode => {
       </View>
       {page && (
         <View style={StyleSheet.absoluteFill}>
-          <CropView page={page} onRetake={retake} onKeep={keep} />
+          <CropView
+            {...{ page, keeping, refusal }}
+            onRetake={retake}
+            onKeep={keep}
+          />
         </View>
       )}
     </View>

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { device } from '@/device';
 import type { Corners, Size } from '@/engine/picture';
 import type { Camera } from '@/engine/scan/camera';
 
-const restMs = 150;
+// A phone takes a whole still for each look, which heats it and holds up the shutter.
+const restMs = Platform.OS === 'web' ? 150 : 700;
 
 const isWide = ({ width, height }: Size) => width > height;
 

@@ -6,7 +6,7 @@ import { limits } from '@/engine/limits';
 export const useScanCount = (): { count: number; isFull: boolean } => {
   const { items = [], arriving = 0 } = useAtomValue(draftAtom) ?? {};
   return {
-    count: items.filter(({ kind }) => kind === 'scan').length + arriving,
+    count: items.filter(({ kind }) => kind === 'scan').length,
     isFull: items.length + arriving >= limits.pdfPages,
   };
 };

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { addScan } from '@/atoms/draft';
 import { device } from '@/device';
+import { reasonOf } from '@/engine/failure';
 import type { Corners, Rotation, Size } from '@/engine/picture';
 import type { Camera, Shot } from '@/engine/scan/camera';
 import { attempt } from '@/helpers/toasts';
@@ -14,6 +15,9 @@ export interface CapturedPage extends Size {
 interface ShotState {
   page: CapturedPage | null;
   capturing: boolean;
+  keeping: boolean;
+  /** Why the last Keep failed. */
+  refusal: string | null;
   capture(camera: Camera): void;
   retake(): void;
   keep(corners: Corners, rotation: Rotation): void;
@@ -27,31 +31,31 @@ const examine = async ({ uri, raster }: Shot): Promise<CapturedPage> => {
   return { uri, width, height, corners };
 };
 
-const finish = async (
-  taking: Promise<Shot>,
-  before?: (shot: Shot) => Promise<void>,
-) => {
+const close = async (taking: Promise<Shot>) => {
   const shot = await taking.catch(() => null);
-  if (!shot) return;
-  await Promise.resolve(before?.(shot)).finally(() => shot.close());
+  await shot?.close();
 };
 
-/** Owns the picture between the shutter and Keep, Retake or leaving. */
+/** Owns the picture from the shutter until it is stored, retaken or left. */
 export const useShot = (): ShotState => {
   const [page, setPage] = useState<CapturedPage | null>(null);
   const [capturing, setCapturing] = useState(false);
+  const [keeping, setKeeping] = useState(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  // Settles only when nothing reads the shot's file any more.
   const held = useRef<Promise<Shot> | null>(null);
 
-  const letGo = (before?: (shot: Shot) => Promise<void>) => {
-    const taking = held.current;
+  const letGo = () => {
+    if (held.current) attempt(close(held.current));
     held.current = null;
     setPage(null);
-    if (taking) attempt(finish(taking, before));
+    setRefusal(null);
   };
 
   useEffect(
     () => () => {
-      if (held.current) attempt(finish(held.current));
+      if (held.current) attempt(close(held.current));
+      held.current = null;
     },
     [],
   );
@@ -71,12 +75,19 @@ export const useShot = (): ShotState => {
     );
   };
 
-  return {
-    page,
-    capturing,
-    capture,
-    retake: () => letGo(),
-    keep: (corners, rotation) =>
-      letGo(({ file }) => addScan(file, corners, rotation)),
+  const keep = (corners: Corners, rotation: Rotation) => {
+    const taking = held.current;
+    if (!taking || keeping) return;
+    setKeeping(true);
+    setRefusal(null);
+    held.current = taking
+      .then(({ file }) => addScan(file, corners, rotation))
+      .then(letGo, (error: unknown) => setRefusal(reasonOf(error)))
+      .then(() => {
+        setKeeping(false);
+        return taking;
+      });
   };
+
+  return { page, capturing, keeping, refusal, capture, retake: letGo, keep };
 };
