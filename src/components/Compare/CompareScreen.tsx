@@ -1,4 +1,3 @@
-import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -8,16 +7,13 @@ import { imageOf, isReadable } from '@/engine/model/lookups';
 import { formatBytes } from '@/engine/units';
 import { dimensionsOf } from '@/helpers/words';
 import { useJob } from '@/hooks/useJob';
-import { usePalette } from '@/hooks/usePalette';
 import { Label } from '../Label';
 import { PillGroup } from '../PillGroup';
 import { Screen } from '../Screen';
 import { GoHome } from '../Shell/GoHome';
-import { Layer } from './Layer';
+import { Versions } from './Versions';
 
-/** Both pictures share one zoom, so switching shows the same spot in each. */
 export const CompareScreen = (): ReactNode => {
-  const palette = usePalette();
   const params = useLocalSearchParams<{ job: string; item: string }>();
   const [after, setAfter] = useState(true);
   const record = useJob(params.job);
@@ -45,17 +41,11 @@ export const CompareScreen = (): ReactNode => {
   );
   return (
     <Screen footer={footer}>
-      <View style={[styles.stage, { backgroundColor: palette.surface }]}>
-        <Zoomable isDoubleTapEnabled doubleTapScale={4} maxScale={12}>
-          <Layer name="Before" file={item} shown={!after} />
-          <Layer name="After" file={image} shown={after} />
-        </Zoomable>
-      </View>
+      <Versions {...{ item, image, after }} />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
   controls: { alignItems: 'center', gap: space.sm },
 });

@@ -1,45 +1,59 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { OutputFile } from '@/engine/model/outputFile';
-import { useFileLink } from '@/hooks/useFileLink';
-import { EmptyState } from '../EmptyState';
+import type { Rect, Size } from '@/engine/picture';
+import { PicturePart } from '../Preview/PicturePart';
+import type { Preview } from '../Preview/usePreview';
+import { Waiting } from '../Preview/Waiting';
+import { TransparencyBacking } from '../TransparencyBacking';
 
-// Android refuses to draw a bitmap of more than 100 MB.
-const mostPixelsToZoom = 24_000_000;
-
-interface Props {
+export interface LayerProps {
   name: string;
-  file: Pick<OutputFile, 'uri' | 'width' | 'height'>;
   shown: boolean;
+  /** The size on screen, which `region` of the picture fills. */
+  box: Size;
+  region: Rect;
+  transparent: boolean;
 }
 
-export const Layer = ({ name, file, shown }: Props): ReactNode => {
-  const uri = useFileLink(file.uri);
-  const pixels = (file.width ?? 0) * (file.height ?? 0);
-  return (
-    <View
-      aria-hidden={!shown}
-      style={[StyleSheet.absoluteFill, !shown && styles.hidden]}
-    >
-      {uri === null ? (
-        <EmptyState
-          icon="image-outline"
-          message="The system removed this copy to free space."
-        />
-      ) : (
-        <Image
-          accessibilityLabel={name}
-          source={uri}
-          contentFit="contain"
-          cachePolicy="none"
-          draggable={false}
-          allowDownscaling={pixels > mostPixelsToZoom}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
-};
+interface Props extends LayerProps, Preview {
+  allowDownscaling?: boolean;
+}
 
-const styles = StyleSheet.create({ hidden: { opacity: 0 } });
+export const Layer = ({
+  name,
+  shown,
+  box,
+  region,
+  transparent,
+  uri,
+  error,
+  allowDownscaling = false,
+}: Props): ReactNode => (
+  <View
+    aria-hidden={!shown}
+    style={[StyleSheet.absoluteFill, !shown && styles.hidden]}
+  >
+    {uri ? (
+      <View style={styles.centred}>
+        <View testID={name} style={[styles.box, box]}>
+          {transparent && <TransparencyBacking />}
+          <PicturePart
+            accessibilityLabel={name}
+            source={uri}
+            cachePolicy="none"
+            {...{ region, allowDownscaling }}
+          />
+        </View>
+      </View>
+    ) : (
+      <Waiting error={error} />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // What a region takes in beyond the picture is white in the result.
+  box: { overflow: 'hidden', backgroundColor: 'white' },
+});
