@@ -1,15 +1,14 @@
-import { Failure, isFailure, reasonOf } from '../failure';
-import { extensionOf, jobFile } from '../model/paths';
+import { isFailure, reasonOf } from '../failure';
+import { readCapture } from '../metadata';
+import { runPaced } from '../metadata/steps';
+import { jobFile } from '../model/paths';
 import { isEdited, noEdit } from '../model/sourceItem';
 import type { PictureEdit, SourceImage, SourceItem } from '../model/sourceItem';
-import { limits } from '../limits';
-import { hasLocation, inspectImage, keepOnlyPicture } from '../metadata';
-import { pixelCount } from '../picture';
-import type { ImageFacts } from '../picture';
-import type { Device, PickedFile } from '../ports';
+import { createPacer } from '../pacer';
+import type { Device, PickedFile, Raster } from '../ports';
 import { editedSize } from '../raster/editedSize';
-import { formatBytes } from '../units';
-import { assertComplete } from './assertComplete';
+import { endsFlat } from './endsFlat';
+import { keepSource } from './keepSource';
 import { makeThumbnail } from './thumbnail';
 
 /** A picked photo, or a captured page with its corners. */
@@ -18,54 +17,42 @@ export type Incoming = PickedFile & {
   edit?: PictureEdit;
 };
 
-const acceptedFacts = (device: Device, bytes: Uint8Array): ImageFacts => {
-  const facts = inspectImage(bytes);
-  if (facts.format === 'heic' && !device.codec.decodesHeic) {
-    throw new Failure('unsupported', 'This device cannot read HEIC.');
-  }
-  if (pixelCount(facts) > limits.sourcePixels) {
-    throw new Failure(
-      'overLimit',
-      `At ${facts.width} × ${facts.height} this picture is over the limit of ${limits.sourcePixels / 1e6} megapixels.`,
-    );
-  }
-  return facts;
-};
-
 const keptPicture = async (
   device: Device,
   picked: PickedFile,
   pathFor: (extension: string) => string,
   edit: PictureEdit,
 ): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order'>> => {
-  if (picked.bytes > limits.sourceBytes) {
-    throw new Failure(
-      'overLimit',
-      `At ${formatBytes(picked.bytes)} this file is over the limit of ${formatBytes(limits.sourceBytes)}.`,
-    );
-  }
-  const arrived = pathFor('picked');
-  await picked.keepAt(arrived);
-  const bytes = await device.files.read(arrived);
-  const facts = acceptedFacts(device, bytes);
-  const uri = pathFor(extensionOf(facts.format));
-  await device.files.move(arrived, uri);
+  const yieldToUi = createPacer(new AbortController().signal);
+  const { uri, bytes, image } = await keepSource(
+    device,
+    picked,
+    pathFor,
+    yieldToUi,
+  );
+  const { facts, blocks } = image;
+  // Counting is slow, so it takes a cause. An edit can hide the picture's end.
+  const assertWhole = async (decoded: Raster): Promise<void> => {
+    if (!blocks) return;
+    const hasCause =
+      blocks.inDoubt ||
+      (!isEdited(edit) &&
+        (await endsFlat(device.codec, decoded, facts.orientation)));
+    if (hasCause) await runPaced(blocks.count(), yieldToUi);
+  };
 
   const picture = { uri, facts, ...edit, ...editedSize(facts, edit) };
+  const [thumbnail, capture] = await Promise.all([
+    makeThumbnail(device, picture, pathFor, assertWhole),
+    readCapture(bytes),
+  ]);
   return {
     ...picture,
-    ...(await makeThumbnail(device, picture, pathFor, async (raster) => {
-      if (facts.format === 'jpeg' && !isEdited(edit))
-        await assertComplete(device.codec, raster, facts, bytes);
-    })),
+    ...thumbnail,
+    ...capture,
     mime: `image/${facts.format}`,
     bytes: bytes.length,
-    pictureBytes:
-      facts.format === 'heic'
-        ? bytes.length
-        : keepOnlyPicture(bytes, facts).length,
-    hadGps: await hasLocation(bytes),
-    takenAt: null,
+    pictureBytes: image.pictureBytes(),
     gone: false,
     error: null,
   };

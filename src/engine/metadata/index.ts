@@ -13,7 +13,6 @@ export { describeMetadata } from './findings/describeMetadata';
 export { hasLocation } from './findings/position';
 export { fitsInPdf } from './fitsInPdf';
 export { inspectImage } from './inspectImage';
-export { jpegScanIsComplete } from './jpegScanIsComplete';
 export { keepOnlyPicture } from './keepOnlyPicture';
 export { padTo } from './padding';
 export { sniffFormat } from './sniff';

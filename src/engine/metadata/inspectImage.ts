@@ -1,17 +1,10 @@
 import type { ImageFacts } from '../picture';
-import { inspectHeic } from './heic/inspect';
-import { inspectJpeg } from './jpeg/inspect';
-import { inspectPng } from './png/inspect';
-import { formatOf } from './sniff';
-import { inspectWebp } from './webp/inspect';
+import { parseImage } from './parseImage';
+import { cutOff } from './refusals';
 
-const inspectors = {
-  jpeg: inspectJpeg,
-  png: inspectPng,
-  webp: inspectWebp,
-  heic: inspectHeic,
+/** For a file that the app wrote, which must have its end. */
+export const inspectImage = (bytes: Uint8Array): ImageFacts => {
+  const image = parseImage(bytes);
+  if (image.close) throw cutOff();
+  return image.facts;
 };
-
-/** Throws the failures `empty`, `unsupported`, `truncated` and `corrupt`. */
-export const inspectImage = (bytes: Uint8Array): ImageFacts =>
-  inspectors[formatOf(bytes)](bytes);

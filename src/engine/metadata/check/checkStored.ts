@@ -16,19 +16,20 @@ export function* checkFile(bytes: Uint8Array, expected: Expected): Steps {
   const allowed: Allowed = {
     ...expected,
     checkExif(block) {
-      if (privacy !== 'off') checkExif(block);
+      if (privacy !== 'off') checkExif(block, { date: privacy === 'keepDate' });
     },
   };
   const file = new Cursor(bytes, 'bytes that it cannot read');
-  if (bytes[0] === 0xff) checkJpeg(file, allowed);
-  else if (bytes[0] === 0x89) checkPng(file, allowed);
+  if (bytes[0] === 0xff) yield* checkJpeg(file, allowed);
+  else if (bytes[0] === 0x89) yield* checkPng(file, allowed);
   else checkWebp(file, allowed);
   demand(file.done, "hidden data after the picture's end");
 }
 
 /**
  * The post-save check. This folder has its own strict readers and its own list
- * of what may stay, so that a fault in the filter cannot blind it.
+ * of what may stay, so that a fault in the filter cannot blind it. The two
+ * share only the decoders in `coding/`, which only measure.
  */
 export const checkStored = (
   bytes: Uint8Array,

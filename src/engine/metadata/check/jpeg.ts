@@ -1,7 +1,12 @@
-import { hasText, isZero, join, sum } from '../bytes';
+import { hasText, isZero, join } from '../bytes';
+import type { Steps } from '../steps';
 import type { Allowed } from './allowed';
 import { densityFound, paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
+import { takeCoded } from './jpegIntervals';
+import type { CheckLayer } from './jpegLayers';
+import { layerChecker } from './jpegLayers';
+import { Tables } from './jpegTables';
 import { checkProfile, profileFound } from './profile';
 
 const frameMarkers = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
@@ -12,22 +17,6 @@ const strangers: Record<number, string | undefined> = {
   0xeb: 'content credentials',
   0xed: 'IPTC or Photoshop data',
   0xfe: 'a comment',
-};
-
-const checkTables = (marker: number, body: Cursor): void => {
-  do {
-    const slot = body.number(1);
-    body.demand(slot >> 4 <= 1 && (slot & 15) <= 3);
-    if (marker === 0xdb) {
-      body.take(slot >> 4 ? 128 : 64);
-    } else if (marker === 0xcc) {
-      body.take(1);
-    } else {
-      const symbols = sum(body.take(16));
-      body.demand(symbols <= 256);
-      body.take(symbols);
-    }
-  } while (!body.done);
 };
 
 const checkChannels = (body: Cursor, bytesEach: number): void => {
@@ -48,6 +37,7 @@ const checkJfif = (body: Cursor, { dpi }: Allowed): void => {
 const checkSegment = (
   marker: number,
   bytes: Uint8Array,
+  tables: Tables,
   allowed: Allowed,
 ): void => {
   const body = new Cursor(
@@ -62,10 +52,8 @@ const checkSegment = (
   } else if (marker === 0xda) {
     checkChannels(body, 2);
     body.take(3);
-  } else if ([0xdb, 0xc4, 0xcc].includes(marker)) {
-    checkTables(marker, body);
-  } else if (marker === 0xdd) {
-    body.take(2);
+  } else if ([0xdb, 0xc4, 0xcc, 0xdd].includes(marker)) {
+    tables.read(marker, body);
   } else if (marker === 0xe0) {
     checkJfif(body, allowed);
   } else if (marker === 0xee) {
@@ -81,21 +69,12 @@ const checkSegment = (
   body.finish();
 };
 
-/** In coded data, 0xFF is followed only by 0, a restart marker or more 0xFF. */
-const codedLength = (bytes: Uint8Array, from: number): number => {
-  let at = bytes.indexOf(0xff, from);
-  while (at >= 0) {
-    const code = bytes[at + 1] ?? 0;
-    if (code !== 0 && code !== 0xff && (code < 0xd0 || code > 0xd7)) break;
-    at = bytes.indexOf(0xff, at + 1);
-  }
-  return at - from;
-};
-
-export const checkJpeg = (file: Cursor, allowed: Allowed): void => {
+export function* checkJpeg(file: Cursor, allowed: Allowed): Steps {
   file.literal('\xff\xd8');
   const profile: Uint8Array[] = [];
   const seen = new Set<number>();
+  const tables = new Tables();
+  let checkLayer: CheckLayer | undefined;
   for (;;) {
     file.literal('\xff');
     const marker = file.number(1);
@@ -105,18 +84,22 @@ export const checkJpeg = (file: Cursor, allowed: Allowed): void => {
       profile.push(body.subarray(12));
       continue;
     }
-    checkSegment(marker, body, allowed);
+    checkSegment(marker, body, tables, allowed);
     const kind = frameMarkers.includes(marker) ? 0xc0 : marker;
     file.demand(
       !seen.has(kind) || (kind > 0xc0 && kind < 0xe0) || kind === 0xef,
     );
     seen.add(kind);
+    if (kind === 0xc0 && allowed.original)
+      checkLayer = layerChecker(marker, body, tables);
     if (marker === 0xda) {
       file.demand(seen.has(0xc0));
-      file.take(codedLength(file.bytes, file.at));
+      const coded = takeCoded(file);
+      if (checkLayer) yield* checkLayer(body, coded);
     }
   }
   file.demand(seen.has(0xda));
+  if (allowed.original) tables.demandAllUsed();
   demand(allowed.dpi === null || seen.has(0xe0), 'no print density');
   profile.forEach((part, index) =>
     demand(part[0] === index + 1 && part[1] === profile.length, profileFound),
@@ -124,4 +107,4 @@ export const checkJpeg = (file: Cursor, allowed: Allowed): void => {
   if (profile.length > 0) {
     checkProfile(join(profile.map((part) => part.subarray(2))));
   }
-};
+}

@@ -2,9 +2,12 @@ import { buf as crc32 } from 'crc-32';
 import { zlibSync } from 'fflate';
 import { bufferOf, isZero, u8 } from '../bytes';
 import { inflate } from '../inflate';
+import type { Steps } from '../steps';
 import type { Allowed } from './allowed';
 import { densityFound, paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
+import type { Rows } from './pngRows';
+import { checkRows } from './pngRows';
 import { checkProfile, profileFound } from './profile';
 
 const exactLengths = new Map([
@@ -18,6 +21,8 @@ const exactLengths = new Map([
   ['fcTL', 26],
   ['IEND', 0],
 ]);
+
+const bytesPerStep = 100_000;
 
 const repeatable = ['IDAT', 'fcTL', 'fdAT'];
 
@@ -75,21 +80,40 @@ const checkChunk = (
   }
 };
 
-export const checkPng = (file: Cursor, allowed: Allowed): void => {
+function* checksumOf(bytes: Uint8Array): Steps<number> {
+  let checksum = 0;
+  for (let at = 0; at < bytes.length; at += bytesPerStep) {
+    checksum = crc32(bytes.subarray(at, at + bytesPerStep), checksum);
+    yield;
+  }
+  return checksum >>> 0;
+}
+
+export function* checkPng(file: Cursor, allowed: Allowed): Steps {
   file.literal('\x89PNG\r\n\x1a\n');
+  const header = file.bytes.subarray(file.at + 8, file.at + 21);
   const earlier = new Map<string, Uint8Array>();
+  const picture: Rows = { size: header, parts: [] };
+  const frames: Rows[] = [];
   while (!earlier.has('IEND')) {
     const length = file.number(4);
     const start = file.at;
     const type = file.text(4);
     const data = file.take(length);
     checkChunk(type, data, earlier, allowed);
-    const checksum = crc32(file.bytes.subarray(start, file.at)) >>> 0;
+    const checksum = yield* checksumOf(file.bytes.subarray(start, file.at));
     file.demand(checksum === file.number(4));
     file.demand(earlier.has('IHDR') || type === 'IHDR');
     file.demand(!earlier.has(type) || repeatable.includes(type));
     earlier.set(type, data);
+    if (type === 'IDAT') picture.parts.push(data);
+    else if (type === 'fcTL' && earlier.has('IDAT'))
+      frames.push({ size: data.subarray(4), parts: [] });
+    else if (type === 'fdAT')
+      (frames[frames.length - 1] ?? picture).parts.push(data.subarray(4));
   }
   file.demand(earlier.has('IDAT'));
   demand(allowed.dpi === null || earlier.has('pHYs'), 'no print density');
-};
+  if (!allowed.original) return;
+  for (const rows of [picture, ...frames]) yield* checkRows(header, rows);
+}

@@ -1,11 +1,12 @@
 import type { Piece } from '../bytes';
-import { bigEndian, join, lengthOf, u16, u8 } from '../bytes';
+import { join, lengthOf, u8 } from '../bytes';
 import { exifPrefix } from '../exif/tiff';
 import { writeProfile } from '../icc/write';
 import { isFrame } from './frame';
 import { jpegProfile } from './inspect';
+import type { Layer } from './layer';
 import type { Jpeg } from './read';
-import { leadingSegments, readJpeg } from './read';
+import { leadingSegments } from './read';
 import {
   jfifSegment,
   markers,
@@ -13,36 +14,30 @@ import {
   profilePrefix,
   writeSegment,
 } from './segments';
-import { arithmeticTables, huffmanTables, quantisationTables } from './tables';
 
 const jfif = jfifSegment();
 
 const profilePartLength = 65519;
 
-/** The part of a segment that draws the picture; nothing for any other. */
-const drawingPart = (marker: number, body: Uint8Array): Piece[] => {
-  if (isFrame(marker)) return [body.subarray(0, 6 + 3 * u8(body, 5))];
-  switch (marker) {
-    case markers.scan:
-      return [body.subarray(0, 4 + 2 * u8(body, 0))];
-    case markers.restartInterval:
-      return [bigEndian(u16(body, 0), 2)];
-    case markers.quantisation:
-      return quantisationTables(body);
-    case markers.huffman:
-      return huffmanTables(body);
-    case markers.arithmetic:
-      return [join(arithmeticTables(body))];
-    default:
-      return [];
-  }
-};
+type CodedData = (layer: Layer) => Piece[];
 
-const drawingSegments = ({ segments }: Jpeg): Piece[] =>
-  segments.flatMap(({ marker, body, scan }) => {
-    const part = drawingPart(marker, body);
-    if (lengthOf(part) === 0) return [];
-    return [...writeSegment(marker, ...part), scan?.coded ?? []];
+/** Of each segment, the part that draws the picture, if any does. */
+const drawingSegments = (
+  { segments, frame, usedTables }: Jpeg,
+  codedData: CodedData,
+): Piece[] =>
+  segments.flatMap(({ marker, body, tables = [], layer }) => {
+    if (layer) {
+      const header = body.subarray(0, 4 + 2 * u8(body, 0));
+      return writeSegment(marker, header).concat(codedData(layer));
+    }
+    if (isFrame(marker))
+      return writeSegment(marker, body.subarray(0, 6 + 3 * u8(body, 5)));
+    const needed =
+      marker === markers.arithmetic && frame.arithmetic
+        ? tables
+        : tables.filter((table) => usedTables.has(table));
+    return needed.length > 0 ? writeSegment(marker, join(needed)) : [];
   });
 
 const profileSegments = (jpeg: Jpeg): Piece[] => {
@@ -86,21 +81,21 @@ const channelHints = (
 };
 
 export const filterJpeg = (
-  bytes: Uint8Array,
+  jpeg: Jpeg,
   exif: Uint8Array | null,
-): Uint8Array => {
-  const jpeg = readJpeg(bytes);
+  codedData: CodedData = ({ coded }) => [coded],
+): Piece[] => {
   const { hasJfif, jfifIsTrue, adobe } = channelHints(jpeg);
   const rest = [
     ...(exif ? writeSegment(markers.exif, exifPrefix, exif) : []),
     ...profileSegments(jpeg),
     ...adobe,
-    ...drawingSegments(jpeg),
+    ...drawingSegments(jpeg, codedData),
     [0xff, markers.end],
   ];
   // Upload forms often know a JPEG by a JFIF or Exif header, so one that loses
   // its Exif gets the other, unless that would make the file grow.
-  const fits = 2 + lengthOf(jfif) + lengthOf(rest) <= bytes.length;
+  const fits = 2 + lengthOf(jfif) + lengthOf(rest) <= jpeg.end;
   const header = hasJfif || (jfifIsTrue && fits) ? jfif : [];
-  return join([[0xff, markers.start], ...header, ...rest]);
+  return [[0xff, markers.start], ...header, ...rest];
 };

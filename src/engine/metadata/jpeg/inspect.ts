@@ -5,7 +5,7 @@ import { orientationIn } from '../exif/tiff';
 import type { Profile } from '../icc/read';
 import { neededProfile } from '../icc/read';
 import type { Jpeg } from './read';
-import { leadingSegments, readJpeg } from './read';
+import { leadingSegments } from './read';
 import { exifBlocks, markers, payloads, profilePrefix } from './segments';
 
 export const jpegProfile = (jpeg: Jpeg): Profile | null => {
@@ -22,8 +22,7 @@ export const jpegProfile = (jpeg: Jpeg): Profile | null => {
   );
 };
 
-export const inspectJpeg = (bytes: Uint8Array): ImageFacts => {
-  const jpeg = readJpeg(bytes);
+export const inspectJpeg = (jpeg: Jpeg): ImageFacts => {
   const orientation = orientationIn(exifBlocks(leadingSegments(jpeg))[0]);
   const cmyk = jpeg.frame.components.length === 4;
   return {

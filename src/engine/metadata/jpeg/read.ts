@@ -1,112 +1,88 @@
-import { u16 } from '../bytes';
+import { isFailure } from '../../failure';
 import { cutOff, damaged } from '../refusals';
-import type { Component, Frame } from './frame';
-import { isFrame, readFrame, scanComponents, unitCount } from './frame';
-import { holdsAllBlocks } from './huffmanWalk';
-import { samsungTrailerStart } from './samsungTrailer';
+import type { Frame } from './frame';
+import { isFrame, readFrame } from './frame';
+import type { Layer } from './layer';
+import { readLayer } from './layer';
+import { Progress } from './progress';
 import type { Segment } from './segments';
-import { isRestart, markers, nextSegment } from './segments';
-import { quantisationTables } from './tables';
-
-export interface Scan {
-  components: Component[];
-  /** Units between restart markers; 0 for none. */
-  interval: number;
-  coded: Uint8Array;
-  /** A marker follows it. */
-  closed: boolean;
-}
+import { markers, nextSegment } from './segments';
+import { TableSlots } from './tables';
 
 export interface Jpeg {
   frame: Frame;
-  segments: (Segment & { scan?: Scan })[];
+  segments: (Segment & { tables?: Uint8Array[]; layer?: Layer })[];
+  layers: Layer[];
+  usedTables: Set<Uint8Array>;
+  progress: Progress;
+  /** It has its end marker. Without one, only its blocks tell if it is whole. */
+  closed: boolean;
   /** Where the picture ends and any trailer begins. */
   end: number;
 }
 
-const walkCoded = (
-  bytes: Uint8Array,
-  from: number,
-): { end: number; restarts: number; closed: boolean } => {
-  let restarts = 0;
-  for (let at = bytes.indexOf(0xff, from); at >= 0;) {
-    let next = at + 1;
-    let code = bytes[next];
-    if (code !== 0) {
-      while (code === 0xff) code = bytes[++next];
-      if (code === undefined) return { end: at, restarts, closed: false };
-      if (isRestart(code)) restarts++;
-      else if (code !== 0) return { end: at, restarts, closed: true };
+/** What follows the last layer up to the end marker; none if that is missing. */
+const closingSegments = (bytes: Uint8Array, from: number): Segment[] => {
+  const segments: Segment[] = [];
+  try {
+    for (let end = from; ;) {
+      const segment = nextSegment(bytes, end);
+      segments.push(segment);
+      if (segment.marker === markers.end) return segments;
+      if (segment.marker < markers.jfif) return [];
+      end = segment.end;
     }
-    at = bytes.indexOf(0xff, next);
+  } catch (error) {
+    if (isFailure(error, 'truncated', 'corrupt')) return [];
+    throw error;
   }
-  return { end: bytes.length, restarts, closed: false };
 };
 
-const readScan = (
-  bytes: Uint8Array,
-  header: Segment,
-  frame: Frame,
-  interval: number,
-): Scan => {
-  const components = scanComponents(frame, header.body);
-  const { end, restarts, closed } = walkCoded(bytes, header.end);
-  const units = unitCount(frame, components);
-  if (interval > 0 && (restarts + 1) * interval < units) throw cutOff();
-  const coded = bytes.subarray(header.end, end);
-  return { components, interval, coded, closed };
-};
-
-const readSegments = (bytes: Uint8Array): Jpeg => {
-  const segments: Jpeg['segments'] = [];
-  let frame: Frame | undefined;
-  let quantised = false;
-  let interval = 0;
-  let end = 2;
-  for (let more = true; more;) {
-    const segment = nextSegment(bytes, end);
-    const { marker, body } = segment;
-    let scan: Scan | undefined;
-    if (isFrame(marker)) {
-      if (frame) throw damaged('it has two headers');
-      frame = readFrame(segment);
-    } else if (marker === markers.quantisation) {
-      quantised ||= quantisationTables(body).length > 0;
-    } else if (marker === markers.restartInterval) {
-      interval = u16(body, 0);
-    } else if (marker === markers.scan) {
-      if (!frame || !quantised) throw damaged('its header is missing');
-      scan = readScan(bytes, segment, frame, interval);
-    }
-    segments.push({ ...segment, scan });
-    end = segment.end + (scan?.coded.length ?? 0);
-    more = scan ? scan.closed : marker !== markers.end;
-  }
-  if (!frame) throw damaged('it holds no picture');
-  return { frame, segments, end };
-};
-
-/** Walks a JPEG up to its own end marker. */
+/** Reads a JPEG's structure, up to the layer that completes its picture. */
 export const readJpeg = (bytes: Uint8Array): Jpeg => {
-  const trailer = samsungTrailerStart(bytes);
-  const jpeg = readSegments(bytes.subarray(0, trailer));
-  const scans = jpeg.segments.flatMap(({ scan }) => scan ?? []);
-  const scanned = new Set(scans.flatMap(({ components }) => components));
-  if (scanned.size < jpeg.frame.components.length) throw cutOff();
-  const open = scans.find(({ closed }) => !closed);
-  // Samsung's panoramas are whole, yet run into their trailer with no end marker.
-  const whole =
-    !open ||
-    (trailer !== undefined &&
-      jpeg.frame.coding === 'sequential' &&
-      (open.interval > 0 || holdsAllBlocks(jpeg)));
-  if (!whole) throw cutOff();
-  return jpeg;
+  const segments: Jpeg['segments'] = [];
+  const tables = new TableSlots();
+  let picture: Pick<Jpeg, 'frame' | 'progress'> | undefined;
+  let end = 2;
+  while (!picture?.progress.complete) {
+    const segment = nextSegment(bytes, end);
+    if (segment.marker === markers.end) break;
+    let layer: Layer | undefined;
+    if (isFrame(segment.marker)) {
+      if (picture) throw damaged('it has two headers');
+      const frame = readFrame(segment);
+      picture = { frame, progress: new Progress(frame) };
+    } else if (segment.marker === markers.layer) {
+      if (!picture) throw damaged('its header is missing');
+      layer = readLayer(
+        bytes,
+        segment,
+        picture.frame,
+        tables,
+        picture.progress,
+      );
+    }
+    segments.push({ ...segment, tables: tables.define(segment), layer });
+    end = segment.end + (layer?.coded.length ?? 0);
+  }
+  if (!picture) throw damaged('it holds no picture');
+  const { frame, progress } = picture;
+  if (!frame.components.every((each) => progress.hasBegun(each)))
+    throw cutOff();
+  const closing = closingSegments(bytes, end);
+  return {
+    ...picture,
+    segments: [...segments, ...closing],
+    layers: segments.flatMap(({ layer }) => layer ?? []),
+    usedTables: tables.used,
+    closed: closing.length > 0,
+    end: closing[closing.length - 1]?.end ?? end,
+  };
 };
 
-/** Decoders take colour and orientation only from before the first scan. */
+/** Decoders take colour and orientation only from before the first layer. */
 export const leadingSegments = ({ segments }: Jpeg): Segment[] =>
   segments.slice(
     0,
-    segments.findIndex(({ scan }) => scan),
+    segments.findIndex(({ layer }) => layer),
   );

@@ -7,7 +7,7 @@ export const markers = {
   arithmetic: 0xcc,
   start: 0xd8,
   end: 0xd9,
-  scan: 0xda,
+  layer: 0xda,
   quantisation: 0xdb,
   restartInterval: 0xdd,
   jfif: 0xe0,
@@ -50,11 +50,11 @@ export const nextSegment = (bytes: Uint8Array, from: number): Segment => {
   throw cutOff();
 };
 
-/** The segments before the first scan, without walking the picture data. */
+/** The segments before the first layer, without walking the picture data. */
 export const headerSegments = (bytes: Uint8Array): Segment[] => {
   const segments: Segment[] = [];
   let segment = nextSegment(bytes, 2);
-  while (segment.marker !== markers.scan && segment.marker !== markers.end) {
+  while (segment.marker !== markers.layer && segment.marker !== markers.end) {
     segments.push(segment);
     segment = nextSegment(bytes, segment.end);
   }

@@ -1,7 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import type { Piece } from '../bytes';
 import { bigEndian, join, textAt, u32 } from '../bytes';
-import { cutOff, damaged } from '../refusals';
 
 export const pngSignature = '\x89PNG\r\n\x1a\n';
 
@@ -12,23 +11,32 @@ export interface Chunk {
   data: Uint8Array;
   /** With its length, type and checksum. */
   whole: Uint8Array;
+  /** The file ends within these pixels, or within their checksum. */
+  cut?: boolean;
 }
 
-/** The chunks up to and including IEND, and whatever follows them. */
-export const readChunks = (
-  bytes: Uint8Array,
-): { chunks: Chunk[]; trailer: Uint8Array } => {
+export interface ChunkList {
+  chunks: Chunk[];
+  /** The last of them is IEND. */
+  closed: boolean;
+  trailer: Uint8Array;
+}
+
+/** The chunks up to IEND, or as far as they go, and whatever follows them. */
+export const readChunks = (bytes: Uint8Array): ChunkList => {
   const chunks: Chunk[] = [];
   for (let at = pngSignature.length; ;) {
-    if (at + 12 > bytes.length) throw cutOff();
     const type = textAt(bytes, at + 4, 4);
-    if (!/^[A-Za-z]{4}$/.test(type)) throw damaged('its blocks are garbled');
-    const end = at + 12 + u32(bytes, at);
-    if (end > bytes.length) throw cutOff();
-    const whole = bytes.subarray(at, end);
-    chunks.push({ type, data: whole.subarray(8, -4), whole });
-    if (type === 'IEND') return { chunks, trailer: bytes.subarray(end) };
-    at = end;
+    const length = u32(bytes, at);
+    const whole = bytes.subarray(at, at + 12 + length);
+    const cut = whole.length < 12 + length;
+    if (!/^[A-Za-z]{4}$/.test(type) || (cut && !/^(ID|fd)AT$/.test(type))) {
+      return { chunks, closed: false, trailer: bytes.subarray(at) };
+    }
+    chunks.push({ type, data: whole.subarray(8, 8 + length), whole, cut });
+    at += whole.length;
+    if (type === 'IEND')
+      return { chunks, closed: true, trailer: bytes.subarray(at) };
   }
 };
 

@@ -1,10 +1,9 @@
 import { zlibSync } from 'fflate';
 import type { Piece } from '../bytes';
-import { join } from '../bytes';
 import { writeProfile } from '../icc/write';
 import { pngSignature, writeChunk } from './chunks';
 import type { Png } from './read';
-import { embeddedProfile, pngProfile, readPng } from './read';
+import { embeddedProfile, pngProfile } from './read';
 
 const colourChunks = (png: Png): Piece[] => {
   const copy = (type: string, length: number): Piece =>
@@ -23,19 +22,17 @@ const colourChunks = (png: Png): Piece[] => {
 };
 
 export const filterPng = (
-  bytes: Uint8Array,
+  png: Png,
   exif: Uint8Array | null,
-): Uint8Array => {
-  const png = readPng(bytes);
-  return join([
-    pngSignature,
-    png.header.whole,
-    exif ? writeChunk('eXIf', exif) : [],
-    ...colourChunks(png),
-    png.palette?.whole ?? [],
-    png.transparency ? writeChunk('tRNS', png.transparency) : [],
-    png.animation?.whole ?? [],
-    ...png.frames.map(({ whole }) => whole),
-    writeChunk('IEND'),
-  ]);
-};
+  frames: Piece[] = png.frames.map(({ whole }) => whole),
+): Piece[] => [
+  pngSignature,
+  png.header.whole,
+  exif ? writeChunk('eXIf', exif) : [],
+  ...colourChunks(png),
+  png.palette?.whole ?? [],
+  png.transparency ? writeChunk('tRNS', png.transparency) : [],
+  png.animation?.whole ?? [],
+  ...frames,
+  writeChunk('IEND'),
+];

@@ -4,11 +4,11 @@ import { bareExif, orientationIn } from '../exif/tiff';
 import { isSrgbCode } from '../icc/isSrgb';
 import { damaged } from '../refusals';
 import { isIntact } from './chunks';
-import { pngProfile, readPng } from './read';
+import type { Png } from './read';
+import { pngProfile } from './read';
 
-export const inspectPng = (bytes: Uint8Array): ImageFacts => {
-  const png = readPng(bytes);
-  if (!png.frames.every(isIntact)) {
+export const inspectPng = (png: Png): ImageFacts => {
+  if (!png.frames.every((chunk) => chunk.cut || isIntact(chunk))) {
     throw damaged('its picture data does not match its checksum');
   }
   const exif = png.chunks.find(({ type }) => type === 'eXIf');

@@ -4,11 +4,10 @@ import type { Profile } from '../icc/read';
 import { neededProfile } from '../icc/read';
 import { inflate } from '../inflate';
 import { cutOff, damaged, unsupported } from '../refusals';
-import type { Chunk } from './chunks';
+import type { Chunk, ChunkList } from './chunks';
 import { isIntact, readChunks } from './chunks';
 
-export interface Png extends Size {
-  chunks: Chunk[];
+export interface Png extends Size, ChunkList {
   header: Chunk;
   colourType: number;
   palette: Chunk | undefined;
@@ -46,13 +45,15 @@ const isFrameChunk = ({ type, data }: Chunk): boolean =>
   type === 'fdAT' || (type === 'fcTL' && data.length === 26);
 
 export const readPng = (bytes: Uint8Array): Png => {
-  const { chunks } = readChunks(bytes);
+  const list = readChunks(bytes);
+  const { chunks, closed } = list;
+  const firstPixels = chunks.findIndex(({ type }) => type === 'IDAT');
+  if (firstPixels < 0 && !closed) throw cutOff();
   const [header] = chunks;
   if (header?.type === 'CgBI') throw unsupported('App-bundle PNG');
   if (!header || !isSoundHeader(header) || !isIntact(header)) {
     throw damaged('its header makes no sense');
   }
-  const firstPixels = chunks.findIndex(({ type }) => type === 'IDAT');
   if (firstPixels < 0) throw damaged('it holds no picture');
   const leading = chunks.slice(0, firstPixels);
   const setting: Png['setting'] = (type, length) =>
@@ -81,7 +82,7 @@ export const readPng = (bytes: Uint8Array): Png => {
   return {
     width: u32(header.data, 0),
     height: u32(header.data, 4),
-    chunks,
+    ...list,
     header,
     colourType,
     palette,

@@ -1,13 +1,9 @@
 import { neededProfile } from '../icc/read';
 import { writeProfile } from '../icc/write';
-import { readWebp } from './read';
+import type { Webp } from './read';
 import { writeWebp } from './write';
 
-export const filterWebp = (
-  bytes: Uint8Array,
-  exif: Uint8Array | null,
-): Uint8Array => {
-  const webp = readWebp(bytes);
+export const filterWebp = (webp: Webp, exif: Uint8Array | null): Uint8Array => {
   const profile = neededProfile(webp.icc, 'rgb');
   return writeWebp({
     ...webp,

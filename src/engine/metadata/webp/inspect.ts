@@ -2,10 +2,9 @@ import type { ImageFacts } from '../../picture';
 import { orientSize } from '../../picture';
 import { orientationIn } from '../exif/tiff';
 import { neededProfile } from '../icc/read';
-import { readWebp } from './read';
+import type { Webp } from './read';
 
-export const inspectWebp = (bytes: Uint8Array): ImageFacts => {
-  const webp = readWebp(bytes);
+export const inspectWebp = (webp: Webp): ImageFacts => {
   const orientation = orientationIn(webp.exif);
   return {
     format: 'webp',

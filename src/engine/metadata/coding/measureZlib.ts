@@ -1,0 +1,46 @@
+import type { Steps } from '../steps';
+import type { Reader } from './deflateBlock';
+import { readCodes, skipCodes, take } from './deflateBlock';
+import { fixedCodes } from './deflateCodes';
+
+const bytesPerStep = 32_768;
+
+export interface ZlibMeasure {
+  /** Where the stream ends, after its checksum. */
+  end: number;
+  /** What it inflates to. */
+  size: number;
+  /** Its padding bits are zero, and it declares no codes for an empty block. */
+  tidy: boolean;
+}
+
+/** Follows a zlib stream without inflating it; null if it is cut off or garbled. */
+export function* measureZlib(data: Uint8Array): Steps<ZlibMeasure | null> {
+  const reader: Reader = { data, bit: 16, size: 0 };
+  const fixed = fixedCodes();
+  const padsWithZeros = (): boolean => take(reader, -reader.bit & 7) === 0;
+  let tidy = true;
+  for (let last = false; !last;) {
+    last = take(reader, 1) === 1;
+    const kind = take(reader, 2);
+    const before = reader.size;
+    if (kind === 0) {
+      tidy = padsWithZeros() && tidy;
+      const length = take(reader, 16);
+      if (length + take(reader, 16) !== 0xffff) return null;
+      reader.bit += 8 * length;
+      reader.size += length;
+      continue;
+    }
+    const codes = kind === 1 ? fixed : kind === 2 ? readCodes(reader) : null;
+    if (!codes) return null;
+    for (let outcome = 'paused'; outcome !== 'ended'; yield) {
+      outcome = skipCodes(reader, codes, reader.bit / 8 + bytesPerStep);
+      if (outcome === 'garbled' || reader.bit > 8 * data.length) return null;
+    }
+    if (kind === 2 && reader.size === before) tidy = false;
+  }
+  tidy = padsWithZeros() && tidy;
+  const end = reader.bit / 8 + 4;
+  return end > data.length ? null : { end, size: reader.size, tidy };
+}

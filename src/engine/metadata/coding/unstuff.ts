@@ -1,0 +1,28 @@
+import type { Steps } from '../steps';
+
+const bytesPerStep = 200_000;
+
+/**
+ * A JPEG's coded bytes without the zero that follows each 0xFF. It stops at a
+ * 0xFF that has none, and `end` says where.
+ */
+export function* unstuff(
+  coded: Uint8Array,
+): Steps<{ data: Uint8Array; end: number }> {
+  const data = new Uint8Array(coded.length);
+  let length = 0;
+  let pause = bytesPerStep;
+  for (let from = 0; ;) {
+    const found = coded.indexOf(0xff, from);
+    const end = found < 0 ? coded.length : found;
+    data.set(coded.subarray(from, end), length);
+    length += end - from;
+    if (coded[end + 1] !== 0) return { data: data.subarray(0, length), end };
+    data[length++] = 0xff;
+    from = end + 2;
+    if (from > pause) {
+      pause += bytesPerStep;
+      yield;
+    }
+  }
+}
