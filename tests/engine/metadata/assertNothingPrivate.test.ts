@@ -126,7 +126,7 @@ test('fails on WebP chunks that are nested, overlong or repeated', async () => {
   );
 });
 
-test('the check shares no reader or list with the filter', () => {
+test('the check shares only the decoders with the filter', () => {
   const folder = 'src/engine/metadata/check';
   const imports = readdirSync(folder).flatMap(
     (file) =>
@@ -138,6 +138,9 @@ test('the check shares no reader or list with the filter', () => {
       "'../../model/privacy'",
       "'../../pacer'",
       "'../bytes'",
+      ...['jpegWalk', 'layer', 'measureZlib', 'unstuff'].map(
+        (name) => `'../coding/${name}'`,
+      ),
       "'../inflate'",
       "'../steps'",
     ]),

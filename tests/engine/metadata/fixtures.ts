@@ -57,12 +57,12 @@ export const profiled = (format, profile = 'p3') =>
 /** One row of blocks four times over, with restart markers between. */
 export const restartJpeg = async () => {
   const row = await plain('jpeg', {}, { height: 16 });
-  const scan = indexOf(row, '\xff\xda');
-  const coded = row.subarray(scan + 14, -2);
+  const layer = indexOf(row, '\xff\xda');
+  const coded = row.subarray(layer + 14, -2);
   return bytesOf(
-    spliced(row.subarray(0, scan), indexOf(row, '\xff\xc0') + 5, [0, 64], 2),
+    spliced(row.subarray(0, layer), indexOf(row, '\xff\xc0') + 5, [0, 64], 2),
     segment(0xdd, [0, 6]),
-    row.subarray(scan, -2),
+    row.subarray(layer, -2),
     ...[0xd0, 0xd1, 0xd2].map((marker) => bytesOf([0xff, marker], coded)),
     [0xff, 0xd9],
   );

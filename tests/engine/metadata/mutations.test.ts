@@ -11,6 +11,7 @@ import {
 import { expect, test } from 'vitest';
 import * as metadata from '@/engine/metadata';
 import { taggedImage, withTags } from '../../support/taggedImages';
+import * as c from './codedFixtures';
 import * as f from './fixtures';
 
 const small = { width: 24, height: 16, orientation: 6 };
@@ -78,19 +79,22 @@ test.each(Object.keys(samples))(
       array(edit, { minLength: 1, maxLength: 3 }),
       async (edits) => {
         const bytes = edits.reduce(applied, sample);
-        await metadata.hasLocation(bytes);
+        await metadata.readCapture(bytes);
         expect([null, 'leak']).toContain(
           f.failureOf(() => metadata.assertNothingPrivate(bytes)),
         );
+        await c.foundIn(bytes);
         const refusal = f.failureOf(() => metadata.inspectImage(bytes));
         outcomes.add(refusal === null);
         if (refusal) return;
 
         const facts = metadata.inspectImage(bytes);
-        const exif = metadata.portableExif(bytes);
+        const exif = (await metadata.carriedMetadata(bytes, 'off'))?.exif;
         await metadata.describeMetadata(bytes);
-        metadata.jpegScanIsComplete(bytes);
         if (facts.format === 'heic') return;
+
+        const cut = await c.cleanedOriginal(bytes);
+        if (cut) expect(await c.foundIn(cut)).toBeNull();
 
         const clean = metadata.keepOnlyPicture(bytes, facts);
         metadata.assertNothingPrivate(clean);

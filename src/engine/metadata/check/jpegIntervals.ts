@@ -37,14 +37,14 @@ export function* checkIntervals(
   coded.finish();
 }
 
-/** In coded data, 0xFF is followed only by 0 or a restart marker. */
+/** In coded data, 0xFF is followed only by 0, a restart marker or more 0xFF. */
 export const takeCoded = (file: Cursor): Coded => {
   const rest = file.bytes.subarray(file.at);
   const restarts: number[] = [];
   let at = rest.indexOf(0xff);
-  for (; at >= 0; at = rest.indexOf(0xff, at + 2)) {
+  for (; at >= 0; at = rest.indexOf(0xff, at + 1)) {
     const code = rest[at + 1] ?? 0;
-    if (code === 0) continue;
+    if (code === 0 || code === 0xff) continue;
     if (code < 0xd0 || code > 0xd7) break;
     restarts.push(at);
   }

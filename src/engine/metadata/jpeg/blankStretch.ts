@@ -25,14 +25,26 @@ export const withoutLastZeros = (data: Uint8Array): Uint8Array => {
   return data.subarray(0, end + 2);
 };
 
+/** Zero is the first code of a table, and symbol 0 ends a block. */
+const zerosAreFlatBlocks = ({ coding }: Layer): boolean =>
+  coding?.blocks.every(({ ac }) => !ac?.[17]) === true;
+
 /**
- * Zeros decode as blocks too. They were written over the picture if it then ends
- * among them, or well before its data does.
+ * Zeros decode as blocks too. They were written over the picture if they make
+ * blocks that no picture has, or if it then does not end where its data does.
  */
-export const tookZerosForBlocks = (data: Uint8Array, end: number): boolean => {
-  if (data.length - end <= slackBytes) return false;
+export const tookZerosForBlocks = (
+  layer: Layer,
+  data: Uint8Array,
+  end: number,
+  endsEarly: boolean,
+): boolean => {
   const { length } = withoutLastZeros(data);
-  return length > end + slackBytes
-    ? hasBlankStretch(data.subarray(0, end))
-    : length + slackBytes < end;
+  if (length + slackBytes < end && end + slackBytes < data.length) return true;
+  const endsWrong = endsEarly || end + slackBytes < length;
+  return (
+    setsColours(layer) &&
+    (endsWrong || !zerosAreFlatBlocks(layer)) &&
+    hasBlankStretch(data.subarray(0, end))
+  );
 };

@@ -5,11 +5,7 @@ import type { LayerCoding, SkipUnits } from '../coding/layer';
 import { unstuff } from '../coding/unstuff';
 import { cutOff, damaged } from '../refusals';
 import type { Steps } from '../steps';
-import {
-  setsColours,
-  tookZerosForBlocks,
-  withoutLastZeros,
-} from './blankStretch';
+import { tookZerosForBlocks, withoutLastZeros } from './blankStretch';
 import { blankFiller } from './blankUnits';
 import type { Layer } from './layer';
 import { sparableUnits } from './layer';
@@ -77,20 +73,20 @@ export function* trimLayer(
     const data = runsOut ? withoutLastZeros(unstuffed.data) : unstuffed.data;
     const position = yield* walkInterval(skip, data, index * interval, until);
 
-    missing += until - position.unit;
+    const endsEarly = position.unit < until;
     const whole = position.bit >> 3;
+    missing += until - position.unit;
     if (
       missing > sparableUnits(units) ||
-      (setsColours(layer) && tookZerosForBlocks(data, whole))
+      tookZerosForBlocks(layer, data, whole, endsEarly)
     ) {
       throw cutOff();
     }
     const kept = unstuffed.end - stuffedLength(unstuffed.data.subarray(whole));
     usedBytes = start + kept + Math.sign(position.bit & 7);
-    const tail =
-      position.unit < until
-        ? ending(fill(data, position, until), position.bit)
-        : ending(data.subarray(whole), position.bit & 7);
+    const tail = endsEarly
+      ? ending(fill(data, position, until), position.bit)
+      : ending(data.subarray(whole), position.bit & 7);
     if (index > 0) pieces.push(restartMarker(index - 1));
     pieces.push(bytes.subarray(0, kept), tail);
   }
