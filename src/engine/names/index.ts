@@ -2,8 +2,8 @@ import type { PrivacyLevel } from '../model/privacy';
 import { fitName } from './fitName';
 import { applyPattern } from './pattern';
 import { safeText, visibleText } from './safeText';
+import { withoutStamps } from './stamps/withoutStamps';
 import { uniqueNames, type GivenName } from './uniqueNames';
-import { withoutDates } from './withoutDates';
 
 export { defaultNamePattern, patternProblem } from './pattern';
 
@@ -31,10 +31,10 @@ export const nameOutputs = (
     privacy = dropDates ? 'full' : 'off',
   }: { pattern: string; privacy?: PrivacyLevel; dropDates?: boolean },
 ): GivenName[] => {
-  const wanted = sources.map(({ name, extension, position }, index) => {
+  const wanted = sources.map((source, index) => {
+    const { name, extension, position, takenAt = null } = source;
     const stem = stemOf(name ?? '');
-    const own =
-      safeText(privacy === 'full' ? withoutDates(stem) : stem) || 'photo';
+    const own = safeText(withoutStamps(stem, privacy, takenAt)) || 'photo';
     return {
       stem:
         safeText(applyPattern(stemOf(pattern), own, position ?? index + 1)) ||

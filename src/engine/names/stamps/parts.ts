@@ -1,0 +1,13 @@
+export const anyOf = (...patterns: string[]): string =>
+  `(?:${patterns.join('|')})`;
+
+export const words = (list: string): string => anyOf(...list.split(/\s+/));
+
+/** Matches only whole numbers, in any letter case. */
+export const whole = (...patterns: string[]): RegExp =>
+  new RegExp(`(?<!\\d)${anyOf(...patterns)}(?!\\d)`, 'i');
+
+export const gap = '[\\s_,.@+~-]{0,3}';
+
+// What `searchable` writes in place of each character that it has recognised.
+export const masks = { month: '\x01', ownDate: '\x02', newWord: '\x03' };

@@ -1,0 +1,71 @@
+import * as date from './dates';
+import { anyOf, whole, words } from './parts';
+import * as time from './times';
+
+const { day, month } = date;
+const { hour, sixty } = time;
+
+const notAfter = (labels: string): string =>
+  `(?<!(?:[#№]|(?:^|[^a-z])${words(labels)})[\\s_.:-]{0,2})`;
+const references =
+  'inv invoice order ref no nr isbn ean rechnung facture factura fattura';
+const notAReference = notAfter(references);
+const notAnIdentifier = notAfter(`${references} id passport roll reg account
+  acct a/?c card licen[cs]e policy serial sn ticket case claim member student
+  employee customer application app tracking item sku part pin code otp number
+  num phone tel mobile aadhaar pnr snapchat received`);
+const notAVersion = notAfter(
+  `${references} v ver version rev build release ios android chapter section fig figure`,
+);
+const standsAlone = (number: string): string =>
+  // Neither a stretch of a hash, nor one of the three numbers in a Facebook name.
+  `${notAnIdentifier}(?<!\\d[a-f]{1,6})${number}(?![a-f]{1,6}\\d|(?:_\\d+)*_[no]$)`;
+
+// Since 2008, which leaves the numbers that Android's picker gives for names.
+const seconds = '1[2-9]\\d{8}';
+// A person puts a space before a number; a program does so only after these.
+const byAProgram = `(?<!\\s)|(?<=${words('img image photo foto picture screenshot capture')}\\s)`;
+const epoch = anyOf(
+  `${seconds}(?:(?:\\d{3}){1,3}|\\.\\d{3,6})`,
+  `(?:${byAProgram})${seconds}(?!\\s[a-z])`,
+);
+const packedMoment = anyOf(
+  `${date.recentYear}${month}${day}${hour}${sixty}${sixty}(?:\\d{3})?`,
+  `^${month}${day}${date.recentYear}${hour}${sixty}`,
+);
+
+const sureDate = anyOf(date.ownDate, date.spelledDate);
+
+/** The surest first: each is tried only where those before it find nothing. */
+export const datePatterns = [
+  // Java prints the year last.
+  whole(
+    `${date.monthThenDay}[\\s_]${time.markedTime('\\D')}[\\s_][a-z]{3,4}(?:[+-]\\d\\d\\D\\d\\d)?[\\s_]${date.year}`,
+  ),
+  whole(anyOf(sureDate, date.packedDate) + time.thenAnyTime),
+  whole(`${date.doubtfulDate}(?!\\d)${time.thenSureTime}`),
+  whole(
+    `(?:${time.timeBefore})?${sureDate}`,
+    notAReference + anyOf(date.packedDate, packedMoment),
+    notAVersion + date.shortDate,
+    standsAlone(anyOf(epoch, date.sixDigitDate)),
+  ),
+];
+
+export const timePattern = whole(
+  `(?:${time.halfDayBefore})?${time.markedTime('[_.:-]', hour)}${time.halfDayAfter}?`,
+  `(?<![a-z])(?=\\d+\\D?\\d)${time.twelveHourTime}`,
+  `\\d\\d?:${sixty}(?::${sixty})?`,
+  `(?=\\d+(?:h\\d+m|[時时点點시]))${time.unitTime}`,
+);
+
+/** A time that an unknown word parted from its date. */
+export const strayTime = whole(
+  `${anyOf(time.markedTime('[_.:-]'), hour + sixty + sixty)}${time.halfDayAfter}?`,
+);
+
+/** The zone after a time, which hints at a place. */
+export const zonePattern = new RegExp(
+  `(?<=\\d[\\sT_-]${hour}[_.:-]?${sixty}[_.:-]?${sixty}${time.fraction})${time.offset}(?!\\d)`,
+  'i',
+);
