@@ -4,8 +4,8 @@ import { formatBytes } from '@/engine/units';
 import { contract, type Workbench } from './contract';
 import { ensure } from './ensure';
 import { texturedPng } from './pictures';
-import { asPicked, importAll, runJob } from './runJob';
-import { timed } from './stopwatch';
+import { asPicked, select } from './select';
+import { Stopwatch } from './stopwatch';
 
 /** A 12 MP JPEG of a camera's weight. */
 const cameraPhoto = async (bench: Workbench): Promise<Uint8Array> => {
@@ -20,9 +20,10 @@ const timeCoreJob = async (
   picked: Incoming[],
   targetKB: number,
 ): Promise<string[]> => {
-  const pick = await timed(bench, (each) => importAll(each, picked));
-  const job = await timed(bench, (each) =>
-    runJob(each, pick.result, { mode: 'target', resize: 'auto', targetKB }),
+  const watch = new Stopwatch(bench);
+  const pick = await watch.time(() => select(watch.bench, picked));
+  const job = await watch.time(() =>
+    pick.result({ mode: 'target', targetKB: String(targetKB) }),
   );
   const { items, images } = job.result;
   ensure(
