@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { CrashScreen } from './CrashScreen';
 import { Launcher } from './Launcher';
 import { Navigator } from './Navigator';
+import { SharedFiles } from './SharedFiles';
 import { StayAwake } from './StayAwake';
 import { Toasts } from './Toasts';
 import { WaitingSelectionSheet } from './WaitingSelectionSheet';
@@ -33,6 +34,7 @@ export const Shell = (): ReactNode => {
                 <WaitingSelectionSheet />
               </BottomSheetModalProvider>
             </ErrorBoundary>
+            <SharedFiles />
             <StayAwake />
             <Toasts />
           </Launcher>
