@@ -11,6 +11,8 @@ export interface Target {
   /** False for PNG, whose only parameter is its dimensions. */
   hasQuality: boolean;
   encode: Encode;
+  /** Auto gives up pixels rather than go under this. */
+  autoQuality?: number;
 }
 
 const stepFactor = 0.85;
@@ -91,9 +93,9 @@ export const fitByAuto = async (
   target: Target,
   { guess, largest, picture }: Record<'guess' | 'largest' | 'picture', Size>,
 ): Promise<Pass> => {
-  const { encode, window, hasQuality } = target;
+  const { encode, window, hasQuality, autoQuality = qualities.auto } = target;
   const encodeAt = (side: number): Promise<Pass> =>
-    encode(boundSize(picture, side), qualities.auto);
+    encode(boundSize(picture, side), autoQuality);
   const max = longestSide(largest);
   const start = Math.min(max, longestSide(guess));
   const sized = await seek(

@@ -2,7 +2,6 @@ import { keepOnlyPicture } from '../metadata';
 import { sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
-import { centreCrop } from './frame';
 import type { Plan } from './plan';
 import { qualities } from './qualities';
 import type { Encode } from './seek';
@@ -19,7 +18,7 @@ export interface PassEncoder {
 export const passEncoder = (
   { codec, vision }: Pick<Device, 'codec' | 'vision'>,
   decoded: Raster,
-  plan: Pick<Plan, 'format' | 'crop' | 'enhance'>,
+  plan: Pick<Plan, 'format' | 'enhance'> & { crop?: false },
 ): PassEncoder => {
   const { format } = plan;
   let sized: Raster | undefined;
@@ -34,10 +33,9 @@ export const passEncoder = (
   const sizedTo = async (size: Size): Promise<Raster> => {
     if (sized && sameSize(sized, size)) return sized;
     release();
-    const crop = plan.crop ? centreCrop(decoded, size) : undefined;
     sized = sameSize(decoded, size)
       ? decoded
-      : await codec.resize(decoded, size, crop);
+      : await codec.resize(decoded, size);
     if (format === 'jpeg' && decoded.mayBeTransparent) {
       const flat = await vision.flatten(sized);
       release();

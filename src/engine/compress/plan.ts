@@ -1,4 +1,5 @@
 import type { JobAction } from '../model/record';
+import { isEdited } from '../model/sourceItem';
 import type { SourceImage } from '../model/sourceItem';
 import type { JobSettings } from '../model/settings';
 import type { PrivacyLevel } from '../model/privacy';
@@ -6,12 +7,12 @@ import { limits } from '../limits';
 import { pixelCount, sameSize } from '../picture';
 import type { ImageFormat } from '../picture';
 import { frameFor } from './frame';
-import type { Frame } from './frame';
+import type { Framing } from './frame';
 import { qualities } from './qualities';
 import type { ByteWindow } from './window';
 
 /** Every decision about one photo that needs no pixels. */
-export interface Plan extends Frame {
+export interface Plan extends Framing {
   format: ImageFormat;
   quality: number;
   /** How the dimensions may give way to a target. */
@@ -63,7 +64,7 @@ export const planPhoto = (
 
   // A PDF reader knows nothing of a JPEG's orientation.
   const mayKeep =
-    item.kind === 'photo' &&
+    !isEdited(item) &&
     format === facts.format &&
     sameSize(frame.size, item) &&
     !(forPdf && facts.orientation !== 1);

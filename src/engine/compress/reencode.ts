@@ -6,6 +6,7 @@ import type { Device } from '../ports';
 import { guessAutoSize } from './autoSize';
 import { fitByAuto, fitBySteps } from './fitTarget';
 import type { Target } from './fitTarget';
+import { croppedFurther } from '../raster/croppedFurther';
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
 import { passEncoder } from './passEncoder';
@@ -26,10 +27,11 @@ const autoHeadroom = 1.1;
 /** Decodes enough pixels to fill `needed`, and lends an encoder for them. */
 const withEncoder = async (
   device: Device,
-  { item, plan, onPass }: CompressTask,
+  { item: source, plan, onPass }: CompressTask,
   needed: Size,
   search: (encode: Encode, decoded: Size) => Promise<Pass>,
 ): Promise<Pass> => {
+  const item = croppedFurther(source, plan.shown);
   // The slack keeps a rounded short side from enlarging a panorama's long one.
   const scaleFor = (side: keyof Size): number =>
     (needed[side] - 0.49) / item[side];
@@ -37,7 +39,10 @@ const withEncoder = async (
     Math.max(scaleFor('width'), scaleFor('height')),
     isHuge(item) ? limits.side / longestSide(item) : 1,
   );
-  const picture = await loadPicture(device, item, { ...plan, scale });
+  const picture = await loadPicture(device, item, {
+    wideGamut: plan.wideGamut,
+    scale,
+  });
   return consume(picture, (decoded) => {
     const { encode, release } = passEncoder(device, decoded, plan);
     return search((...pass) => {

@@ -1,49 +1,50 @@
 import type { Picture } from '../model/sourceItem';
-import { keepOnlyPicture } from '../metadata';
-import { orientSize, scaleSize } from '../picture';
-import type { DecodeRequest, Device, Raster } from '../ports';
+import { orientSize, sameSize, scaleSize } from '../picture';
+import type { Size } from '../picture';
+import type { Device, Raster } from '../ports';
 import { consume } from './consume';
+import { decodeUpright } from './decodeUpright';
+import { rectInPixels, wholeRect } from './rects';
 
-const decodeUpright = async (
-  device: Device,
-  path: string,
-  request: DecodeRequest,
-): Promise<Raster> => {
-  const { codec, files } = device;
-  const { facts, atLeast } = request;
-  const { format, orientation } = facts;
-  if (orientation === 1 || format === 'jpeg' || format === 'heic') {
-    return codec.decode(path, request);
-  }
-  // Only some decoders turn a PNG or WebP, so none is given the chance.
-  const untagged = `${path}.${device.newId()}.${format}`;
-  try {
-    await files.write(untagged, keepOnlyPicture(await files.read(path)));
-    const stored = await codec.decode(untagged, {
-      ...request,
-      facts: { ...facts, ...orientSize(facts, orientation), orientation: 1 },
-      atLeast: orientSize(atLeast, orientation),
-    });
-    return await consume(stored, (raster) => codec.orient(raster, orientation));
-  } finally {
-    await files.remove(untagged);
-  }
-};
+export interface LoadOptions {
+  /** The least share of its own size that the picture is needed at. */
+  scale: number;
+  wideGamut: boolean;
+  /** Exactly this size, so that cropping and resizing are one resampling. */
+  size?: Size;
+}
 
-/** The photo upright, or the scan straightened, at `scale` of its size or more. */
+const orientationOf = { 0: 1, 90: 6, 180: 3, 270: 8 } as const;
+
+/** The picture upright and edited, from one decode. */
 export const loadPicture = async (
   device: Device,
-  { uri, facts, corners, rotation }: Picture,
-  { scale, wideGamut }: { scale: number; wideGamut: boolean },
+  picture: Picture & { transparent?: boolean },
+  { scale, wideGamut, size }: LoadOptions,
 ): Promise<Raster> => {
-  const atLeast = scaleSize(facts, Math.min(1, scale));
-  const upright = await decodeUpright(device, uri, {
-    facts,
-    atLeast,
+  const { codec, vision } = device;
+  const { uri, facts, corners, crop, rotation, transparent = true } = picture;
+  let raster = await decodeUpright(device, uri, {
+    facts: { ...facts, hasAlpha: facts.hasAlpha && transparent },
+    atLeast: scaleSize(facts, Math.min(1, scale)),
     wideGamut,
   });
-  if (!corners) return upright;
-  return consume(upright, (raster) =>
-    device.vision.straighten(raster, corners, rotation),
-  );
+  if (corners) {
+    raster = await consume(raster, (page) =>
+      vision.straighten(page, corners, crop ? 0 : rotation),
+    );
+  }
+
+  // Turning comes last, when the picture is at its smallest.
+  const turn = orientationOf[corners && !crop ? 0 : rotation];
+  const part = rectInPixels(crop ?? wholeRect, raster);
+  const wanted = size ? orientSize(size, turn) : orientSize(part, 1);
+  if (!sameSize(part, raster) || !sameSize(wanted, raster)) {
+    raster = await consume(raster, (whole) =>
+      codec.resize(whole, wanted, sameSize(part, whole) ? undefined : part),
+    );
+  }
+  return turn === 1
+    ? raster
+    : consume(raster, (unturned) => codec.orient(unturned, turn));
 };

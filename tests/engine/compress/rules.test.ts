@@ -63,9 +63,14 @@ describe('target size', () => {
     const large = await photoJpeg({ width: 2400, height: 1800, grain: 0.6 });
     const run = await runOne(large, { targetKB: 10, resize: 'none' });
     expect(run.image.targetMet).toBe(false);
-    await run.jobManager.retry(run.record.job.id, true);
-    await run.jobManager.settled(run.record.job.id);
-    expect(run.storedJob.record.images).toMatchObject([{ targetMet: true }]);
+    await run.jobManager.retry(run.id, {
+      settings: { resize: 'auto' },
+      itemIds: [run.item.id],
+    });
+    await run.jobManager.settled();
+    expect(run.jobManager.recordOf(run.id).images).toMatchObject([
+      { targetMet: true },
+    ]);
     expect(await run.device.files.size(run.image.uri)).toBeNull();
   });
 });

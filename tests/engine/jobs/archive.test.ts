@@ -114,7 +114,7 @@ test('a disk that fills while packing keeps the images and no partial archive', 
     ...(await openWriter(path)),
     write: () => Promise.reject(diskFull()),
   });
-  const { record, jobManager, storedJob } = await runOn(
+  const { record, jobManager, id } = await runOn(
     named(large),
     { output: 'zip' },
     device,
@@ -127,8 +127,10 @@ test('a disk that fills while packing keeps the images and no partial archive', 
   expect(device.storedFiles()).toEqual(namedFiles(record));
 
   device.files.openWriter = openWriter;
-  await jobManager.retry(record.job.id);
-  await jobManager.settled(record.job.id);
-  expect(storedJob.record.images).toEqual(record.images);
-  expect(extractZip(device.files.at(storedJob.record.bundle.uri)).size).toBe(3);
+  await jobManager.retry(id);
+  await jobManager.settled();
+  expect(jobManager.recordOf(id).images).toEqual(record.images);
+  expect(
+    extractZip(device.files.at(jobManager.recordOf(id).bundle.uri)).size,
+  ).toBe(3);
 });
