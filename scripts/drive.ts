@@ -1,4 +1,4 @@
-// Does the job in a JSON file through the browser build's screens; see docs/development/testing.md.
+// Does the job in a JSON file through the browser build's screens; see docs/development/driving.md.
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { openApp } from '../tests/e2e/browser';

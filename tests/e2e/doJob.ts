@@ -22,25 +22,49 @@ const blankItem = {
   corners: null,
 };
 
-const select = async (app: App, { action, files, settings = {} }) => {
-  if (action === 'scan') {
-    const scanner = new Scanner(app.page);
-    await app.button('Scan').click();
-    const corners = await scanner.scanPage();
-    await scanner.done();
-    await app.selection.settled();
-    const asImages = ['files', 'zip'].includes(settings.output);
-    await app.selection.choose(asImages ? 'Compress' : 'PDF');
-    return [{ source: path.basename(files[0]), hadGps: false, corners }];
-  }
+const scan = async (app: App, { files, preset, settings = {} }) => {
+  const scanner = new Scanner(app.page);
+  await app.button('Scan').click();
+  const corners = await scanner.scanPage();
+  await scanner.done();
+  await app.selection.settled();
+  const asImages = settings.output
+    ? settings.output !== 'pdf'
+    : preset && !['documentPdf', 'email'].includes(preset);
+  await app.selection.choose(asImages ? 'Compress' : 'PDF');
+  const source = path.basename(files[0]);
+  return { pickMs: 0, selected: [{ source, hadGps: false, corners }] };
+};
+
+const pick = async (app: App, { action, files }) => {
   if (!tiles[action]) throw new Error(`Unknown action: ${action}`);
-  await app.pick(files.slice(0, batchLimit), tiles[action]);
+  let pickMs = await app.pick(files.slice(0, batchLimit), tiles[action]);
   for (let from = batchLimit; from < files.length; from += batchLimit) {
-    await app.selection.addMore(files.slice(from, from + batchLimit));
+    pickMs += await app.selection.addMore(files.slice(from, from + batchLimit));
   }
   if (action === 'ocr') await app.selection.choose('OCR');
   const items = await app.selection.items();
-  return items.map(({ name, hadGps }) => ({ source: name, hadGps }));
+  const selected = items.map(({ name, hadGps }) => ({ source: name, hadGps }));
+  return { pickMs, selected };
+};
+
+/** Each file's place on Selection, or -1 if it was skipped. */
+const placesOf = (files: string[], selected) => {
+  let next = 0;
+  return files.map((file) =>
+    selected[next]?.source === path.basename(file) ? next++ : -1,
+  );
+};
+
+/** With nothing readable there is no job, and Selection says why. */
+const readRefusals = async (app: App, selected) => {
+  const notices = await app.page.getByRole('alert').allTextContents();
+  const rows = selected.map(({ source }) => ({
+    error: notices
+      .find((words) => words.startsWith(`${source}: `))
+      .slice(source.length + 2),
+  }));
+  return { status: 'failed', ms: 0, rows, outputs: [], warnings: [] };
 };
 
 const readText = async (app: App, out: string) => {
@@ -50,19 +74,29 @@ const readText = async (app: App, out: string) => {
     ? await app.results.save(out, 1, 'Share as .txt')
     : [];
   const status = rows.every(({ error }) => error) ? 'failed' : 'done';
-  return { status, ms, rows, outputs };
+  return { status, ms, rows, outputs, warnings: [] };
 };
 
-const makeFiles = async (app: App, out: string, settings, count: number) => {
+/** Null where the limit is not on the whole. */
+const wholeTargetMet = async (app: App, warnings: string[]) => {
+  if (warnings.some((words) => words.startsWith("Couldn't reach")))
+    return false;
+  return (await app.results.totals.getByText('Target met').isVisible()) || null;
+};
+
+const makeFiles = async (
+  app: App,
+  { out, preset, settings = {} },
+  count: number,
+) => {
   await app.button('Continue').click();
+  if (preset) await app.settings.choosePreset(preset);
   await app.settings.fill(settings);
+  const packed = await app.settings.packs();
   const ms = await app.process();
   const status = await app.results.status();
-  const packed = await app.field('File name').isVisible();
-  const archiveMissed = await app
-    .text(/^Couldn't reach/)
-    .first()
-    .isVisible();
+  const warnings = await app.results.warnings();
+  const wholeMet = await wholeTargetMet(app, warnings);
   const rows = await app.results.rows(count);
   const made = rows.filter(({ error }) => !error);
   const outputs =
@@ -71,30 +105,37 @@ const makeFiles = async (app: App, out: string, settings, count: number) => {
       : [];
   for (const [index, row] of made.entries()) {
     if (!packed) row.output = outputs[index];
-    else if (settings.targetScope === 'archive') row.targetMet = !archiveMissed;
+    row.targetMet = wholeMet ?? row.targetMet;
   }
-  return { status, ms, rows, outputs };
+  return { status, ms, rows, outputs, warnings };
+};
+
+const finish = async (app: App, job, selected) => {
+  if (await app.button('Continue').isDisabled())
+    return readRefusals(app, selected);
+  return job.action === 'ocr'
+    ? readText(app, job.out)
+    : makeFiles(app, job, selected.length);
 };
 
 /** Does a job through the screens, from Home to saved files, and says what they showed. */
 export const doJob = async (app: App, job) => {
-  const { action, files, out, settings = {} } = job;
+  const { action, files, out } = job;
   mkdirSync(out, { recursive: true });
-  const selected = await select(app, job);
-  const skipped = files.map((file) => path.basename(file));
-  for (const { source } of selected) skipped.splice(skipped.indexOf(source), 1);
-  if (selected.length === 0) {
-    return { status: 'failed', ms: 0, skipped, outputs: [], items: [] };
-  }
-  const { status, ms, rows, outputs } =
-    action === 'ocr'
-      ? await readText(app, out)
-      : await makeFiles(app, out, settings, selected.length);
+  const { pickMs, selected } = await (action === 'scan' ? scan : pick)(
+    app,
+    job,
+  );
+  const places = placesOf(files, selected);
+  const skipped = files
+    .filter((_, index) => places[index] < 0)
+    .map((file) => path.basename(file));
+  const { rows, ...outcome } = await finish(app, job, selected);
   const items = selected.map(({ source, ...seen }, order) => ({
     source,
     ...blankItem,
     ...seen,
     ...rows[order],
   }));
-  return { status, ms, skipped, outputs, items };
+  return { ...outcome, pickMs, skipped, items };
 };

@@ -18,11 +18,11 @@ export const photosOnDisk = (count: number, options = {}) =>
     ),
   );
 
-/** A whole job through the screens; `saved` holds the bytes that Save gave. */
-export const run = async (app, action, files, settings = {}) => {
+/** A whole job through the screens; `saved` holds the bytes that Save gave. `more` takes `preset` and `edits`. */
+export const run = async (app, action, files, settings = {}, more = {}) => {
   await app.home();
   const out = scratchFolder();
-  const report = await doJob(app, { action, files, settings, out });
+  const report = await doJob(app, { action, files, settings, out, ...more });
   return { ...report, saved: report.outputs.map((file) => readFileSync(file)) };
 };
 

@@ -72,15 +72,16 @@ export class Settings extends Screen {
 
   /** Format and Resize each have an Auto, so a pill is found through its group. */
   choice(group: string, name: string | RegExp) {
-    return this.page
-      .getByRole('radiogroup', { name: group, exact: true })
-      .getByRole('radio', { name, exact: true });
+    const pills = this.page.getByRole('radiogroup', {
+      name: group,
+      exact: true,
+    });
+    return this.tappable(pills.getByRole('radio', { name, exact: true }));
   }
 
   preset(name: string) {
-    return this.choice('Presets', /./).filter({
-      has: this.page.getByText(name, { exact: true }),
-    });
+    const has = this.page.getByText(name, { exact: true });
+    return this.tappable(this.choice('Presets', /./).filter({ has }));
   }
 
   async choosePreset(id: string) {
@@ -91,6 +92,12 @@ export class Settings extends Screen {
       throw new Error(`This action does not offer the preset ${id}.`);
     }
     await this.tap(card);
+  }
+
+  /** The job gives one ZIP or PDF. */
+  async packs() {
+    const separate = this.choice('Output', 'Separate files');
+    return !((await separate.isVisible()) && (await separate.isChecked()));
   }
 
   async savePreset(name: string) {
@@ -131,9 +138,10 @@ export class Settings extends Screen {
 
   private async setControl(control, on: boolean) {
     const free = (await control.isVisible()) && (await control.isEnabled());
+    if (!free || (await control.isChecked()) === Boolean(on)) return;
     // A field that is left can show an error, and so move the control from under a tap.
-    while (free && (await control.isChecked()) !== Boolean(on))
-      await this.tap(control);
+    await control.focus();
+    await this.tap(control);
   }
 
   async slideTo(wanted: number, label = 'Quality') {
