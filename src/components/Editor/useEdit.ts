@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import {
+  cropRulesOf,
+  editOf,
+  nextRotation,
+  withCorners,
+  withCrop,
+  withEdit,
+  withRotation,
+} from '@/engine/crop/editRules';
+import type { ChosenSettings } from '@/engine/model/settings';
+import {
+  noEdit,
+  type PictureEdit,
+  type SourceImage,
+} from '@/engine/model/sourceItem';
+import type { Corners, Rect, Rotation } from '@/engine/picture';
+
+export interface EditState {
+  edit: PictureEdit;
+  /** The picture as of the last step that was not taken in the frame, which starts from it. */
+  staged: SourceImage;
+  crop(turned: Rect): void;
+  rotate(): void;
+  straighten(corners: Corners, rotation: Rotation): void;
+  reset(): void;
+}
+
+export const useEdit = (
+  item: SourceImage,
+  settings: ChosenSettings,
+): EditState => {
+  const rules = cropRulesOf(settings);
+  const [edit, setEdit] = useState(editOf(item));
+  const [staged, setStaged] = useState(item);
+
+  const stage = (next: PictureEdit) => {
+    setEdit(next);
+    setStaged(withEdit(staged, next));
+  };
+  // New settings frame the picture afresh, which must start from the latest crop.
+  const [stagedFor, setStagedFor] = useState(settings);
+  if (stagedFor !== settings) {
+    setStagedFor(settings);
+    stage(edit);
+  }
+  const turn = (from: PictureEdit, rotation: Rotation) =>
+    stage(withRotation(withEdit(staged, from), rotation, rules));
+
+  return {
+    edit,
+    staged,
+    crop: (turned) => setEdit((now) => withCrop(now, turned, rules)),
+    rotate: () => turn(edit, nextRotation[edit.rotation]),
+    straighten: (corners, rotation) =>
+      turn(withCorners(edit, corners), rotation),
+    reset: () => stage(noEdit),
+  };
+};

@@ -1,0 +1,34 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { moveCrop } from '@/engine/crop/adjustCrop';
+import type { CropFrame } from './useCropFrame';
+import type { FrameSteps } from './useSteps';
+
+/** Dragging and pinching the picture, both at once. */
+export const usePictureGesture = (
+  { crop, placement, wake, settle }: CropFrame,
+  { zoomAt }: FrameSteps,
+): ComposedGesture => {
+  const drag = Gesture.Pan()
+    .withTestId('Drag picture')
+    .minDistance(1)
+    .averageTouches(true)
+    .onStart(wake)
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      const { width, height } = placement.get().picture;
+      const by = { x: -changeX / width, y: -changeY / height };
+      crop.set(moveCrop(crop.get(), by));
+    })
+    .onEnd(settle);
+
+  const pinch = Gesture.Pinch()
+    .withTestId('Pinch picture')
+    .onStart(wake)
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      zoomAt(scaleChange, { x: focalX, y: focalY });
+    })
+    .onEnd(settle);
+
+  return Gesture.Simultaneous(drag, pinch);
+};

@@ -1,0 +1,17 @@
+import { noEdit, type Picture } from '../model/sourceItem';
+import type { Corners } from '../picture';
+import type { Device } from '../ports';
+import { consume } from '../raster/consume';
+import { loadAtSide } from './makePreview';
+
+const searchSide = 1600;
+
+/** The corners of the page in a stored picture, whatever its edit. */
+export const findCorners = async (
+  device: Device,
+  picture: Picture,
+): Promise<Corners | null> =>
+  consume(
+    await loadAtSide(device, { ...picture, ...noEdit }, searchSide),
+    (raster) => device.vision.detectPage(raster),
+  );
