@@ -5,6 +5,7 @@ import { Buffer } from 'buffer/';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { stopTimers, watchTimers } from './clock';
 import { isAndroid, phone, resetPhone, wipePhone } from './phone';
+import { strayWorkletCalls, watchWorklets } from './worklets';
 
 // The router's testing library would swap in a mock that is too thin for the grid.
 jest.mock('react-native-reanimated/mock', () =>
@@ -43,12 +44,14 @@ Buffer.prototype.subarray = function (start, end) {
 };
 
 watchTimers();
+watchWorklets();
 resetPhone();
 beforeEach(() => {
   resetPhone();
   // Jobs go on between taps, so an update outside `act` is no mistake.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+afterEach(() => expect([...new Set(strayWorkletCalls())]).toEqual([]));
 afterAll(() => {
   // A phone's timers end with the app; Node's would outlive the test file.
   stopTimers();
