@@ -1,7 +1,7 @@
 'worklet';
 
 import type { Size } from '../../picture';
-import { isAtFrame, neighboursOf, regionsOf } from './regions';
+import { reachesFrame, neighboursOf, regionsOf } from './regions';
 
 /** A small colour picture with the print wiped away. */
 export interface Tones extends Size {
@@ -16,7 +16,7 @@ interface Tone {
 
 /** Light falls off by less than this share from one cell to the next. */
 const evenness = 0.035;
-/** Shade is often lit by the sky or the room, and so differs a little in tint. */
+/** Shade is lit by the sky or the room, so the deeper it is, the more its tint differs. */
 const tintSlack = 0.13;
 const deepestShade = 0.3;
 
@@ -67,8 +67,12 @@ export const barePaper = (tones: Tones): Uint8Array => {
     const isPaper =
       tone === paper ||
       (cells.length > bare.length / 400 &&
-        (cells.some((cell) => isAtFrame(cell, tones))
-          ? isShadeOf(paper, tone, tintSlack)
+        (reachesFrame(cells, tones)
+          ? isShadeOf(
+              paper,
+              tone,
+              tintSlack * Math.max(1, paper.light / tone.light),
+            )
           : isShadeOf(paper, tone, tintSlack / 3) &&
             tone.light > 0.9 * paper.light));
     if (!isPaper) continue;
@@ -77,4 +81,17 @@ export const barePaper = (tones: Tones): Uint8Array => {
     }
   }
   return bare;
+};
+
+/** A wall or a sky is even too, but is seldom both this large and this pale. */
+export const looksLikePage = (tones: Tones, bare: Uint8Array): boolean => {
+  const cells: number[] = [];
+  bare.forEach((isBare, cell) => isBare && cells.push(cell));
+  const share = cells.length / bare.length;
+  const isPale = isShadeOf(
+    { light: 0, tints: [1, 1] },
+    toneOf(tones, cells),
+    0.3,
+  );
+  return share > (isPale ? 0.12 : 0.5);
 };

@@ -6,7 +6,7 @@ import { barePaper, type Tones } from './barePaper';
 import { mainMarks } from './mainMarks';
 import { tonesOf } from './paperLight';
 import { colourPlanes, oddShare } from './planes';
-import { isAtFrame, regionsOf } from './regions';
+import { reachesFrame, regionsOf } from './regions';
 
 /** Wider than a marker's stroke, and narrower than a desk or a shadow. */
 const strokeShare = 0.03;
@@ -19,9 +19,7 @@ const surroundOf = (tones: Tones): number[] => {
   const bare = barePaper(tones);
   return regionsOf(tones, (cell) => !bare[cell])
     .filter(
-      (cells) =>
-        cells.length > bare.length / 50 &&
-        cells.some((cell) => isAtFrame(cell, tones)),
+      (cells) => cells.length > bare.length / 50 && reachesFrame(cells, tones),
     )
     .flat();
 };

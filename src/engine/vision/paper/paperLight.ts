@@ -2,14 +2,16 @@
 
 import type { Size } from '../../picture';
 import type { OpenCv } from '../openCv';
-import { barePaper, type Tones } from './barePaper';
+import { barePaper, looksLikePage, type Tones } from './barePaper';
 import { oddShare, within } from './planes';
-import { neighboursOf } from './regions';
+import { spreadOver } from './spreadOver';
 
 const printSide = 720;
 const toneSide = 180;
 /** Wider than a heading's strokes. */
 const printShare = 0.015;
+/** How many cells a shadow's edge may span. */
+const edgeReach = 4;
 
 export const tonesOf = <Image>(
   cv: OpenCv<Image>,
@@ -22,48 +24,31 @@ export const tonesOf = <Image>(
   return { ...grid, samples };
 };
 
-/** Spreads the tones of bare paper over all else, ring by ring. */
-const spreadOver = (tones: Tones, bare: Uint8Array): Uint8Array => {
-  const light = tones.samples.map((level, at) =>
-    bare[Math.floor(at / 3)] ? level : 255,
-  );
-  const known = bare.slice();
-  const queued = bare.slice();
-  const queue: number[] = [];
-  bare.forEach((isBare, cell) => isBare && queue.push(cell));
-  for (let at = 0; at < queue.length; at++) {
-    const cell = queue[at] ?? 0;
-    const around = neighboursOf(cell, tones);
-    if (!known[cell]) {
-      const sources = around.filter((next) => known[next]);
-      for (let plane = 0; plane < 3; plane++) {
-        let sum = 0;
-        for (const next of sources) sum += light[3 * next + plane] ?? 0;
-        light[3 * cell + plane] = Math.round(sum / sources.length);
-      }
-      known[cell] = 1;
-    }
-    for (const next of around) {
-      if (!queued[next]) queue.push(next);
-      queued[next] = 1;
-    }
-  }
-  return light;
-};
-
-/** What the sheet would look like with nothing on it, as a small picture. */
+/**
+ * What the sheet would look like with nothing on it, as a small picture. Null
+ * for a picture that shows no page.
+ */
 export const paperLight = <Image>(
   cv: OpenCv<Image>,
   colour: Image,
   size: Size,
-): Image => {
+): Image | null => {
   const tones = tonesOf(cv, colour, size);
   const bare = barePaper(tones);
-  const spread = cv.fromSamples(spreadOver(tones, bare), tones);
-  const light = cv.samples(cv.blur(spread, 21)).slice();
-  bare.forEach((isBare, cell) => {
-    if (isBare)
-      light.set(tones.samples.subarray(3 * cell, 3 * cell + 3), 3 * cell);
-  });
-  return cv.blur(cv.fromSamples(light, tones), 3);
+  if (!looksLikePage(tones, bare)) return null;
+  const { levels, distances } = spreadOver(tones, bare);
+  const spread = cv.fromSamples(levels, tones);
+  const copyOf = (image: Image) => cv.samples(image).slice();
+  const darkest = copyOf(cv.erode(spread, 2 * edgeReach + 1));
+  const lightest = copyOf(cv.dilate(spread, 2 * edgeReach + 1));
+  // A tone between those of the paper on each side is a shadow's edge.
+  const light = copyOf(cv.blur(spread, 21)).map((smooth, at) =>
+    (distances[Math.floor(at / 3)] ?? 0) > edgeReach
+      ? smooth
+      : Math.min(
+          Math.max(tones.samples[at] ?? 0, darkest[at] ?? 0),
+          lightest[at] ?? 0,
+        ),
+  );
+  return cv.fromSamples(light, tones);
 };

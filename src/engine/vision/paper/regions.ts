@@ -2,6 +2,8 @@
 
 import type { Size } from '../../picture';
 
+const frameCells = 5;
+
 /** The cells beside one in a grid; at the frame, the cell stands in for them. */
 export const neighboursOf = (cell: number, { width, height }: Size) => [
   cell % width > 0 ? cell - 1 : cell,
@@ -32,5 +34,12 @@ export const regionsOf = (
   return regions;
 };
 
-export const isAtFrame = (cell: number, grid: Size): boolean =>
-  neighboursOf(cell, grid).includes(cell);
+/** Loosely, since a scan often has a sliver of desk or glare along a side. */
+export const reachesFrame = (
+  cells: number[],
+  { width, height }: Size,
+): boolean =>
+  cells.some((cell) => {
+    const [x, y] = [cell % width, Math.floor(cell / width)];
+    return Math.min(x, y, width - 1 - x, height - 1 - y) < frameCells;
+  });
