@@ -13,6 +13,15 @@ import { rasterOf, renderRef } from './rasters';
 
 const pngDepthAt = 24;
 
+/**
+ * JPEG carries the pixels each way, next to losslessly. What is sharpened
+ * needs less, as it is then compressed hard.
+ */
+const qualities = { fine: 98, quick: 90 };
+
+const pathOf = ({ uri }: File): string =>
+  decodeURIComponent(uri.replace('file://', ''));
+
 const withFile = <Result>(
   format: Parcel['format'],
   work: (file: File) => Promise<Result>,
@@ -25,30 +34,38 @@ const withFile = <Result>(
 
 const withParcel = async <Result>(
   raster: Raster,
+  quality: number,
   work: (parcel: Parcel, bytes: Uint8Array) => Promise<Result>,
 ): Promise<Result> => {
   const { width, height, mayBeTransparent } = raster;
   // PNG takes seconds at camera sizes, so it carries only what JPEG cannot.
   const format = mayBeTransparent ? 'png' : 'jpeg';
-  const bytes = await codec.encode(raster, format, 98);
+  const bytes = await codec.encode(raster, format, quality);
   const sixteenBits = format === 'png' && bytes[pngDepthAt] === 16;
   return withFile(format, async (file) => {
     file.write(bytes);
-    const base64 = await file.base64();
     return work(
-      { base64, format, sixteenBits, width, height, mayBeTransparent },
+      {
+        path: pathOf(file),
+        format,
+        sixteenBits,
+        width,
+        height,
+        mayBeTransparent,
+      },
       bytes,
     );
   });
 };
 
-const applyEdit = (raster: Raster, edit: Edit): Promise<Raster> =>
-  withParcel(raster, (parcel, source) => {
+const applyEdit = (raster: Raster, edit: Edit): Promise<Raster> => {
+  const quality = edit.kind === 'sharpen' ? qualities.quick : qualities.fine;
+  return withParcel(raster, quality, (parcel, source) => {
     // JPEG would blur black and white into greys.
     const isBilevel = edit.kind === 'blackAndWhite';
     const format = isBilevel ? 'png' : parcel.format;
     return withFile(format, async (file) => {
-      const result = { path: decodeURIComponent(file.uri), format };
+      const result = { path: pathOf(file), format, quality };
       const transparent = await runWithOpenCv(editParcel, parcel, edit, result);
       // OpenCV drops the profile, without which a P3 picture turns dull.
       const tags = isBilevel ? [] : colourTagsOf(source, format);
@@ -58,12 +75,13 @@ const applyEdit = (raster: Raster, edit: Edit): Promise<Raster> =>
       return rasterOf(await renderRef(file.uri), transparent);
     });
   });
+};
 
 export const vision: Vision = createVision(
   {
     applyEdit,
     find: (raster, kind) =>
-      withParcel(raster, (parcel) =>
+      withParcel(raster, qualities.fine, (parcel) =>
         runWithOpenCv(findInParcel<typeof kind>, parcel, kind),
       ),
   },

@@ -4,7 +4,7 @@ import { createVision } from '@/engine/vision';
 import type { Found } from '@/engine/vision/search';
 import { codec } from './codec.web';
 import { handOver } from './web/pixels';
-import { pixelsOf, rasterFromPixels } from './web/rasters';
+import { homeOf, makeRaster, pixelsOf, rasterFromPixels } from './web/rasters';
 import type { VisionWorker } from './web/vision.worker';
 
 let started: Remote<VisionWorker> | undefined;
@@ -17,6 +17,10 @@ const worker = () =>
 export const vision: Vision = createVision(
   {
     async applyEdit(raster, edit) {
+      if (edit.kind === 'sharpen' && !raster.mayBeTransparent) {
+        const { lane, id } = homeOf(raster);
+        return makeRaster((home) => home.sharpenOpaque(id), lane);
+      }
       const pixels = handOver(await pixelsOf(raster));
       return rasterFromPixels(await worker().applyEdit(pixels, edit));
     },

@@ -19,6 +19,7 @@ const edits = {
   flatten: (raster) => vision.flatten(raster),
   sharpen: (raster) => vision.sharpen(raster),
   straighten: (raster) => vision.straighten(raster, frameCorners, 90),
+  pad: (raster) => vision.pad(raster, { width: 40, height: 31 }),
 };
 
 describe.each(Object.keys(edits))('%s', (edit) => {

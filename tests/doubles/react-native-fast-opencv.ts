@@ -1,5 +1,6 @@
 // The library's calls over opencv.js. tests/opencv runs its real C++.
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { writeToDisk } from '../phone/disk';
 import { phone } from '../phone/phone';
 
@@ -83,8 +84,8 @@ export const OpenCV = {
     keep(cv.matFromArray(rows, columns, cv[`CV_8UC${planes}`], samples)),
 
   /** Keeps alpha and 16 bits, and drops the profile. */
-  base64ToMat(text) {
-    const file = Buffer.from(text, 'base64');
+  readMatFromFile(path) {
+    const file = readFileSync(path);
     const [width, height, depth, alpha] = String(
       magick(file, '-ping', '-', '-format', '%w %h %z %A', 'info:'),
     ).split(' ');

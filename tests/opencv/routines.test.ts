@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -7,6 +7,7 @@ import { createVision } from '@/engine/vision';
 import { scratchFolder } from '../support/diskFiles';
 import { nodeVision, rasterFromSharp } from '../support/nodeVision';
 import { cornerError, deskScene } from '../support/pageScenes';
+import { shadedPage, signedSheet } from '../support/paperScenes';
 import { phoneRoutines } from './phoneRoutines';
 
 const { editParcel, findInParcel } = await phoneRoutines();
@@ -15,8 +16,10 @@ const parcelOf = async (image) => {
   const file = await image.toBuffer();
   const { width, height, format, depth, hasAlpha } =
     await sharp(file).metadata();
+  const place = path.join(scratchFolder(), 'parcel');
+  writeFileSync(place, file);
   return {
-    ...{ width, height, format, base64: file.toString('base64') },
+    ...{ width, height, format, path: place },
     sixteenBits: depth === 'ushort',
     mayBeTransparent: hasAlpha,
   };
@@ -26,11 +29,8 @@ const parcelOf = async (image) => {
 const phone = createVision(
   {
     async applyEdit(parcel, edit) {
-      const file = path.join(scratchFolder(), `result.${parcel.format}`);
-      editParcel(parcel, edit, {
-        path: `file://${file}`,
-        format: parcel.format,
-      });
+      const file = path.join(scratchFolder(), 'result.png');
+      editParcel(parcel, edit, { path: file, format: 'png' });
       return readFileSync(file);
     },
   },
@@ -47,6 +47,7 @@ const edits = {
   flatten: (vision, picture) => vision.flatten(picture),
   sharpen: (vision, picture) => vision.sharpen(picture),
   straighten: (vision, picture) => vision.straighten(picture, corners, 90),
+  pad: (vision, picture) => vision.pad(picture, { width: 61, height: 40 }),
 };
 
 const logo = () =>
@@ -71,7 +72,7 @@ describe.each(Object.keys(edits))('%s matches the browser', (edit) => {
   test.each(Object.keys(pictures))('on a %s', async (kind) => {
     const parcel = await parcelOf(pictures[kind]());
     const source = await rasterFromSharp(
-      sharp(Buffer.from(parcel.base64, 'base64')),
+      sharp(parcel.path),
       parcel.mayBeTransparent,
     );
     const expected = await edits[edit](nodeVision(), source);
@@ -88,13 +89,48 @@ describe.each(Object.keys(edits))('%s matches the browser', (edit) => {
 test.each(['jpeg', 'png'])('a P3 %s gets its profile back', async (format) => {
   const image = opaque().withIccProfile('p3').toFormat(format);
   const source = await image.toBuffer();
-  const written = await phone.sharpen(await parcelOf(image));
+  const result = {
+    path: path.join(scratchFolder(), `p3.${format}`),
+    format,
+    quality: 90,
+  };
+  editParcel(await parcelOf(image), { kind: 'sharpen' }, result);
+  const written = readFileSync(result.path);
 
   const tagged = withColourTags(written, format, colourTagsOf(source, format));
 
   const profileOf = async (file) => (await sharp(file).metadata()).icc;
   expect(await profileOf(written)).toBeUndefined();
   expect(await profileOf(tagged)).toEqual(await profileOf(source));
+});
+
+describe.each([
+  ['colour', (image) => image.removeAlpha()],
+  ['grey', (image) => image.removeAlpha().toColourspace('b-w')],
+  ['RGBA', (image) => image.ensureAlpha()],
+])('%s paper matches the browser', (_, convert) => {
+  test.each(['white', 'bw'])('when made %s', async (look) => {
+    const parcel = await parcelOf(convert(shadedPage()).png());
+    const source = await rasterFromSharp(sharp(parcel.path));
+    const expected = await nodeVision().cleanPaper(source, look);
+
+    const file = await phone.cleanPaper(parcel, look);
+
+    const { data } = await rasterFromSharp(sharp(file));
+    const apart = data.filter(
+      (value, at) => Math.abs(value - expected.data[at]) > 6,
+    );
+    expect(apart.length / data.length).toBeLessThan(0.002);
+  });
+
+  test('when its ink is found', async () => {
+    const parcel = await parcelOf(convert(signedSheet()).png());
+    const source = await rasterFromSharp(sharp(parcel.path));
+    const expected = await nodeVision().findInk(source);
+    const found = findInParcel(parcel, 'ink');
+    for (const [side, value] of Object.entries(expected))
+      expect(Math.abs(found[side] - value)).toBeLessThan(0.01);
+  });
 });
 
 describe('finding a page', () => {
@@ -119,6 +155,7 @@ describe('finding a page', () => {
 });
 
 test.each(Object.keys(edits))('%s fails on a damaged file', async (edit) => {
-  const parcel = { ...(await parcelOf(logo().png())), base64: 'bm90aGluZw==' };
+  const parcel = await parcelOf(logo().png());
+  writeFileSync(parcel.path, 'nothing');
   await expect(edits[edit](phone, parcel)).rejects.toThrow(/OpenCV/);
 });

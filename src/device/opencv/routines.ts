@@ -7,24 +7,28 @@ import type { Picture } from '@/engine/vision/openCv';
 import { find, type Found, type Search } from '@/engine/vision/search';
 import { bindFastOpenCv, toEightBits } from './binding';
 
-/** An encoded picture, the only form in which the library takes a large one. */
+/** The library with the call that our patch adds. */
+export interface PatchedOpenCv extends OpenCVModel {
+  readMatFromFile(path: string): Mat;
+}
+
+/** A picture in a file, which is how pixels pass between native libraries. */
 export interface Parcel extends Size {
-  base64: string;
+  path: string;
   format: 'jpeg' | 'png';
   sixteenBits: boolean;
   mayBeTransparent: boolean;
 }
 
-/** Next to lossless for JPEG, and the fastest deflate level for PNG. */
-const saveLevel = { jpeg: 0.98, png: 0.85 };
+const fastestDeflate = 0.85;
 
 const withPicture = <Result>(
-  library: OpenCVModel,
-  { base64, sixteenBits, width, height, mayBeTransparent }: Parcel,
+  library: PatchedOpenCv,
+  { path, sixteenBits, width, height, mayBeTransparent }: Parcel,
   routine: (picture: Picture<Mat>) => Result,
 ): Result => {
   try {
-    const image = library.base64ToMat(base64);
+    const image = library.readMatFromFile(path);
     if (sixteenBits) toEightBits(library, image);
     return routine({ image, width, height, mayBeTransparent });
   } finally {
@@ -34,19 +38,24 @@ const withPicture = <Result>(
 
 /** Writes the result to a file; says if it may be transparent. */
 export const editParcel = (
-  library: OpenCVModel,
+  library: PatchedOpenCv,
   parcel: Parcel,
   edit: Edit,
-  { path, format }: { path: string; format: Parcel['format'] },
+  {
+    path,
+    format,
+    quality,
+  }: Pick<Parcel, 'path' | 'format'> & { quality: number },
 ): boolean =>
   withPicture(library, parcel, (picture) => {
     const result = applyEdit(bindFastOpenCv(library), picture, edit);
-    library.saveMatToFile(result.image, path, format, saveLevel[format]);
+    const level = format === 'png' ? fastestDeflate : quality / 100;
+    library.saveMatToFile(result.image, path, format, level);
     return result.mayBeTransparent;
   });
 
 export const findInParcel = <Kind extends Search>(
-  library: OpenCVModel,
+  library: PatchedOpenCv,
   parcel: Parcel,
   kind: Kind,
 ): Found[Kind] =>

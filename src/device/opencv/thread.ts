@@ -1,9 +1,9 @@
-import type { OpenCVModel } from 'react-native-fast-opencv';
 import {
   createWorkletRuntime,
   runOnRuntimeAsync,
   type WorkletRuntime,
 } from 'react-native-worklets';
+import type { PatchedOpenCv } from './routines';
 
 let runtime: WorkletRuntime | undefined;
 
@@ -12,12 +12,12 @@ let runtime: WorkletRuntime | undefined;
  * runs to its end on this one thread.
  */
 export const runWithOpenCv = async <Args extends unknown[], Result>(
-  routine: (library: OpenCVModel, ...args: Args) => Result,
+  routine: (library: PatchedOpenCv, ...args: Args) => Result,
   ...args: Args
 ): Promise<Result> => {
   const { OpenCV } =
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it starts the native library
-    require('react-native-fast-opencv') as { OpenCV: OpenCVModel };
+    require('react-native-fast-opencv') as { OpenCV: PatchedOpenCv };
   runtime ??= createWorkletRuntime({ name: 'opencv' });
   return runOnRuntimeAsync(runtime, routine, OpenCV, ...args);
 };

@@ -8,12 +8,14 @@ import type {
   Size,
 } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
+import { sharpenOpaque } from '@/engine/vision/sharpen';
 import { decodeBitmap } from './decode';
 import { discard, encoded, surfaceOf, oriented, pixelsIn } from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
 import { handOver, type Pixels } from './pixels';
+import { plainFilters } from './plainFilters';
 import { resized } from './resize';
 
 export interface SurfaceHandle extends Size {
@@ -87,6 +89,12 @@ const api = {
     }
     const buffer = await blob.arrayBuffer();
     return transfer(new Uint8Array(buffer), [buffer]);
+  },
+
+  sharpenOpaque(id: number): SurfaceHandle {
+    const pixels = pixelsIn(held(id));
+    sharpenOpaque(plainFilters, pixels);
+    return hold(surfaceOf(pixels));
   },
 
   readPixels(id: number): Pixels {

@@ -75,7 +75,7 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
           left,
           right,
           cv.BORDER_CONSTANT,
-          cv.Scalar.all(255),
+          new cv.Scalar(255, 255, 255, 255),
         ),
       ),
     edges: (image, low, high) =>

@@ -5,8 +5,20 @@ import type { OpenCv, Picture } from './openCv';
 const amount = 0.4;
 const side = 3;
 
-const unsharp = <Image>(cv: OpenCv<Image>, image: Image, blurred: Image) =>
-  cv.blend(image, 1 + amount, blurred, -amount, 0);
+export interface SharpenTools<Image> extends Pick<OpenCv<Image>, 'blend'> {
+  blur(image: Image, side: 3): Image;
+}
+
+const unsharp = <Image>(
+  cv: SharpenTools<Image>,
+  image: Image,
+  blurred: Image,
+) => cv.blend(image, 1 + amount, blurred, -amount, 0);
+
+export const sharpenOpaque = <Image>(
+  cv: SharpenTools<Image>,
+  image: Image,
+): void => unsharp(cv, image, cv.blur(image, side));
 
 export const sharpen = <Image>(
   cv: OpenCv<Image>,
@@ -16,7 +28,7 @@ export const sharpen = <Image>(
   const planes = picture.mayBeTransparent ? cv.split(image) : [];
   const alpha = planes[3];
   if (alpha === undefined) {
-    unsharp(cv, image, cv.blur(image, side));
+    sharpenOpaque(cv, image);
     return picture;
   }
 

@@ -1,6 +1,8 @@
-import { assert, asyncProperty, uint8Array } from 'fast-check';
+import { assert, asyncProperty, integer, uint8Array } from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { plainFilters } from '@/device/web/plainFilters';
 import { frameCorners, straightenedSize } from '@/engine/scan';
+import { sharpenOpaque } from '@/engine/vision/sharpen';
 import { nodeVision, plainRaster } from '../../support/nodeVision';
 
 const vision = nodeVision();
@@ -53,6 +55,37 @@ describe('sharpen', () => {
     expect(pixelAt(sharp, 4, 1)[3]).toBe(0);
     expect(sharp.mayBeTransparent).toBe(true);
   });
+});
+
+test("a browser's own filters sharpen as OpenCV does", () =>
+  assert(
+    asyncProperty(
+      integer({ min: 1, max: 7 }),
+      integer({ min: 1, max: 7 }),
+      uint8Array({ minLength: 196, maxLength: 196 }),
+      async (width, height, noise) => {
+        const source = painted(width, height, (x, y) => [
+          ...noise.slice(4 * (7 * y + x)).slice(0, 3),
+          255,
+        ]);
+        const data = Uint8ClampedArray.from(source.data);
+        sharpenOpaque(plainFilters, { data, width, height });
+        expect([...data]).toEqual([...(await vision.sharpen(source)).data]);
+      },
+    ),
+  ));
+
+test('pad centres a picture on opaque white', async () => {
+  const dots = painted(2, 1, (x) => (x ? [0, 0, 0, 0] : grey(9)), true);
+  const padded = await vision.pad(dots, { width: 4, height: 3 });
+  expect(padded).toMatchObject({
+    width: 4,
+    height: 3,
+    mayBeTransparent: false,
+  });
+  expect([...padded.data]).toEqual(
+    Array(12).fill(255).with(5, 9).flatMap(grey),
+  );
 });
 
 describe('straighten', () => {

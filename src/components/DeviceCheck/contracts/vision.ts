@@ -13,6 +13,17 @@ const rightHalf: Corners = [
   { x: 0.5, y: 1 },
 ];
 
+const isInk = (x: number, y: number) =>
+  x >= 60 && x < 180 && y >= 80 && y < 104 && y % 10 < 3;
+
+const shadedPaperPng = () =>
+  drawPng(table, (x, y) => {
+    const light = 220 - (x + y) / 8;
+    return isInk(x, y)
+      ? [25, 30, 110, 255]
+      : [light, light - 10, light - 30, 255];
+  });
+
 export const visionContract = contract('Vision', [
   {
     title: 'Flattening lays a picture over white',
@@ -38,6 +49,61 @@ export const visionContract = contract('Vision', [
       ensure(step > 92, `A step of 90 became one of ${step}.`);
       ensureNear(pixel(8, 16), grey(80), 3);
       ensureEqual(pixel(8, 60)[3], 0);
+    },
+  },
+  {
+    title: 'Padding centres a picture on white',
+    async run(bench) {
+      const source = await bench.decoded(
+        drawPng({ width: 32, height: 32 }, () => colours.red),
+      );
+      const size = { width: 96, height: 32 };
+      const padded = await bench.hold(bench.vision.pad(source, size));
+      ensureSize(padded, size);
+      const pixel = await pixelsOf(bench, padded);
+      ensureNear(
+        [...pixel(8, 16), ...pixel(88, 16)],
+        [...colours.white, ...colours.white],
+        3,
+      );
+      ensureNear(pixel(48, 16), colours.red, 55);
+    },
+  },
+  {
+    title: 'Shaded paper turns white, and its ink stays blue',
+    async run(bench) {
+      const source = await bench.decoded(shadedPaperPng());
+      const page = await bench.hold(bench.vision.cleanPaper(source, 'white'));
+      const pixel = await pixelsOf(bench, page);
+      ensureNear(
+        [...pixel(10, 10), ...pixel(230, 310)],
+        [...colours.white, ...colours.white],
+        4,
+      );
+      const [red = 0, , blue = 0] = pixel(120, 81);
+      ensure(red < 90 && blue > red + 40, `The ink became ${pixel(120, 81)}.`);
+    },
+  },
+  {
+    title: 'Black and white has no third level, and keeps a thin line',
+    async run(bench) {
+      const source = await bench.decoded(shadedPaperPng());
+      const page = await bench.hold(bench.vision.cleanPaper(source, 'bw'));
+      const pixel = await pixelsOf(bench, page);
+      for (let y = 0; y < table.height; y++)
+        ensureNear(pixel(120, y), grey(isInk(120, y) ? 0 : 255), 0);
+    },
+  },
+  {
+    title: 'Ink is found on shaded paper',
+    async run({ decoded, vision }) {
+      const ink = await vision.findInk(await decoded(shadedPaperPng()));
+      ensure(ink, 'No ink was found.');
+      ensureNear(
+        [ink.x, ink.y, ink.width, ink.height],
+        [0.25, 0.25, 0.5, 0.08],
+        0.03,
+      );
     },
   },
   {

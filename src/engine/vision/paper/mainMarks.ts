@@ -33,24 +33,36 @@ const gapBetween = (a: Mark, b: Mark): number =>
     b.top - a.bottom,
   );
 
-/** A sheet's edge or a fold: a bare line that leaves the frame or goes round. */
-const isEdge = ({ left, top, right, bottom, cells }: Mark, grid: Size) => {
+/** How often a row or a column crosses it: once for a line, twice for a ring. */
+const crossings = (cells: number[], { width }: Size): number => {
+  const marked = new Set(cells);
+  return cells.reduce(
+    (sum, cell) =>
+      sum + Number(!marked.has(cell - 1)) + Number(!marked.has(cell - width)),
+    0,
+  );
+};
+
+/** A sheet's edge or a fold: a long bare line that leaves the frame or goes round. */
+const isEdge = (cells: number[], grid: Size): boolean => {
+  const { left, top, right, bottom } = markOf(cells, grid);
   const [across, down] = [right - left, bottom - top];
   const leaves =
     left === 0 || top === 0 || right === grid.width || bottom === grid.height;
-  const isLong = across > grid.width / 2 && down > grid.height / 2;
+  const goesRound = across > grid.width / 2 && down > grid.height / 3;
   return (
-    (leaves || isLong) &&
-    cells < Math.min(7 * (across + down), 0.2 * grid.width * grid.height) &&
-    (cells < 0.12 * across * down || Math.min(across, down) < 8)
+    (leaves || goesRound) &&
+    Math.max(across, down) > 0.4 * Math.max(grid.width, grid.height) &&
+    cells.length < 10 * (across + down) &&
+    crossings(cells, grid) < (leaves ? 1.2 : 2.1) * (across + down)
   );
 };
 
 /** The box around the largest mark and all that belongs with it, without specks. */
 export const mainMarks = (regions: number[][], grid: Size): Mark | null => {
   const [largest, ...others] = regions
+    .filter((cells) => !isEdge(cells, grid))
     .map((cells) => markOf(cells, grid))
-    .filter((mark) => !isEdge(mark, grid))
     .sort((a, b) => b.cells - a.cells);
   if (!largest) return null;
   const letter = Math.min(
