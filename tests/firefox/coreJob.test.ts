@@ -29,7 +29,7 @@ const errors = [];
 page.on('pageerror', ({ message }) => errors.push(message));
 afterAll(() => browser.close().finally(server.close));
 
-// By key, which is never taken for half of a double tap.
+// As a screen reader does, which is never taken for half of a double tap.
 const press = async (words: string) => {
   const control = await page.waitForFunction(
     (words) =>
@@ -40,7 +40,7 @@ const press = async (words: string) => {
     {},
     words,
   );
-  await control.press('Enter');
+  await control.evaluate((button) => button.click());
 };
 
 const savedFrom = async (tile: string, files: string[], ...choices: string[]) => {

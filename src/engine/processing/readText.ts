@@ -26,7 +26,6 @@ const pageJpeg = async (
   return consume(picture, async (decoded) => {
     const { encode, release } = passEncoder(device, decoded, {
       format: 'jpeg',
-      crop: false,
       enhance: false,
     });
     const pass = await encode(size, qualities.visuallyLossless).finally(
