@@ -39,6 +39,7 @@ export const Field = ({
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
+        placeholderTextColor={palette.muted}
         returnKeyType="done"
         style={[styles.input, look]}
         {...props}

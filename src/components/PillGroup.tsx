@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants';
-import { usePalette } from '@/hooks/usePalette';
+import { useChoiceLook } from '@/hooks/useChoiceLook';
 import { Label } from './Label';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
@@ -12,6 +12,8 @@ export interface PillGroupProps<Value> {
   options: readonly (readonly [value: Value, label: string])[];
   value: Value;
   onChange: (value: Value) => void;
+  /** The pills share the line's whole width. */
+  fill?: boolean;
 }
 
 export const PillGroup = <Value,>({
@@ -19,13 +21,9 @@ export const PillGroup = <Value,>({
   options,
   value,
   onChange,
+  fill,
 }: PillGroupProps<Value>): ReactNode => {
-  const palette = usePalette();
-  const chosenLook = {
-    borderColor: palette.accent,
-    backgroundColor: palette.accentTint,
-    boxShadow: `inset 0 0 0 1px ${palette.accent}`,
-  };
+  const lookOf = useChoiceLook();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map(([option, name]) => {
@@ -39,10 +37,7 @@ export const PillGroup = <Value,>({
               void selectionAsync();
               onChange(option);
             }}
-            style={[
-              styles.pill,
-              chosen ? chosenLook : { borderColor: palette.outline },
-            ]}
+            style={[styles.pill, fill && styles.filling, lookOf(chosen)]}
           >
             <Label strong small tone={chosen ? 'accent' : 'text'}>
               {name}
@@ -62,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
   },
+  filling: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -13,9 +13,12 @@ import { TransparencyBacking } from './TransparencyBacking';
 const StoredImage = ({
   path,
   transparent,
+  whole,
 }: {
   path: string;
   transparent: boolean;
+  /** A full-size file, which iOS would otherwise decode whole. */
+  whole?: boolean;
 }): ReactNode => {
   const uri = useFileLink(path);
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
@@ -27,6 +30,7 @@ const StoredImage = ({
         source={uri}
         recyclingKey={path}
         cachePolicy="memory"
+        enforceEarlyResizing={whole}
         draggable={false}
         style={StyleSheet.absoluteFill}
       />
@@ -78,7 +82,7 @@ export const ResultThumbnail = ({
         testID="result-picture"
         style={[styles.frame, styles.outlined, look]}
       >
-        <StoredImage path={uri} transparent={mime !== 'image/jpeg'} />
+        <StoredImage whole path={uri} transparent={mime !== 'image/jpeg'} />
       </View>
     </View>
   );
