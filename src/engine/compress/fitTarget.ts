@@ -4,6 +4,7 @@ import { bytesPerSideSlope } from './autoSize';
 import { qualities } from './qualities';
 import { seek } from './seek';
 import type { Encode, Pass } from './seek';
+import { isWithin } from './window';
 import type { ByteWindow } from './window';
 
 export interface Target {
@@ -21,6 +22,7 @@ const steepestSlope = 2.2;
 const smallestSide = 16;
 // From here up, raising the quality costs less than another resize.
 const closeEnough = 0.85;
+const slightlySmaller = 0.99;
 
 const fitQuality = async (target: Target, first: Pass): Promise<Pass> =>
   target.hasQuality
@@ -31,7 +33,7 @@ const fitQuality = async (target: Target, first: Pass): Promise<Pass> =>
           fromAxis: (position) => 100 / (1 + Math.exp(-position)),
           slope: 0.42,
           // Sharpening starts below this and adds bytes, so the curve jumps here.
-          stop: qualities.enhanceBelow,
+          stop: target.autoQuality ? undefined : qualities.enhanceBelow,
           encodeAt: (quality) => target.encode(first.size, quality),
         },
         { value: first.quality, pass: first },
@@ -88,28 +90,64 @@ export const fitBySteps = async (
   return best;
 };
 
+const fitSide = (
+  { encode, window }: Target,
+  picture: Size,
+  first: Pass,
+  max: number,
+  enough?: number,
+): Promise<Pass> =>
+  seek(
+    {
+      min: Math.min(smallestSide, longestSide(first.size)),
+      max,
+      toAxis: Math.log,
+      fromAxis: Math.exp,
+      slope: bytesPerSideSlope,
+      encodeAt: (side) => encode(boundSize(picture, side), first.quality),
+    },
+    { value: longestSide(first.size), pass: first },
+    window,
+    enough,
+  );
+
+/** Where one step of quality jumps over the window, the dimensions close the gap. */
+const finishBySize = async (
+  target: Target,
+  picture: Size,
+  under: Pass,
+): Promise<Pass> => {
+  const { encode, window } = target;
+  // Any resampling at all smooths the picture, so that jump is taken first.
+  const side = Math.floor(longestSide(under.size) * slightlySmaller);
+  const size = boundSize(picture, side);
+  let pass = await fitQuality(target, await encode(size, under.quality + 1));
+  if (!isWithin(pass.bytes.length, window)) {
+    const over = await encode(size, pass.quality + 1);
+    pass = await fitSide(target, picture, over, side);
+  }
+  return isWithin(pass.bytes.length, window) ? pass : under;
+};
+
 /** Finds the dimensions that meet the target at a good quality, then tunes it. */
 export const fitByAuto = async (
   target: Target,
   { guess, largest, picture }: Record<'guess' | 'largest' | 'picture', Size>,
 ): Promise<Pass> => {
   const { encode, window, hasQuality, autoQuality = qualities.auto } = target;
-  const encodeAt = (side: number): Promise<Pass> =>
-    encode(boundSize(picture, side), autoQuality);
   const max = longestSide(largest);
-  const start = Math.min(max, longestSide(guess));
-  const sized = await seek(
-    {
-      min: Math.min(smallestSide, start),
-      max,
-      toAxis: Math.log,
-      fromAxis: Math.exp,
-      slope: bytesPerSideSlope,
-      encodeAt,
-    },
-    { value: start, pass: await encodeAt(start) },
-    window,
+  const start = boundSize(picture, Math.min(max, longestSide(guess)));
+  const sized = await fitSide(
+    target,
+    picture,
+    await encode(start, autoQuality),
+    max,
     hasQuality ? window.max * closeEnough : window.min,
   );
-  return fitQuality(target, sized);
+  const pass = await fitQuality(target, sized);
+  const jumped =
+    hasQuality &&
+    pass.bytes.length < window.min &&
+    pass.quality < qualities.search.max;
+  return jumped ? finishBySize(target, picture, pass) : pass;
 };

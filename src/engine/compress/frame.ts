@@ -1,8 +1,9 @@
+import { growToRatio, ratioOn, wholePicture } from '../crop/rects';
 import { exactSize } from '../model/settings';
 import type { ChosenSettings } from '../model/settings';
 import { boundSize, sameSize, scaleSize } from '../picture';
 import type { Rect, Size } from '../picture';
-import { rectInPixels, wholeRect } from '../raster/rects';
+import { rectInPixels } from '../raster/rectInPixels';
 import { clamp } from '../units';
 
 /** Rects are in fractions of the edited picture. */
@@ -16,7 +17,7 @@ export interface Framing {
 }
 
 // Of the height that a crop takes off, the share that comes off the top.
-const cutAbove = { any: 0.5, signature: 0.5, portrait: 0.08 };
+const cutAbove = { any: 0.5, signature: 0.5, portrait: 0.04 };
 
 const scaledToFit = (picture: Size, box: Size): Size =>
   scaleSize(
@@ -24,30 +25,15 @@ const scaledToFit = (picture: Size, box: Size): Size =>
     Math.min(box.width / picture.width, box.height / picture.height),
   );
 
-/** The smallest rect of this shape with `part` in its middle. */
-const enclosing = (part: Rect, picture: Size, shape: Size): Rect => {
-  const wider =
-    (shape.width / shape.height) *
-    ((part.height * picture.height) / (part.width * picture.width));
-  const width = part.width * Math.max(1, wider);
-  const height = part.height / Math.min(1, wider);
-  return {
-    x: part.x - (width - part.width) / 2,
-    y: part.y - (height - part.height) / 2,
-    width,
-    height,
-  };
-};
-
 /** Shrinks and moves a rect, in its own shape, until it lies in the picture. */
 const keptInside = (rect: Rect, above: number): Rect => {
   const excess = Math.max(1, rect.width, rect.height);
   const width = rect.width / excess;
   const height = rect.height / excess;
-  const middle = rect.y + rect.height / 2;
+  const centredY = rect.y + (rect.height - height) / 2;
   return {
     x: clamp(rect.x + (rect.width - width) / 2, 0, 1 - width),
-    y: clamp((middle - height / 2) * above * 2, 0, 1 - height),
+    y: clamp(centredY * 2 * above, 0, 1 - height),
     width,
     height,
   };
@@ -57,7 +43,7 @@ const keptInside = (rect: Rect, above: number): Rect => {
 export const frameFor = (
   picture: Size,
   settings: ChosenSettings,
-  subject: Rect = wholeRect,
+  subject: Rect = wholePicture,
 ): Framing => {
   const { resize, longestPx, lockRatio, fit } = settings;
   const own = scaleSize(rectInPixels(subject, picture), 1);
@@ -67,12 +53,18 @@ export const frameFor = (
     const side = resize === 'longest' ? longestPx : null;
     return { ...asItIs, size: boundSize(own, side ?? Infinity) };
   }
-  if (lockRatio) return { ...asItIs, size: scaledToFit(own, size) };
-  if (fit === 'stretch' || sameSize(scaledToFit(own, size), size))
-    return { ...asItIs, size };
+  const inside = scaledToFit(own, size);
+  if (lockRatio) return { ...asItIs, size: inside };
+  if (fit === 'stretch' || sameSize(inside, size)) return { ...asItIs, size };
 
-  const region = enclosing(subject, picture, size);
+  const region = growToRatio(subject, ratioOn(picture, size));
   if (fit === 'pad') return { size, region, shown: subject };
   const shown = keptInside(region, cutAbove[settings.subject]);
   return { size, region: shown, shown };
 };
+
+/** The pixels that the picture takes in an output of this size; the rest is white. */
+export const shownSize = ({ region, shown }: Framing, size: Size): Size => ({
+  width: Math.max(1, Math.round((size.width * shown.width) / region.width)),
+  height: Math.max(1, Math.round((size.height * shown.height) / region.height)),
+});

@@ -4,14 +4,17 @@ import { clamp } from '../units';
 import { guessAutoSize } from './autoSize';
 import type { CompressRequest } from './plan';
 
-const pixelsHeld = ({ item, plan, window }: CompressRequest): number => {
+const pixelsHeld = ({ item, plan, limit }: CompressRequest): number => {
   // Only a JPEG can be decoded smaller than it is.
-  if (item.facts.format !== 'jpeg') return pixelCount(item.facts);
-  return pixelCount(
-    window && plan.sizing === 'auto'
-      ? guessAutoSize(plan.size, item.probe, plan.format, window)
-      : plan.size,
-  );
+  if (item.facts.format !== 'jpeg' || plan.kind !== 'photo') {
+    return pixelCount(item.facts);
+  }
+  const needed =
+    limit && plan.sizing === 'auto'
+      ? guessAutoSize(plan.size, item.probe, plan.format, limit)
+      : plan.size;
+  // What a crop leaves out is decoded too.
+  return (pixelCount(needed) * pixelCount(item.facts)) / pixelCount(item);
 };
 
 /** As many photos at once as the device likes, within one huge picture's memory. */

@@ -1,48 +1,44 @@
-import type { JobAction } from '../model/record';
-import { isEdited } from '../model/sourceItem';
-import type { SourceImage } from '../model/sourceItem';
-import type { JobSettings } from '../model/settings';
 import type { PrivacyLevel } from '../model/privacy';
-import { limits } from '../limits';
-import { pixelCount, sameSize } from '../picture';
+import type { JobAction } from '../model/record';
+import type { ChosenSettings } from '../model/settings';
+import type { SourceImage } from '../model/sourceItem';
+import { longestSide } from '../picture';
 import type { ImageFormat } from '../picture';
+import { plannedFormat } from './formats';
 import { frameFor } from './frame';
 import type { Framing } from './frame';
+import { keepsOriginal } from './keepsOriginal';
+import type { KeepsOriginal } from './keepsOriginal';
 import { qualities } from './qualities';
-import type { ByteWindow } from './window';
+import type { SizeLimit } from './window';
 
-/** Every decision about one photo that needs no pixels. */
+/** Every decision about one picture that is made before it is encoded. */
 export interface Plan extends Framing {
+  /** Which search makes it; `bilevel` is black and white at one bit a pixel. */
+  kind: 'photo' | 'page' | 'graphic' | 'bilevel';
   format: ImageFormat;
+  /** Auto may write a JPEG instead. */
+  orJpeg: boolean;
   quality: number;
   /** How the dimensions may give way to a target. */
   sizing: 'auto' | 'steps' | 'fixed';
-  /** When the source's coded pixels are kept rather than encoded again. */
-  original: 'never' | 'ifSmaller' | 'always';
+  original: KeepsOriginal;
+  paper: ChosenSettings['paper'];
   enhance: boolean;
   privacy: PrivacyLevel;
+  dpi: number | null;
+  cleaning: boolean;
+  forPdf: boolean;
   wideGamut: boolean;
 }
 
-/** What one photo is to become. */
+/** What one picture is to become. */
 export interface CompressRequest {
   item: SourceImage;
   plan: Plan;
   /** Null in Quality mode. */
-  window: ByteWindow | null;
+  limit: SizeLimit | null;
 }
-
-export const isHuge = ({ facts }: SourceImage): boolean =>
-  pixelCount(facts) > limits.hugePixels;
-
-export const outputFormat = (
-  { facts }: SourceImage,
-  { format, output }: Pick<JobSettings, 'format' | 'output'>,
-): ImageFormat => {
-  if (output === 'pdf') return 'jpeg';
-  if (format !== 'keep' && format !== 'auto') return format;
-  return facts.format === 'heic' ? 'jpeg' : facts.format;
-};
 
 const sizings = {
   auto: 'auto',
@@ -51,35 +47,57 @@ const sizings = {
   exact: 'fixed',
 } as const;
 
+// Screens are narrower than this, and cameras that shoot as tall are wider.
+const widestScreen = 1600;
+
+const looksLikeScreenshot = ({ name, facts }: SourceImage): boolean => {
+  const shortSide = Math.min(facts.width, facts.height);
+  return (
+    /screen[ _-]?shot/i.test(name ?? '') ||
+    (shortSide <= widestScreen && longestSide(facts) >= 1.9 * shortSide)
+  );
+};
+
+const kindOf = (
+  item: SourceImage,
+  format: ImageFormat,
+  { paper, targetKB }: ChosenSettings,
+): Plan['kind'] => {
+  if (paper === 'bw' && format === 'png') return 'bilevel';
+  if (item.facts.lossless) return 'graphic';
+  if (paper !== 'original' || item.kind === 'scan' || item.corners)
+    return 'page';
+  return targetKB && looksLikeScreenshot(item) ? 'graphic' : 'photo';
+};
+
 export const planPhoto = (
   item: SourceImage,
   action: JobAction,
-  settings: JobSettings,
+  settings: ChosenSettings,
+  framing = frameFor(item, settings),
 ): Plan => {
-  const { facts } = item;
   const cleaning = action === 'clean';
   const forPdf = settings.output === 'pdf';
-  const format = outputFormat(item, settings);
-  const frame = frameFor(item, settings);
-
-  // A PDF reader knows nothing of a JPEG's orientation.
-  const mayKeep =
-    !isEdited(item) &&
-    format === facts.format &&
-    sameSize(frame.size, item) &&
-    !(forPdf && facts.orientation !== 1);
-  const wouldLose =
-    facts.animated || isHuge(item) || (facts.lossless && format === 'webp');
-  const mustKeep = cleaning && (settings.keepPixels || wouldLose);
-
+  const planned = plannedFormat(item, settings);
+  const format = planned ?? 'png';
   return {
-    ...frame,
+    ...framing,
+    kind:
+      cleaning && settings.paper === 'original'
+        ? 'photo'
+        : kindOf(item, format, settings),
     format,
+    orJpeg: planned === null,
     quality: cleaning ? qualities.visuallyLossless : settings.quality,
     sizing: sizings[settings.resize],
-    original: !mayKeep ? 'never' : mustKeep ? 'always' : 'ifSmaller',
+    original: keepsOriginal(item, cleaning, settings, framing),
+    paper: settings.paper,
     enhance: settings.enhance,
     privacy: forPdf ? 'full' : settings.privacy,
-    wideGamut: facts.colour === 'profiled',
+    dpi: forPdf ? null : settings.dpi,
+    cleaning,
+    forPdf,
+    wideGamut:
+      item.facts.colour === 'profiled' && settings.paper === 'original',
   };
 };

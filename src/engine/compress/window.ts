@@ -1,9 +1,15 @@
+import type { ChosenSettings } from '../model/settings';
 import { kilobyte } from '../units';
 
 /** The sizes in bytes that count as on target. */
 export interface ByteWindow {
   min: number;
   max: number;
+}
+
+/** A result may end under `min` where more bytes add nothing, but never under `atLeast`. */
+export interface SizeLimit extends ByteWindow {
+  atLeast: number;
 }
 
 /**
@@ -15,8 +21,18 @@ export const windowUnder = (max: number): ByteWindow => ({
   max,
 });
 
-export const targetWindow = (targetKB: number): ByteWindow =>
-  windowUnder(targetKB * kilobyte);
+export const limitBetween = (atLeast: number, max: number): SizeLimit => ({
+  min: Math.max(atLeast, windowUnder(max).min),
+  max,
+  atLeast,
+});
+
+/** Null in Quality mode. */
+export const limitOf = ({
+  targetKB,
+  minKB,
+}: Pick<ChosenSettings, 'targetKB' | 'minKB'>): SizeLimit | null =>
+  targetKB ? limitBetween((minKB ?? 0) * 1024, targetKB * kilobyte) : null;
 
 export const isWithin = (bytes: number, { min, max }: ByteWindow): boolean =>
   bytes >= min && bytes <= max;

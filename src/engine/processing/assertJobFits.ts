@@ -18,7 +18,7 @@ const estimateImage = (
   const perPixel = plan.format === 'png' ? 2 : 0.05 + (quality / 100) ** 4 / 2;
   return Math.min(
     pixelCount(plan.size) * perPixel,
-    plan.original === 'ifSmaller' ? item.pictureBytes : Infinity,
+    plan.original === 'never' ? Infinity : item.pictureBytes,
     (settings.targetKB ?? Infinity) * kilobyte,
   );
 };

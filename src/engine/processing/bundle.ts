@@ -1,9 +1,10 @@
+import { limitOf } from '../compress/window';
+import type { SizeLimit } from '../compress/window';
 import { throwIfCancelled } from '../failure';
 import { buildPdf } from '../pdf';
 import type { NamedFile } from '../ports';
-import { kilobyte } from '../units';
 import { packZip } from '../zip';
-import { presentImages } from '../model/lookups';
+import { isReadable, presentImages } from '../model/lookups';
 import { jobFile } from '../model/paths';
 import type { JobRecord } from '../model/record';
 import type { JobContext } from './context';
@@ -12,6 +13,12 @@ const kinds = {
   zip: { name: 'photos.zip', mime: 'application/zip' },
   pdf: { name: 'document.pdf', mime: 'application/pdf' },
 };
+
+// How far past its minimum a padded PDF may end.
+const paddingSlack = 32;
+
+const wholeLimit = ({ settings }: JobRecord): SizeLimit | null =>
+  settings.targetScope === 'whole' ? limitOf(settings) : null;
 
 type Packing = Omit<JobContext, 'storedJob'>;
 
@@ -22,21 +29,29 @@ const pack = (
   path: string,
 ): Promise<number> => {
   const { privacy, pageSize, marginMm } = record.settings;
-  const parts = presentImages(record).map(({ uri, name, width, height }) => ({
-    path: uri,
-    name,
-    width: width ?? 0,
-    height: height ?? 0,
-  }));
+  const sources = record.items.filter(isReadable);
+  const parts = presentImages(record).map(
+    ({ uri, name, width, height, sourceId }) => ({
+      path: uri,
+      name,
+      takenAt: sources.find(({ id }) => id === sourceId)?.takenAt,
+      width: width ?? 0,
+      height: height ?? 0,
+    }),
+  );
   const options = {
-    privacy: privacy !== 'off',
     signal,
     onProgress: (fraction: number) => report('bundle', fraction),
   };
   report('bundle', 0);
   return kind === 'zip'
-    ? packZip(device.files, parts, path, options)
-    : buildPdf(device, parts, path, { ...options, pageSize, marginMm });
+    ? packZip(device.files, parts, path, { ...options, privacy })
+    : buildPdf(device, parts, path, {
+        ...options,
+        pageSize,
+        marginMm,
+        minBytes: wholeLimit(record)?.atLeast,
+      });
 };
 
 /** Turns the finished images into the job's one ZIP or PDF. */
@@ -46,13 +61,19 @@ export const makeBundle = async (
 ): Promise<void> => {
   const { device, storedJob, signal } = context;
   const { job, settings } = storedJob.record;
-  const { targetKB, targetScope, privacy } = settings;
+  const { privacy } = settings;
   const id = device.newId();
   const uri = jobFile(job.id, id, kind);
   const bytes = await pack(context, storedJob.record, kind, uri);
   if (signal.aborted) await device.files.remove(uri);
   throwIfCancelled(signal);
-  const hasTarget = targetKB && targetScope === 'whole';
+  const limit = wholeLimit(storedJob.record);
+  const padded =
+    kind === 'pdf'
+      ? bytes <= (limit?.atLeast ?? 0) + paddingSlack
+      : presentImages(storedJob.record).some(({ notes }) =>
+          notes.includes('padded'),
+        );
   const replaced = storedJob.record.bundle;
   await storedJob.update((record) => ({
     bundle: {
@@ -73,9 +94,9 @@ export const makeBundle = async (
       carried: [
         ...new Set(presentImages(record).flatMap(({ carried }) => carried)),
       ],
-      targetMet: hasTarget ? bytes <= targetKB * kilobyte : null,
+      targetMet: limit && bytes <= limit.max,
       savedTo: 'none',
-      notes: [],
+      notes: padded ? ['padded'] : [],
     },
   }));
   if (replaced) await device.files.remove(replaced.uri);

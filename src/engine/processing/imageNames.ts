@@ -1,28 +1,63 @@
-import { outputFormat } from '../compress/plan';
-import { nameOutputs } from '../names';
-import { isReadable } from '../model/lookups';
-import { extensionOf } from '../model/paths';
+import { plannedFormat } from '../compress/formats';
+import { imageOf, isReadable } from '../model/lookups';
 import type { OutputFile } from '../model/outputFile';
+import { extensionOf } from '../model/paths';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
+import { avoidTakenNames, nameOutputs } from '../names';
+import type { ImageFormat } from '../picture';
 
-export type ImageName = Pick<OutputFile, 'name' | 'renamed'>;
+type ImageName = Pick<OutputFile, 'name' | 'renamed'>;
 
-/** Settled before any work, so a retry gives the same names. */
-export const imageNames = ({
+/** By item id. Settled before any work, so they do not depend on which ends first. */
+export type PlannedNames = Map<string, ImageName>;
+
+export const plannedNames = ({
   job,
   items,
   settings,
-}: JobRecord): ((item: SourceImage) => ImageName) => {
+}: JobRecord): PlannedNames => {
   const readable = items.filter(isReadable);
   const names = nameOutputs(
     readable.map((item) => ({
       name: item.name ?? (item.kind === 'scan' ? 'scan' : null),
-      extension: extensionOf(outputFormat(item, settings)),
+      extension: extensionOf(plannedFormat(item, settings) ?? 'png'),
       position: item.order + 1,
+      takenAt: item.takenAt,
     })),
-    { pattern: job.namePattern, dropDates: settings.privacy === 'full' },
+    { pattern: job.namePattern, privacy: settings.privacy },
   );
-  return (item) =>
-    names[readable.findIndex(({ id }) => id === item.id)] as ImageName;
+  return new Map(
+    readable.map(({ id }, index) => [id, names[index] as ImageName]),
+  );
+};
+
+/** The names that the items have or will have: a result's own, which the user may have typed. */
+export const currentNames = (
+  { images }: JobRecord,
+  planned: PlannedNames,
+): PlannedNames =>
+  new Map([
+    ...planned,
+    ...images.map((image) => [image.sourceId ?? '', image] as const),
+  ]);
+
+/** The item's name with the extension of what it became, unlike every other. */
+export const nameFor = (
+  record: JobRecord,
+  planned: PlannedNames,
+  item: SourceImage,
+  format: ImageFormat,
+): ImageName => {
+  const names = currentNames(record, planned);
+  const own = names.get(item.id) as ImageName;
+  const wanted = own.name.replace(/[^.]*$/, extensionOf(format));
+  // A name that a result already has is safe from the plans of unfinished items.
+  if (imageOf(record, item)?.name === wanted) {
+    return { name: wanted, renamed: own.renamed };
+  }
+  names.delete(item.id);
+  const taken = [...names.values()].map(({ name }) => name);
+  const [name = wanted] = avoidTakenNames([wanted], taken);
+  return { name, renamed: own.renamed || name !== wanted };
 };

@@ -1,4 +1,4 @@
-import { targetWindow } from '../compress/window';
+import { limitOf } from '../compress/window';
 import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import {
   hasResult,
@@ -31,7 +31,6 @@ const pack = async (context: JobContext): Promise<void> => {
 
 const doWhatIsLeft = async (context: JobContext): Promise<void> => {
   const { record } = context.storedJob;
-  const { targetKB, targetScope } = record.settings;
   const left = unfinishedItems(record);
   if (record.job.action === 'ocr') {
     return forEachItem(context, left, 1, (item) => {
@@ -39,9 +38,10 @@ const doWhatIsLeft = async (context: JobContext): Promise<void> => {
       return readText(context, item);
     });
   }
-  const window = targetKB ? targetWindow(targetKB) : null;
-  if (window && targetScope === 'whole') await fitWhole(context, window);
-  else await makeImages(context, left, () => window);
+  const limit = limitOf(record.settings);
+  const together = record.settings.targetScope === 'whole';
+  if (limit && together) await fitWhole(context, limit);
+  else await makeImages(context, left, () => limit);
   await pack(context);
 };
 

@@ -1,25 +1,29 @@
-import type { CompressedImage } from '../compress/compressPhoto';
-import type { CompressRequest } from '../compress/plan';
+import { wholePicture } from '../crop/rects';
 import { Failure, throwIfCancelled } from '../failure';
-import { assertNothingPrivate } from '../metadata';
-import type { Files } from '../ports';
-import type { ImageName } from './imageNames';
+import { checkStored } from '../metadata';
 import { imageOf } from '../model/lookups';
-import { extensionOf, jobFile } from '../model/paths';
 import type { OutputFile } from '../model/outputFile';
+import { extensionOf, jobFile } from '../model/paths';
+import { sameSize } from '../picture';
+import type { Files } from '../ports';
+import type { RenderedImage } from '../render/renderImage';
+import type { RenderTask } from '../render/task';
 import { withItemError } from './context';
 import type { JobContext } from './context';
+import { nameFor } from './imageNames';
+import type { PlannedNames } from './imageNames';
 
 /** Writes a result, then judges what the storage really holds. */
 const writeImage = async (
   files: Files,
   path: string,
-  bytes: Uint8Array,
-  { privacy }: { privacy: boolean },
+  { plan: { privacy, dpi }, yieldToUi }: RenderTask,
+  { bytes, notes, original }: RenderedImage,
 ): Promise<void> => {
   await files.write(path, bytes);
   const stored = await files.read(path);
-  if (privacy) assertNothingPrivate(stored);
+  const padded = notes.includes('padded');
+  await checkStored(stored, { privacy, dpi, padded, original, yieldToUi });
   if (stored.length !== bytes.length) {
     throw new Failure('badOutput', 'The saved file came back changed.');
   }
@@ -28,40 +32,40 @@ const writeImage = async (
 /** Records a result only once its file has passed; otherwise the file is deleted. */
 export const storeImage = async (
   { device, storedJob, signal }: JobContext,
-  { item, plan, window }: CompressRequest,
-  { bytes, size, notes, carried }: CompressedImage,
-  name: ImageName,
+  task: RenderTask,
+  rendered: RenderedImage,
+  names: PlannedNames,
 ): Promise<void> => {
+  const { item, plan, limit } = task;
+  const { bytes, format, size, notes, carried } = rendered;
   const { job, settings } = storedJob.record;
   const id = device.newId();
-  const uri = jobFile(job.id, id, extensionOf(plan.format));
+  const uri = jobFile(job.id, id, extensionOf(format));
   try {
-    await writeImage(device.files, uri, bytes, {
-      privacy: plan.privacy !== 'off',
-    });
+    await writeImage(device.files, uri, task, rendered);
     throwIfCancelled(signal);
   } catch (error) {
     await device.files.remove(uri);
     throw error;
   }
 
-  const hasOwnTarget = window && settings.targetScope === 'each';
+  const hasOwnTarget = limit && settings.targetScope === 'each';
   const image: OutputFile = {
-    ...name,
+    ...nameFor(storedJob.record, names, item, format),
     id,
     jobId: job.id,
     sourceId: item.id,
     uri,
-    mime: `image/${plan.format}`,
+    mime: `image/${format}`,
     bytes: bytes.length,
     width: size.width,
     height: size.height,
     gone: false,
     outdated: false,
-    region: null,
+    region: sameSize(plan.region, wholePicture) ? null : plan.region,
     privacy: plan.privacy,
     carried,
-    targetMet: hasOwnTarget ? bytes.length <= window.max : null,
+    targetMet: hasOwnTarget ? bytes.length <= limit.max : null,
     savedTo: 'none',
     notes,
   };

@@ -1,10 +1,11 @@
+import { wholePicture } from '../crop/rects';
 import type { Picture } from '../model/sourceItem';
 import { orientSize, sameSize, scaleSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from './consume';
 import { decodeUpright } from './decodeUpright';
-import { rectInPixels, wholeRect } from './rects';
+import { rectInPixels } from './rectInPixels';
 
 export interface LoadOptions {
   /** The least share of its own size that the picture is needed at. */
@@ -37,7 +38,7 @@ export const loadPicture = async (
 
   // Turning comes last, when the picture is at its smallest.
   const turn = orientationOf[corners && !crop ? 0 : rotation];
-  const part = rectInPixels(crop ?? wholeRect, raster);
+  const part = rectInPixels(crop ?? wholePicture, raster);
   const wanted = size ? orientSize(size, turn) : orientSize(part, 1);
   if (!sameSize(part, raster) || !sameSize(wanted, raster)) {
     raster = await consume(raster, (whole) =>

@@ -7,7 +7,7 @@ import {
 } from 'fast-check';
 import { expect, test } from 'vitest';
 import { fitByAuto, fitBySteps } from '@/engine/compress/fitTarget';
-import { isWithin, targetWindow } from '@/engine/compress/window';
+import { isWithin, limitOf } from '@/engine/compress/window';
 import { boundSize, scaleSize } from '@/engine/picture';
 
 // Relative size by quality, in the shapes of different encoders.
@@ -36,7 +36,11 @@ const anyCurve = constantFrom(...Object.values(curves));
 const between = (min, max) => double({ min, max, noNaN: true });
 
 test('the window passes however a portal counts a KB', () => {
-  expect(targetWindow(100)).toEqual({ min: 92_160, max: 100_000 });
+  expect(limitOf({ targetKB: 100, minKB: 20 })).toEqual({
+    atLeast: 20_480,
+    min: 92_160,
+    max: 100_000,
+  });
 });
 
 test('at one size, lands in the window within 8 passes whenever a quality does', () =>
@@ -48,7 +52,7 @@ test('at one size, lands in the window within 8 passes whenever a quality does',
       async (curve, weight, targetKB) => {
         const target = {
           ...encoder(curve, weight),
-          window: targetWindow(targetKB),
+          window: limitOf({ targetKB }),
         };
         const { bytes } = await fitBySteps(target, picture, 0);
         const sizes = Array.from({ length: 86 }, (_, step) =>
@@ -74,7 +78,7 @@ test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth'
       between(0.8, 1),
       integer({ min: 10, max: 2000 }),
       async (curve, weight, power, targetKB) => {
-        const window = targetWindow(targetKB);
+        const window = limitOf({ targetKB });
         const target = { ...encoder(curve, weight, power), window };
         const steps = [0, 1, 2, 3, 4, 5].map((step) =>
           scaleSize(picture, 0.85 ** step),
@@ -99,7 +103,7 @@ test('Auto lands in the window at quality 50 or more, from any first guess', () 
       integer({ min: 10, max: 200 }),
       integer({ min: 100, max: 4000 }),
       async (curve, weight, power, targetKB, guessed) => {
-        const window = targetWindow(targetKB);
+        const window = limitOf({ targetKB });
         const target = { ...encoder(curve, weight, power), window };
         const guess = boundSize(picture, guessed);
         const best = await fitByAuto(target, {

@@ -1,0 +1,36 @@
+import { planPhoto } from '../compress/plan';
+import type { Need } from '../compress/shareBudget';
+import type { JobRecord } from '../model/record';
+import type { SourceImage } from '../model/sourceItem';
+import { longestSide } from '../picture';
+
+const smallestShare = 1000;
+// Short of 1, as detail is least missed where there is most of it.
+const weightPower = 0.8;
+
+/** The thumbnail's weight, had every picture the same short side. */
+const weightOf = (item: SourceImage): number => {
+  const elongation = longestSide(item) / Math.min(item.width, item.height);
+  return (item.probe.bytes * elongation ** 2) ** weightPower;
+};
+
+/** What a picture needs of a limit on the whole, before it has been tried. */
+export const firstNeed = (
+  item: SourceImage,
+  { job, settings }: JobRecord,
+): Need => {
+  const { original, privacy } = planPhoto(item, job.action, settings);
+  const asItIs = privacy === 'off' ? item.bytes : item.pictureBytes;
+  return {
+    weight: weightOf(item),
+    least: smallestShare,
+    most: original === 'ifFits' ? asItIs + smallestShare : Infinity,
+  };
+};
+
+/** A file that stays at this size, whatever the others get. */
+export const fixedNeed = (bytes: number): Need => ({
+  weight: 1,
+  least: bytes,
+  most: bytes,
+});

@@ -1,0 +1,27 @@
+import type { ByteWindow } from '../compress/window';
+import type { JobRecord } from '../model/record';
+import type { SourceImage } from '../model/sourceItem';
+import { pdfOverheadBytes } from '../pdf';
+import { zipOverheadBytes } from '../zip';
+import { currentNames, plannedNames } from './imageNames';
+
+// A PDF's overhead is known only as a bound, which is never further off than this.
+const leastOfPdfBound = 0.75;
+
+/** What the job's output weighs beyond these items' images. */
+export const wrappingBytes = (
+  record: JobRecord,
+  items: SourceImage[],
+): ByteWindow => {
+  const { output } = record.settings;
+  if (output === 'files') return { min: 0, max: 0 };
+  if (output === 'pdf') {
+    const max = pdfOverheadBytes(items.length);
+    return { min: Math.floor(max * leastOfPdfBound), max };
+  }
+  const names = currentNames(record, plannedNames(record));
+  const bytes = zipOverheadBytes(
+    items.map(({ id }) => names.get(id)?.name ?? ''),
+  );
+  return { min: bytes, max: bytes };
+};

@@ -1,0 +1,110 @@
+import { guessAutoSize } from '../compress/autoSize';
+import { isFailure } from '../failure';
+import { isTextTooSmall } from '../graphics';
+import { limits } from '../limits';
+import { boundSize, longestSide, pixelCount, sameSize } from '../picture';
+import type { Size } from '../picture';
+import type { Device, Raster } from '../ports';
+import { consume } from '../raster/consume';
+import { loadFramed } from './loadFramed';
+import { rightSize } from './rightSize';
+import { searchFor } from './searches';
+import type { Encoded, RenderTask } from './task';
+
+const longestWritable = { jpeg: 65_500, webp: 16_383, png: Infinity };
+// Room for Auto's first guess to have been too small.
+const autoHeadroom = 1.1;
+
+const withNote = (
+  encoded: Encoded,
+  note: Encoded['notes'][number],
+): Encoded => ({
+  ...encoded,
+  notes: [...encoded.notes, note],
+});
+
+const noteSmallText = async (
+  device: Device,
+  { plan, limit }: RenderTask,
+  raster: Raster,
+  encoded: Encoded,
+): Promise<Encoded> => {
+  const shrunkPage =
+    (plan.kind === 'page' || plan.kind === 'bilevel') &&
+    limit !== null &&
+    !sameSize(encoded.size, plan.size);
+  return shrunkPage && (await isTextTooSmall(device, raster, encoded.size))
+    ? withNote(encoded, 'textTooSmall')
+    : encoded;
+};
+
+/** Auto seldom needs all of a photo's pixels, and fewer decode faster. */
+const likelyNeeded = ({ item, plan, limit }: RenderTask, size: Size): Size => {
+  const guessable =
+    limit &&
+    plan.sizing === 'auto' &&
+    plan.format !== 'png' &&
+    plan.kind !== 'graphic' &&
+    item.pictureBytes >= limit.min;
+  if (!guessable) return size;
+  const guess = guessAutoSize(size, item.probe, plan.format, limit);
+  return boundSize(size, longestSide(guess) * autoHeadroom);
+};
+
+const encodeWithin = async (
+  device: Device,
+  task: RenderTask,
+  maxScale: number,
+): Promise<Encoded> => {
+  const { item, plan, limit } = task;
+  const decodable =
+    plan.sizing === 'fixed' ? Infinity : longestSide(item) * maxScale;
+  const size = boundSize(
+    plan.size,
+    Math.min(decodable, longestWritable[plan.format]),
+  );
+  const exact = !limit || plan.sizing === 'fixed' || plan.kind === 'graphic';
+
+  const encodeFrom = async (needed: Size): Promise<Encoded> => {
+    const raster = await loadFramed(device, task, {
+      size: needed,
+      exact,
+      maxScale,
+    });
+    const encoded = await consume(raster, async () => {
+      const found = await rightSize(
+        searchFor(device, task, raster, size),
+        task,
+      );
+      return noteSmallText(device, task, raster, found);
+    });
+    const ranOutOfPixels =
+      encoded.bytes.length < (limit?.min ?? 0) &&
+      !sameSize(needed, size) &&
+      longestSide(raster) < longestSide(size);
+    return ranOutOfPixels ? encodeFrom(size) : encoded;
+  };
+  const encoded = await encodeFrom(likelyNeeded(task, size));
+  const reduced = sameSize(encoded.size, size) && !sameSize(size, plan.size);
+  return reduced ? withNote(encoded, 'reduced') : encoded;
+};
+
+/** Notes `reduced` where memory or the format, not the user, capped the size. */
+export const reencode = async (
+  device: Device,
+  task: RenderTask,
+): Promise<Encoded> => {
+  const { facts } = task.item;
+  const maxScale = Math.min(
+    1,
+    Math.sqrt(limits.hugePixels / pixelCount(facts)),
+  );
+  try {
+    return await encodeWithin(device, task, maxScale);
+  } catch (error) {
+    // Its thumbnail decoded, and Android reports a lack of memory as corruption.
+    if (!isFailure(error, 'outOfMemory', 'corrupt')) throw error;
+    const afterFailure = Math.min(maxScale, limits.side / longestSide(facts));
+    return encodeWithin(device, task, afterFailure);
+  }
+};

@@ -1,0 +1,75 @@
+import { guessAutoSize } from '../compress/autoSize';
+import { fitByAuto, fitBySteps } from '../compress/fitTarget';
+import { passEncoder } from '../compress/passEncoder';
+import { qualities } from '../compress/qualities';
+import type { Encode, Pass } from '../compress/seek';
+import { compressGraphic } from '../graphics';
+import { boundSize, longestSide } from '../picture';
+import type { Size } from '../picture';
+import type { Device, Raster } from '../ports';
+import { bilevelEncoder } from './bilevelEncoder';
+import type { Goal, RenderTask, Search } from './task';
+
+const maxSteps = 5;
+// About 150 dpi down an A4 page.
+const firstBilevelSide = 1700;
+
+const fit = (
+  { item, plan }: RenderTask,
+  encode: Encode,
+  goal: Goal,
+  sizes: Record<'picture' | 'largest', Size>,
+): Promise<Pass> => {
+  const { picture } = sizes;
+  if ('quality' in goal) return encode(picture, goal.quality);
+  const { window, sizing } = goal;
+  const target = { window, encode, hasQuality: plan.format !== 'png' };
+  if (sizing !== 'auto') {
+    return fitBySteps(target, picture, sizing === 'steps' ? maxSteps : 0);
+  }
+  const guess =
+    plan.kind === 'bilevel'
+      ? boundSize(picture, firstBilevelSide)
+      : guessAutoSize(picture, item.probe, plan.format, window);
+  const autoQuality = plan.kind === 'page' ? qualities.autoForPages : undefined;
+  return fitByAuto({ ...target, autoQuality }, { ...sizes, guess });
+};
+
+/** The search that suits this kind of picture, over its loaded pixels. */
+export const searchFor = (
+  device: Device,
+  task: RenderTask,
+  raster: Raster,
+  size: Size,
+): Search => {
+  const { plan, onPass } = task;
+  const { kind, format, enhance } = plan;
+  if (kind === 'graphic') {
+    return (goal) =>
+      compressGraphic(device, raster, {
+        formats: plan.orJpeg ? [format, 'jpeg'] : [format],
+        window: null,
+        sizing: 'fixed',
+        quality: plan.quality,
+        ...goal,
+        enhance,
+        onPass,
+      });
+  }
+  return async (goal) => {
+    const encoder =
+      kind === 'bilevel'
+        ? bilevelEncoder(device, raster)
+        : passEncoder(device, raster, plan);
+    const encode: Encode = (...pass) => {
+      onPass();
+      return encoder.encode(...pass);
+    };
+    const largest = boundSize(size, longestSide(raster));
+    const { quality, ...pass } = await fit(task, encode, goal, {
+      picture: size,
+      largest,
+    }).finally(encoder.release);
+    return { ...pass, format, notes: [], ...(format !== 'png' && { quality }) };
+  };
+};
