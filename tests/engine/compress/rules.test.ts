@@ -79,9 +79,12 @@ describe('resize', () => {
   test.each([
     [{ resize: 'longest', longestPx: 600 }, [600, 450]],
     [{ resize: 'longest', longestPx: 5000 }, [1200, 900]],
-    [{ resize: 'exact', width: 300, height: 300 }, [300, 225]],
-    [{ resize: 'exact', width: 1600, height: 1600 }, [1600, 1200]],
-    [{ resize: 'exact', width: 1, height: 700, lockRatio: false }, [1, 700]],
+    [{ resize: 'exact', width: 300, height: 300, lockRatio: true }, [300, 225]],
+    [
+      { resize: 'exact', width: 1600, height: 1600, lockRatio: true },
+      [1600, 1200],
+    ],
+    [{ resize: 'exact', width: 1, height: 700 }, [1, 700]],
   ])('%j gives %j', async (settings, size) => {
     expect(await sizeOf((await runOne(photo, settings)).output)).toEqual(size);
   });
@@ -161,11 +164,11 @@ describe('large pictures', () => {
       .jpeg({ optimiseCoding: false })
       .toBuffer();
 
-  test('a huge one is decoded at 8000 px, but Clean only keeps it whole', async () => {
+  test('a huge one is bounded by its pixel count, but Clean only keeps it whole', async () => {
     const huge = await plain(22_000, 3000);
     const { image, device } = await runOne(huge, { quality: 60 });
-    expect(device.calls.decode).toEqual([{ width: 8000, height: 1091 }]);
-    expect(image).toMatchObject({ width: 8000, notes: ['reduced'] });
+    expect(device.calls.decode).toEqual([{ width: 21_664, height: 2954 }]);
+    expect(image).toMatchObject({ width: 21_664, notes: ['reduced'] });
     const cleaned = await runOne(huge, { action: 'clean' });
     expect(await sizeOf(cleaned.output)).toEqual([22_000, 3000]);
   });

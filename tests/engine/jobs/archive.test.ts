@@ -1,4 +1,4 @@
-import { array, assert, integer, property } from 'fast-check';
+import { array, assert, constant, integer, property, record } from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { shareBudget } from '@/engine/compress/shareBudget';
@@ -24,10 +24,11 @@ const expectInWindow = async ({ record, device }, targetKB) => {
 };
 
 test('shares never pass the budget, and leave little unused', () => {
-  const need = integer({ min: 1, max: 50_000 }).map((most) => ({
-    least: 0,
-    most,
-  }));
+  const need = record({
+    weight: integer({ min: 1, max: 5000 }),
+    least: constant(0),
+    most: integer({ min: 1, max: 50_000 }),
+  });
   assert(
     property(
       array(need, { minLength: 1 }),
@@ -36,7 +37,7 @@ test('shares never pass the budget, and leave little unused', () => {
         const total = (values) => values.reduce((a, b) => a + b);
         const shared = total(needs.map(shareBudget(budget, needs)));
         const usable = Math.min(budget, total(needs.map(({ most }) => most)));
-        return shared <= usable && shared > usable - needs.length;
+        return shared <= usable && shared >= usable - needs.length;
       },
     ),
   );
