@@ -2,7 +2,9 @@ import { deflateSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import {
   describeMetadata,
-  hasLocation,
+  hasSpareBytes,
+  leftBehind,
+  readCapture,
   keepOnlyPicture,
 } from '@/engine/metadata';
 import { imageFormats } from '@/engine/picture';
@@ -10,6 +12,8 @@ import { invented, taggedImage, withTags } from '../../support/taggedImages';
 import * as f from './fixtures';
 
 const place = '23.4567° S, 45.6789° E';
+
+const hasLocation = async (bytes) => (await readCapture(bytes)).hadGps;
 
 const linesOf = async (bytes) =>
   Object.fromEntries(
@@ -121,4 +125,94 @@ test('never calls a file empty that the check would refuse', async () => {
     f.pngChunk('prVt', f.secret),
   );
   expect(Object.keys(await linesOf(png))).toEqual(['other']);
+});
+
+test.each([
+  [
+    [
+      '-UserComment=Åse at 12 Invented Lane',
+      '-XPComment=привет',
+      '-XPAuthor=Åse',
+    ],
+    { author: 'Åse', caption: '“Åse at 12 Invented Lane”, “привет”' },
+  ],
+  [['-Comment=hello', '-IPTC:Keywords=a'], { caption: '“hello”, keywords' }],
+  [
+    ['-IPTC:Sub-location=12 Invented Lane', '-XMP:State=Nowhereshire'],
+    { location: '12 Invented Lane, Nowhereshire' },
+  ],
+  [
+    ['-GPSDateStamp=2021:03:04', '-GPSAltitude=120', '-LensSerialNumber=77'],
+    {
+      location: 'An altitude of 120 m',
+      camera: 'lens serial number 77',
+      date: '4 March 2021, by the GPS clock',
+    },
+  ],
+  [
+    ['-ModifyDate=2020:02:29 01:02:03'],
+    { date: 'Last changed 29 February 2020, 01:02' },
+  ],
+  [['-Make=A', '-DateTimeOriginal=2021:00:00 00:00:00'], { camera: 'A' }],
+  [['-Make=A', '-DateTimeOriginal=2021:02:30 10:00:00'], { camera: 'A' }],
+  [['-XMP:PersonInImage=Åse'], { caption: 'The names of people' }],
+])('names what %j really is', async (tags, lines) => {
+  expect(await linesOf(withTags(await f.plain('jpeg'), ...tags))).toEqual(
+    lines,
+  );
+});
+
+test('finds the thumbnail in content credentials', async () => {
+  const manifest = f.segment(0xeb, 'JP\0\0jumbc2pa.thumbnail.claim.jpeg');
+  expect(await linesOf(f.spliced(await f.plain('jpeg'), 2, manifest))).toEqual({
+    preview: 'A thumbnail',
+    other: 'Content credentials',
+  });
+});
+
+test('finds text after the last block', async () => {
+  const jpeg = await f.plain('jpeg');
+  const planted = f.spliced(jpeg, jpeg.length - 2, f.secret);
+  expect(await hasSpareBytes(jpeg, async () => {})).toBe(false);
+  expect(await hasSpareBytes(planted, async () => {})).toBe(true);
+});
+
+test.each([
+  [['-EXIF:CreateDate=2019:08:07 06:05:04'], '2019-08-07T06:05:04'],
+  [['-XMP:DateCreated=2019:08:07 06:05-09:00'], '2019-08-07T06:05:00'],
+  [['-XMP:DateCreated=1985:06:12'], '1985-06-12T00:00:00'],
+  [['-EXIF:DateTimeOriginal=2019:08:07 24:05:04'], '2019-08-07T00:05:04'],
+  [
+    [
+      '-EXIF:DateTimeOriginal=0000:00:00 00:00:00',
+      '-XMP:CreateDate=2019:08:07 06:05:04Z',
+    ],
+    '2019-08-07T06:05:04',
+  ],
+  [['-EXIF:ModifyDate=2019:08:07 06:05:04'], null],
+])('takes the capture time of %j', async (tags, takenAt) => {
+  const bytes = withTags(await f.plain('jpeg'), ...tags);
+  expect(await readCapture(bytes)).toEqual({ hadGps: false, takenAt });
+});
+
+test('calls removed only what the output does not tell', () => {
+  const lines = (values) =>
+    Object.entries(values).map(([kind, value]) => ({ kind, value }));
+  expect(
+    leftBehind(
+      lines({
+        location: `${place}, Nowhere`,
+        date: '7 August 2019',
+        caption: '“a, b”, keywords',
+        preview: 'A thumbnail',
+      }),
+      lines({
+        location: place,
+        date: '7 August 2019, 00:00',
+        caption: '“a, b”',
+      }),
+    ),
+  ).toEqual(
+    lines({ location: 'Nowhere', caption: 'Keywords', preview: 'A thumbnail' }),
+  );
 });

@@ -1,3 +1,5 @@
+import type { Extra } from './extras';
+
 /** What a file carries beside its picture, whatever its format. */
 export interface Blocks {
   /** Bare Exif blocks, the one that readers use first. */
@@ -6,19 +8,18 @@ export interface Blocks {
   iptc: Uint8Array[];
   /** PNG's plain text by its keyword. */
   text: Map<string, string>;
+  comments: Uint8Array[];
   extras: Extra[];
   /** What follows the picture's end. */
   trailer: Uint8Array;
 }
-
-export type Extra =
-  'thumbnail' | 'comment' | 'credentials' | 'editing' | 'unknown';
 
 export const blocksWith = (found: Partial<Blocks>): Blocks => ({
   exif: [],
   xmp: [],
   iptc: [],
   text: new Map(),
+  comments: [],
   extras: [],
   trailer: new Uint8Array(),
   ...found,

@@ -6,10 +6,32 @@ import type { Chunk } from '../png/chunks';
 import { readChunks } from '../png/chunks';
 import type { Blocks } from './blocks';
 import { blocksWith } from './blocks';
+import type { Extra } from './extras';
+import { credentialExtras, photoshopExtras } from './extras';
 
-const plainKeywords = ['Author', 'Copyright', 'Creation Time', 'Source'];
+const plainKeywords =
+  `author,comment,copyright,creation time,description,software,source,title,create-date,modify-date,date:create,date:modify`.split(
+    ',',
+  );
+
+const extraOf = ({ type, data }: Chunk): Extra[] => {
+  if (type === 'caBX') return credentialExtras(data);
+  if (type === 'pHYs') return ['density'];
+  if (type === 'paDd') return ['padding'];
+  // A small second letter marks a chunk as some program's own.
+  return /^.[a-z]/.test(type) && !/^(acTL|fcTL|fdAT)$/.test(type)
+    ? ['unknown']
+    : [];
+};
 
 const isText = ({ type }: Chunk): boolean => /^(tE|zT|iT)Xt$/.test(type);
+
+const keywordOf = ({ data }: Chunk): string =>
+  textAt(data, 0, 80).toLowerCase().split('\0')[0] ?? '';
+
+const isUnread = (chunk: Chunk): boolean =>
+  !plainKeywords.includes(keywordOf(chunk)) &&
+  !/^(xml:|raw profile type )/.test(keywordOf(chunk));
 
 const contentOf = ({ type, data }: Chunk): Uint8Array | null => {
   const rest = data.subarray(data.indexOf(0) + 1);
@@ -34,9 +56,7 @@ export const pngBlocks = (bytes: Uint8Array): Blocks => {
   const { chunks, trailer } = readChunks(bytes);
   const texts = chunks.filter(isText);
   const named = (keyword: string): Chunk | undefined =>
-    texts.find(
-      ({ data }) => textAt(data, 0, keyword.length + 1) === `${keyword}\0`,
-    );
+    texts.find((chunk) => keywordOf(chunk) === keyword.toLowerCase());
   const content = (keyword: string): Uint8Array[] => {
     const chunk = named(keyword);
     const found = chunk && contentOf(chunk);
@@ -56,14 +76,16 @@ export const pngBlocks = (bytes: Uint8Array): Blocks => {
   }
   for (const time of ofType('tIME')) text.set('tIME', timeOf(time));
 
+  const photoshop = [...raw('iptc'), ...raw('8bim')];
   return blocksWith({
     exif: [...ofType('eXIf'), ...raw('exif'), ...raw('APP1')].map(bareExif),
     xmp: [...content('XML:com.adobe.xmp'), ...raw('xmp')],
-    iptc: raw('iptc'),
+    iptc: photoshop,
     text,
     extras: [
-      ...(texts.length > 0 ? (['comment'] as const) : []),
-      ...ofType('caBX').map(() => 'credentials' as const),
+      ...(texts.some(isUnread) ? (['text'] as const) : []),
+      ...chunks.flatMap(extraOf),
+      ...photoshop.flatMap(photoshopExtras),
     ],
     trailer,
   });

@@ -6,6 +6,8 @@ import { formatOf } from '../sniff';
 import { readChunks } from '../webp/chunks';
 import type { Blocks } from './blocks';
 import { blocksWith } from './blocks';
+import type { Extra } from './extras';
+import { credentialExtras } from './extras';
 import { jpegBlocks, jpegHeaderBlocks } from './jpeg';
 import { pngBlocks } from './png';
 
@@ -16,7 +18,10 @@ const webpBlocks = (bytes: Uint8Array): Blocks => {
   return blocksWith({
     exif: ofType('EXIF').map(bareExif),
     xmp: ofType('XMP '),
-    extras: ofType('C2PA').map(() => 'credentials'),
+    extras: [
+      ...ofType('C2PA').flatMap(credentialExtras),
+      ...ofType('JUNK').map((): Extra => 'padding'),
+    ],
     trailer,
   });
 };
@@ -34,7 +39,10 @@ const heicBlocks = (bytes: Uint8Array): Blocks => {
       bareExif(item.subarray(4 + u32(item, 0))),
     ),
     xmp: ofType('mime'),
-    extras: findBox(links, 'thmb') ? ['thumbnail'] : [],
+    extras: [
+      ...(findBox(links, 'thmb') ? (['thumbnail'] as const) : []),
+      ...(findBox(links, 'auxl') ? (['layer'] as const) : []),
+    ],
     // A motion photo's video has a box of its own.
     trailer: findBox(splitBoxes(bytes), 'mpvd') ?? new Uint8Array(),
   });

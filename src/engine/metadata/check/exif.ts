@@ -21,7 +21,7 @@ const endDirectory = (exif: Cursor): void => {
  */
 export const checkExif = (
   block: Uint8Array,
-  { date }: { date: boolean } = { date: false },
+  { date }: { date: boolean },
 ): void => {
   const exif = new Cursor(block, exifFound);
   exif.literal('MM\0*\0\0\0\x08');

@@ -1,5 +1,5 @@
 import type { Exif, Field } from './tiff';
-import { readExif, types } from './tiff';
+import { readExif, tags, types } from './tiff';
 import { fieldSize, writeExif } from './write';
 
 /** The main directory's tags that stay true of a re-encoded picture. */
@@ -36,7 +36,6 @@ const stalePhotoTags = new Set([
   0xea1d, // OffsetSchema
 ]);
 
-const userComment = 0x9286;
 const longestBinaryValue = 128;
 /** For each of three directories, so that they fit JPEG's 64 KB segment. */
 const directoryBudget = 8000;
@@ -46,7 +45,7 @@ const isBlank = (text: Uint8Array): boolean =>
 
 const saysSomething = ({ tag, type, value }: Field): boolean => {
   if (value.length > directoryBudget) return false;
-  if (tag === userComment) return !isBlank(value.subarray(8));
+  if (tag === tags.userComment) return !isBlank(value.subarray(8));
   return type !== types.text || !isBlank(value);
 };
 
@@ -55,7 +54,7 @@ const isPhotoField = ({ tag, type, value }: Field): boolean =>
   tag >= 0x829a &&
   !stalePhotoTags.has(tag) &&
   (type === types.text ||
-    tag === userComment ||
+    tag === tags.userComment ||
     value.length <= longestBinaryValue);
 
 /** Each tag once, and the smallest first, so that date and place always fit. */

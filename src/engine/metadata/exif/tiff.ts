@@ -1,5 +1,5 @@
 import type { Orientation } from '../../picture';
-import { hasText, u16, u16le, u32, u32le } from '../bytes';
+import { hasText, isZero, u16, u16le, u32, u32le } from '../bytes';
 
 export interface Field {
   tag: number;
@@ -29,11 +29,15 @@ export const tags = {
   yResolution: 0x11b,
   resolutionUnit: 0x128,
   chromaPosition: 0x213,
+  exposureTime: 0x829a,
+  aperture: 0x829d,
   photo: 0x8769,
   gps: 0x8825,
   exifVersion: 0x9000,
   taken: 0x9003,
   components: 0x9101,
+  makerNote: 0x927c,
+  userComment: 0x9286,
   flashpixVersion: 0xa000,
   colourSpace: 0xa001,
   width: 0xa002,
@@ -48,6 +52,8 @@ export const types = {
   rational: 5,
   bytes: 7,
 } as const;
+
+const thumbnailLengths = [0x117, 0x202];
 
 const typeSizes = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 
@@ -98,8 +104,8 @@ export const readExif = (
     gps: directory(numberAt(tags.gps)),
     orientation:
       orientation >= 1 && orientation <= 8 ? (orientation as Orientation) : 1,
-    hasThumbnail: directory(second).some(({ tag }) =>
-      [0x111, 0x201].includes(tag),
+    hasThumbnail: directory(second).some(
+      ({ tag, value }) => thumbnailLengths.includes(tag) && !isZero(value),
     ),
   };
 };

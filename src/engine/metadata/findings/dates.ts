@@ -10,7 +10,7 @@ export interface Moment {
 }
 
 const stamp =
-  /^\s*(\d{4})(?:(\d\d)(\d\d)|\D ?(\d\d?)\D ?(\d\d?))(?:[ T:]+(\d\d?)\D?(\d\d)(?:[:.-]?(\d\d))?)?/;
+  /^\s*(\d{4})(?:(\d\d)(\d\d)|\D ?(\d\d?)\D ?(\d\d?))(?:[ T:]+(\d\d?)\D?(\d\d)(?:(?:[:.]|(?<!:\d\d)-)?(\d\d))?)?/;
 
 // Nothing was photographed before, and unset clocks write year 0 or 1.
 const firstYear = 1826;

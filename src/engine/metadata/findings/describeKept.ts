@@ -1,17 +1,33 @@
+import { headerBlocks } from '../blocks/read';
 import { inspectImage } from '../inspectImage';
 import { jpegProfile } from '../jpeg/inspect';
 import { readJpeg } from '../jpeg/read';
+import type { Finding } from './describeMetadata';
+import { findingsIn } from './describeMetadata';
 
-export type Kept = 'profile' | 'orientation' | 'animation';
+export type KeptPart =
+  'profile' | 'orientation' | 'animation' | 'density' | 'padding';
 
-/** What a clean file still holds beside its pixels. */
-export const describeKept = (bytes: Uint8Array): Kept[] => {
+export interface Kept {
+  parts: KeptPart[];
+  /** What its Exif tells. */
+  carried: Finding[];
+}
+
+/** What a saved file holds beside its pixels. */
+export const describeKept = async (bytes: Uint8Array): Promise<Kept> => {
   const { colour, orientation, animated } = inspectImage(bytes);
-  const profiled =
-    colour === 'cmyk' ? jpegProfile(readJpeg(bytes)) : colour === 'profiled';
-  const kept: Kept[] = [];
-  if (profiled) kept.push('profile');
-  if (orientation !== 1) kept.push('orientation');
-  if (animated) kept.push('animation');
-  return kept;
+  const blocks = headerBlocks(bytes);
+  const holds: Record<KeptPart, unknown> = {
+    profile:
+      colour === 'cmyk' ? jpegProfile(readJpeg(bytes)) : colour === 'profiled',
+    orientation: orientation !== 1,
+    animation: animated,
+    density: blocks.extras.includes('density'),
+    padding: blocks.extras.includes('padding'),
+  };
+  return {
+    parts: (Object.keys(holds) as KeptPart[]).filter((part) => holds[part]),
+    carried: await findingsIn(blocks),
+  };
 };

@@ -9,7 +9,7 @@ import { markers, writeSegment } from '../jpeg/segments';
 export type Tags = Record<string, unknown>;
 
 // A file has one block, or two when an editor has added its own.
-const mostBlocks = 4;
+export const mostBlocks = 4;
 
 /** exifr opens neither WebP nor PNG, so it is given the block in a JPEG's shell. */
 const parse = async (block: Uint8Array): Promise<Tags> => {

@@ -1,31 +1,23 @@
-import { bufferOf, u16 } from '../bytes';
+import { u16 } from '../bytes';
+import { find } from '../blocks/search';
+import { storedText } from './fieldText';
 
-export const datasets = {
-  date: 55,
-  author: 80,
-  city: 90,
-  country: 101,
-  copyright: 116,
-} as const;
+const valueIn = (block: Uint8Array, dataset: number): string | undefined => {
+  // Photoshop wraps the records in its resource 0x0404.
+  const resource = find(block, '8BIM\x04\x04');
+  let at = block.indexOf(0x1c, resource < 0 ? 0 : resource + 12);
+  for (; block[at] === 0x1c; at += 5 + u16(block, at + 3)) {
+    if (block[at + 1] === 2 && block[at + 2] === dataset)
+      return storedText(block.subarray(at + 5, at + 5 + u16(block, at + 3)));
+  }
+  return undefined;
+};
 
 export const iptcValue = (
   blocks: Uint8Array[],
   dataset: number,
-): string | undefined => {
-  const [block] = blocks;
-  if (!block) return undefined;
-  const buffer = bufferOf(block);
-  // Photoshop wraps the records in its resource 0x0404.
-  const resource = buffer.indexOf('8BIM\x04\x04', 0, 'latin1');
-  let at = block.indexOf(0x1c, resource < 0 ? 0 : resource + 12);
-  for (; block[at] === 0x1c; at += 5 + u16(block, at + 3)) {
-    if (block[at + 1] === 2 && block[at + 2] === dataset) {
-      const value = buffer.subarray(at + 5, at + 5 + u16(block, at + 3));
-      const text = bufferOf(value).toString('utf8');
-      return text.includes('\ufffd')
-        ? bufferOf(value).toString('latin1')
-        : text;
-    }
-  }
-  return undefined;
-};
+): string | undefined =>
+  blocks
+    .slice(0, 4)
+    .map((block) => valueIn(block, dataset))
+    .find(Boolean);

@@ -1,7 +1,5 @@
-import { headerBlocks } from '../blocks/read';
 import type { Tags } from './exifTags';
-import { exifTags } from './exifTags';
-import { xmpText, xmpValue } from './xmp';
+import { xmpValue } from './xmp';
 
 export interface Position {
   latitude: number;
@@ -19,7 +17,9 @@ const degrees = (text = ''): number => {
 
 // A picker that hides the location, or a camera with no fix, leaves zeros.
 const isReal = ({ latitude, longitude }: Position): boolean =>
-  Number.isFinite(latitude + longitude) && (latitude !== 0 || longitude !== 0);
+  Math.abs(latitude) <= 90 &&
+  Math.abs(longitude) <= 180 &&
+  (latitude !== 0 || longitude !== 0);
 
 export const positionIn = (exif: Tags[], xmp: string): Position | undefined =>
   [
@@ -33,13 +33,3 @@ export const positionIn = (exif: Tags[], xmp: string): Position | undefined =>
       longitude: degrees(xmpValue(xmp, 'GPSLongt?itude')),
     },
   ].find(isReal);
-
-/** False also for a file that cannot be read, so it never proves "none". */
-export const hasLocation = async (bytes: Uint8Array): Promise<boolean> => {
-  try {
-    const { exif, xmp } = headerBlocks(bytes);
-    return positionIn(await exifTags(exif), xmpText(xmp)) !== undefined;
-  } catch {
-    return false;
-  }
-};

@@ -1,15 +1,6 @@
-import { hasText, textAt } from '../bytes';
+import { find, holdsJpeg } from '../blocks/search';
+import { textAt } from '../bytes';
 import type { Position } from './position';
-
-// Buffer's own search is a loop in JavaScript on a phone; this one skips natively.
-const find = (bytes: Uint8Array, text: string): number => {
-  const [first, second] = [text.charCodeAt(0), text.charCodeAt(1)];
-  let at = bytes.indexOf(first);
-  while (at >= 0 && !(bytes[at + 1] === second && hasText(bytes, text, at))) {
-    at = bytes.indexOf(first, at + 1);
-  }
-  return at;
-};
 
 /** Phones write where a video was taken as ISO 6709 text. */
 const videoPosition = (video: Uint8Array): Position | undefined => {
@@ -31,7 +22,7 @@ export const readTrailer = (bytes: Uint8Array): Trailer => {
   const hasVideo = video >= 0;
   const before = hasVideo ? bytes.subarray(0, video) : bytes;
   return {
-    hasPicture: find(before, '\xff\xd8\xff') >= 0,
+    hasPicture: holdsJpeg(before),
     hasVideo,
     position: hasVideo ? videoPosition(bytes.subarray(video)) : undefined,
   };

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { Moment } from './dates';
 import type { Position } from './position';
 
 const longestValue = 120;
@@ -37,13 +38,5 @@ export const cameraWords = (make = '', model = ''): string => {
     : `${make} ${model}`.trim();
 };
 
-/** The clock's own reading, with no shift to this device's time zone. */
-export const dateWords = (stamp: string | undefined): string | undefined => {
-  const parts = /^(\d{4})\D?(\d\d)\D?(\d\d)(?:\D(\d\d:\d\d))?/.exec(
-    stamp ?? '',
-  );
-  if (!parts) return stamp && /[1-9]/.test(stamp) ? stamp : undefined;
-  const [, year, month, day, time] = parts;
-  if (Number(year) === 0) return undefined;
-  return listed(dayjs(`${year}-${month}-${day}`).format('D MMMM YYYY'), time);
-};
+export const dateWords = ({ day, time }: Moment): string =>
+  listed(dayjs(day).format('D MMMM YYYY'), time?.slice(0, 5));
