@@ -1,38 +1,32 @@
-import { fitByAuto, fitBySteps } from '../compress/fitTarget';
-import { passEncoder } from '../compress/passEncoder';
-import type { Encode } from '../compress/seek';
-import { scaleSize } from '../picture';
 import type { Device, Raster } from '../ports';
-import { indexedPng } from './indexedPng';
-import type { CompressedGraphic, GraphicTask } from './task';
+import { fitLossy } from './fitLossy';
+import { withInspection } from './inspection';
+import { isTooSmallAt } from './legibility';
+import { meetQuality } from './meetQuality';
+import { meetTarget } from './meetTarget';
+import type { CompressedGraphic, Graphic, GraphicTask } from './task';
 
-export const compressGraphic = async (
+const bestOf = async (graphic: Graphic): Promise<CompressedGraphic> => {
+  const { formats, window } = graphic.task;
+  const lossy = formats.find((format) => format !== 'png');
+  if (lossy && !formats.includes('png')) {
+    return { ...(await fitLossy(graphic, lossy)), notes: [] };
+  }
+  return window
+    ? meetTarget(graphic, window, lossy)
+    : meetQuality(graphic, lossy);
+};
+
+/** Compresses what may be a screenshot or a drawing, and copes with a photo. */
+export const compressGraphic = (
   device: Device,
   raster: Raster,
   task: GraphicTask,
-): Promise<CompressedGraphic> => {
-  const { formats, window, sizing, enhance } = task;
-  const size = scaleSize(raster, 1);
-  if (formats.includes('png')) {
-    const bytes = indexedPng(
-      await device.pixelWorker.apply(raster, 'indexColours', 128),
-      await device.pixelWorker.profileChunks(raster),
-    );
-    if (!window || bytes.length <= window.max) {
-      return { bytes, size, format: 'png', notes: ['fewColours'] };
-    }
-  }
-  const format = formats.find((each) => each !== 'png') ?? 'png';
-  const plan = { format, enhance, crop: false } as const;
-  const encoder = passEncoder(device, raster, plan);
-  const encode: Encode = (...pass) => (task.onPass(), encoder.encode(...pass));
-  const target = window && { window, encode, hasQuality: format !== 'png' };
-  const pass = await (
-    !target
-      ? encode(size, task.quality)
-      : sizing === 'auto'
-        ? fitByAuto(target, { guess: size, largest: size, picture: size })
-        : fitBySteps(target, size, sizing === 'steps' ? 5 : 0)
-  ).finally(encoder.release);
-  return { ...pass, format, notes: formats.length > 1 ? ['pngToJpeg'] : [] };
-};
+): Promise<CompressedGraphic> =>
+  withInspection(device, raster, async (inspection) => {
+    const best = await bestOf({ device, raster, task, inspection });
+    const scale = best.size.height / raster.height;
+    return (await isTooSmallAt(inspection, scale))
+      ? { ...best, notes: [...best.notes, 'textTooSmall'] }
+      : best;
+  });

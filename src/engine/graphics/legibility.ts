@@ -1,32 +1,31 @@
-import { scaleSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
-import { consume } from '../raster/consume';
-import type { TextMeasure } from './text/measureText';
+import { withInspection, type Inspection } from './inspection';
 
-const measuredShortSide = 1300;
-const leastLineHeight = 7;
+// Below this, Tesseract misses more than one word in ten, and people squint.
+const leastLineHeight = 6.5;
+// Text that has barely shrunk is as readable as it came.
+const harmlessScale = 0.8;
+// A photo's fences and windows can pass for a few lines of text.
+const leastTextShare = 0.25;
 
-/** The raster's text, measured on a smaller copy where it is large. */
-export const textIn = async (
-  { codec, pixelWorker }: Device,
-  raster: Raster,
-): Promise<TextMeasure> => {
-  const measure = (pixels: Raster): Promise<TextMeasure> =>
-    pixelWorker.apply(pixels, 'measureText', undefined);
-  const scale = measuredShortSide / Math.min(raster.width, raster.height);
-  if (scale > 0.8) return measure(raster);
-  const small = await codec.resize(raster, scaleSize(raster, scale));
-  const { lineHeight, share } = await consume(small, measure);
-  return { lineHeight: lineHeight / scale, share };
-};
+export const hasText = async (inspection: Inspection): Promise<boolean> =>
+  (await inspection.text()).share >= leastTextShare;
 
-export const isTextTooSmall = async (
+export const isTooSmallAt = async (
+  inspection: Inspection,
+  scale: number,
+): Promise<boolean> =>
+  scale < harmlessScale &&
+  (await hasText(inspection)) &&
+  (await inspection.text()).lineHeight * scale < leastLineHeight;
+
+/** Whether the raster holds text that cannot be read at this size. */
+export const isTextTooSmall = (
   device: Device,
   raster: Raster,
   size: Size,
-): Promise<boolean> => {
-  const { lineHeight } = await textIn(device, raster);
-  const scale = size.height / raster.height;
-  return lineHeight > 0 && scale < 1 && lineHeight * scale < leastLineHeight;
-};
+): Promise<boolean> =>
+  withInspection(device, raster, (inspection) =>
+    isTooSmallAt(inspection, size.height / raster.height),
+  );

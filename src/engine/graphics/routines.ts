@@ -1,11 +1,13 @@
 'worklet';
 
 import { indexColours } from './palette/indexColours';
+import { surveyPalettes } from './palette/surveyPalettes';
 import type { Pixels } from './pixels';
 import { measureText } from './text/measureText';
 
 interface Routines {
   indexColours: typeof indexColours;
+  surveyPalettes: typeof surveyPalettes;
   measureText: typeof measureText;
 }
 
@@ -22,7 +24,7 @@ const byName: {
     pixels: Pixels,
     request: RoutineRequest<Name>,
   ) => RoutineResult<Name>;
-} = { indexColours, measureText };
+} = { indexColours, surveyPalettes, measureText };
 
 export const applyRoutine = <Name extends RoutineName>(
   pixels: Pixels,

@@ -1,6 +1,8 @@
 import type { ByteWindow } from '../compress/window';
 import type { OutputNote } from '../model/outputFile';
 import type { ImageFormat, Size } from '../picture';
+import type { Device, Raster } from '../ports';
+import type { Inspection } from './inspection';
 
 export interface GraphicTask {
   /** PNG, one lossy format, or both to choose from. */
@@ -22,3 +24,15 @@ export interface CompressedGraphic {
   quality?: number;
   notes: OutputNote[];
 }
+
+/** One picture on its way through `compressGraphic`. */
+export interface Graphic {
+  device: Device;
+  raster: Raster;
+  task: GraphicTask;
+  inspection: Inspection;
+}
+
+export const shrinkSteps = 5;
+
+export const leastScales = { auto: 0, steps: 0.85 ** shrinkSteps, fixed: 1 };

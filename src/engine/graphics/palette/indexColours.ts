@@ -15,8 +15,10 @@ export interface IndexedPicture extends Size {
   palette: number[][];
   /** The rows, deflated. */
   data: Uint8Array;
-  /** The mean squared distance of a pixel from its colour; 0 if none changed. */
+  /** The mean squared distance of a pixel from its colour, edges counting less. */
   error: number;
+  /** Every pixel has its own colour. */
+  lossless: boolean;
 }
 
 export const indexColours = (
@@ -37,5 +39,6 @@ export const indexColours = (
     palette: palette.colours.map(rgbaOf),
     data: deflateRows(rows, stride),
     error: palette.error / (width * height),
+    lossless: runs.exact && palette.colours.length === shades.length,
   };
 };

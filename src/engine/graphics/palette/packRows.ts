@@ -11,23 +11,24 @@ export interface PackedRows {
 }
 
 export const packRows = (
-  { width, height, ids, lengths }: Runs,
+  { width, runs, rowStarts }: Runs,
   { colours, places }: Palette,
 ): PackedRows => {
   const depth = [1, 2, 4].find((bits) => colours.length <= 1 << bits) ?? 8;
   const perByte = 8 / depth;
   const repeated = 255 / ((1 << depth) - 1);
   const stride = 1 + Math.ceil(width / perByte);
-  const rows = new Uint8Array(stride * height);
+  const rows = new Uint8Array(stride * rowStarts.length);
 
-  for (let y = 0, run = 0; y < height; y++) {
+  for (let y = 0; y < rowStarts.length; y++) {
     let at = y * stride + 1;
     let byte = 0;
     let filled = 0;
     let place = 0;
-    for (let x = 0; x < width; run++) {
-      let left = lengths[run] ?? 0;
-      place = places[ids[run] ?? 0] ?? 0;
+    for (let x = 0, next = rowStarts[y] ?? 0; x < width; next++) {
+      const run = runs[next] ?? 0;
+      let left = run & 255;
+      place = places[run >> 8] ?? 0;
       x += left;
       while (left > 0) {
         if (filled === 0 && left >= 8 * perByte) {

@@ -13,8 +13,8 @@ export interface Shade {
   weight: number;
 }
 
-const blueScale = 0.45;
-const redScale = 0.6;
+const blueScale = 0.4;
+const redScale = 0.55;
 
 /** From a pixel as a little-endian word, which has red in its lowest byte. */
 export const shadeOf = (pixel: number, weight: number): Shade => {

@@ -1,0 +1,74 @@
+'worklet';
+
+import { deflateRows } from '../deflate/deflateRows';
+import type { Pixels } from '../pixels';
+import { packRows } from './packRows';
+import { readRuns, type Runs } from './readRuns';
+import { settlePalette } from './settlePalette';
+import { splitShades } from './splitShades';
+
+/** What a palette of this many colours is expected to give. */
+export interface Forecast {
+  colours: number;
+  bytes: number;
+  /** As in `IndexedPicture`. */
+  error: number;
+}
+
+export interface PaletteSurvey {
+  /** From the fewest colours up. */
+  forecasts: Forecast[];
+  /** As in `Runs`. */
+  detail: number;
+}
+
+const paletteSizes = [2, 3, 4, 6, 8, 16, 48, 256];
+const bandRows = 20;
+const sampledRuns = 60_000;
+// A blank row costs about as much as this many more runs.
+const rowCost = 4;
+
+/**
+ * Bands of rows, tall enough to repeat as the whole does, and closer together
+ * where the picture is busy. `share` is the part of the whole cost that they bear.
+ */
+const sampleOf = (picture: Runs): { sample: Runs; share: number } => {
+  const { rowStarts, runs, height } = picture;
+  const costBefore = (y: number): number =>
+    (rowStarts[y] ?? runs.length) + y * rowCost;
+  const whole = costBefore(height);
+  const wanted = Math.max(sampledRuns / whole, (8 * bandRows) / height);
+  const starts: number[] = [];
+  let cost = 0;
+  for (let y = 0; y < height; y += bandRows) {
+    const end = Math.min(height, y + bandRows);
+    if (cost > costBefore(end) * wanted) continue;
+    cost += costBefore(end) - costBefore(y);
+    starts.push(...rowStarts.subarray(y, end));
+  }
+  return {
+    sample: { ...picture, rowStarts: Int32Array.from(starts) },
+    share: cost / whole,
+  };
+};
+
+/** Errors are taken from the whole picture, and sizes from a sample of it. */
+export const surveyPalettes = (pixels: Pixels): PaletteSurvey => {
+  const picture = readRuns(pixels);
+  const { shades, width, height, detail } = picture;
+  const { sample, share } = sampleOf(picture);
+  const stages = splitShades(shades, 256);
+  const sizes = paletteSizes.filter((size) => size < stages.length);
+  const forecasts = sizes.concat(stages.length).map((colours) => {
+    const rounds = colours > 16 ? 0 : 1;
+    const palette = settlePalette(shades, stages[colours - 1] ?? [], rounds);
+    const { rows, stride } = packRows(sample, palette);
+    const { length } = deflateRows(rows, stride);
+    return {
+      colours,
+      bytes: length / share,
+      error: palette.error / (width * height),
+    };
+  });
+  return { forecasts, detail };
+};
