@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { App } from './pages/app';
+import { Editor } from './pages/editor';
 import { Scanner } from './pages/scanner';
 
 const tiles = {
@@ -54,6 +55,15 @@ const placesOf = (files: string[], selected) => {
   return files.map((file) =>
     selected[next]?.source === path.basename(file) ? next++ : -1,
   );
+};
+
+/** Before the settings, so the crop is free; an exact size then takes its largest centred part. */
+const edit = async (app: App, edits, places: number[]) => {
+  for (const [index, wanted] of edits.entries()) {
+    if (!wanted || !(places[index] >= 0)) continue;
+    await app.selection.edit(places[index]);
+    await new Editor(app.page).apply(wanted);
+  }
 };
 
 /** With nothing readable there is no job, and Selection says why. */
@@ -130,6 +140,7 @@ export const doJob = async (app: App, job) => {
   const skipped = files
     .filter((_, index) => places[index] < 0)
     .map((file) => path.basename(file));
+  await edit(app, job.edits ?? [], places);
   const { rows, ...outcome } = await finish(app, job, selected);
   const items = selected.map(({ source, ...seen }, order) => ({
     source,

@@ -1,10 +1,10 @@
 import { assert, integer, property, string } from 'fast-check';
 import { expect, test } from 'vitest';
 import { numberRules } from '@/engine/model/settings';
-import { readTypedNumber } from '@/engine/typedNumber';
+import { readTypedNumber, splitTypedSize } from '@/engine/typedNumber';
 import { formatBytes } from '@/engine/units';
 
-const { targetKB, side } = numberRules;
+const { targetKB, minKB, side, sideMm } = numberRules;
 
 test.each([
   [' 100 ', 100],
@@ -21,6 +21,14 @@ test.each([
   ['0100', 100],
   ['１００', 100],
   ['٢٥٠', 250],
+  ['১০০', 100],
+  ['๑๐๐', 100],
+  ['١٫٥ MB', 1500],
+  ['100 KiB', 100],
+  ['100 Ko', 100],
+  ['2 Mo', 2000],
+  ['100 КБ', 100],
+  ['\u200f100\u200e KB\u202c', 100],
 ])('reads %j as %i KB', (typed, value) => {
   expect(readTypedNumber(typed, targetKB)).toBe(value);
 });
@@ -39,10 +47,40 @@ test.each([
   expect(readTypedNumber(typed, targetKB)).toBe(message);
 });
 
-test('reads any number in range as English, German and French write it', () => {
+test('counts a minimum in MB at 1,024', () => {
+  const read = (typed) => readTypedNumber(typed, minKB);
+  expect(['1 MB', '0.1 MB', '20 KiB'].map(read)).toEqual([1024, 103, 20]);
+});
+
+test('reads a length with decimals, and in cm or inches', () => {
+  const read = (typed) => readTypedNumber(typed, sideMm);
+  expect(['50.8', '50,800', '3,5 cm', '2 in'].map(read)).toEqual([
+    50.8, 50.8, 35, 50.8,
+  ]);
+});
+
+test.each([
+  ['200x230', { width: '200', height: '230' }],
+  ['٢٠٠ × ٢٣٠', { width: '200', height: '230' }],
+  ['200px X 230px', { width: '200px', height: '230px', unit: 'px' }],
+  ['3.5*4.5 cm', { width: '3.5 cm', height: '4.5 cm', unit: 'mm' }],
+  ['200 px', null],
+  ['200x', null],
+])('splits %j into its sides', (typed, size) => {
+  expect(splitTypedSize(typed)).toEqual(size);
+});
+
+test('reads any number in range as people in six countries write it', () => {
   assert(
     property(integer(side), (value) => {
-      for (const locale of ['en-US', 'de-DE', 'fr-FR']) {
+      for (const locale of [
+        'en-US',
+        'de-DE',
+        'fr-FR',
+        'ar-EG',
+        'fa-IR',
+        'bn-BD',
+      ]) {
         expect(readTypedNumber(value.toLocaleString(locale), side)).toBe(value);
       }
     }),

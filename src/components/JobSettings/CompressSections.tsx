@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isReadable } from '@/engine/model/lookups';
+import { FramedPreview } from '../Editor/FramedPreview';
 import { Section } from '../Section';
 import { FormatSection } from './FormatSection';
 import { FormSwitch } from './formParts';
@@ -9,6 +11,7 @@ import { PageSection } from './PageSection';
 import { PaperSection } from './PaperSection';
 import { PresetRow } from './PresetRow';
 import { PrivacySection } from './PrivacySection';
+import { ResetButton } from './ResetButton';
 import { ResizeSection } from './ResizeSection';
 import { SizeSection } from './SizeSection';
 import { SourceWarnings } from './SourceWarnings';
@@ -17,12 +20,15 @@ import { useJobSettings } from './useSettingsForm';
 /** For Compress and Images to PDF. The common choices come first. */
 export const CompressSections = (): ReactNode => {
   const { draft, settings } = useJobSettings();
+  const first = draft.items.find(isReadable);
   const pdfAction = draft.action === 'pdf';
   const forPdf = settings.output === 'pdf';
   return (
     <>
+      <ResetButton />
       <View style={styles.top}>
         <PresetRow />
+        {first && <FramedPreview item={first} settings={settings} />}
       </View>
       <SizeSection />
       {pdfAction ? <PageSection /> : <ResizeSection />}

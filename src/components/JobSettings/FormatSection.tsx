@@ -7,7 +7,7 @@ import { formatNames, optionsOf } from './settingsWords';
 import { useJobSettings } from './useSettingsForm';
 
 export const FormatSection = (): ReactNode => {
-  const { format } = useJobSettings().fields;
+  const { format, paper } = useJobSettings().fields;
   const options = optionsOf(formatNames).filter(
     ([option]) => option !== 'webp' || device.codec.encodesWebp,
   );
@@ -16,8 +16,8 @@ export const FormatSection = (): ReactNode => {
       <FormPills name="format" label="Format" options={options} />
       {format === 'auto' && (
         <Hint>
-          Picks the format that suits each picture, and never loses
-          transparency.
+          Picks the format that suits each picture
+          {paper === 'original' && ', and keeps transparency'}.
         </Hint>
       )}
       {format === 'keep' && <ConvertOffer />}

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { withOutput } from '@/engine/model/settingsForm';
+import { limitWords } from '@/helpers/verdictWords';
 import { Section } from '../Section';
 import { FormPills, Hint } from './formParts';
-import {
-  kilobytesOf,
-  optionsOf,
-  outputNames,
-  scopeNames,
-} from './settingsWords';
+import { optionsOf, outputNames, scopeNames } from './settingsWords';
 import { useJobSettings } from './useSettingsForm';
 
 export const OutputSection = (): ReactNode => {
@@ -22,9 +18,9 @@ export const OutputSection = (): ReactNode => {
         onChange={(to) => change(withOutput(draft, to))}
       />
       {/* The limit can follow the output, and is out of sight from here. */}
-      {targetKB && (
+      {targetKB !== null && output !== 'files' && (
         <Hint>
-          {scopeNames(output)[targetScope]}: at most {kilobytesOf(targetKB)}.
+          {scopeNames(output)[targetScope]}: at most {limitWords(targetKB)}.
         </Hint>
       )}
     </Section>

@@ -44,7 +44,7 @@ export const PresetRow = (): ReactNode => {
             chosen={preset === chosen}
             onPress={() => {
               setTapped(preset.id);
-              replace(withPreset(draft, preset));
+              replace(withPreset(draft, preset.fields));
             }}
           />
         ))}

@@ -1,27 +1,27 @@
 import type { ReactNode } from 'react';
 import { commonLimitsKB } from '@/engine/model/defaultFields';
 import { qualityRange } from '@/engine/model/settings';
-import { limitFields } from '@/engine/model/settingsFields';
+import { limitFieldsOf } from '@/engine/model/settingsFields';
+import { limitWords } from '@/helpers/verdictWords';
 import { Section } from '../Section';
 import { SliderRow } from '../SliderRow';
 import { Columns } from './Columns';
 import { FormNumber } from './FormNumber';
 import { FormPills } from './formParts';
-import { kilobytesOf, optionsOf, scopeNames } from './settingsWords';
+import { optionsOf, scopeNames } from './settingsWords';
 import { SideScroll } from './SideScroll';
 import { useJobSettings } from './useSettingsForm';
 
 const LimitFields = (): ReactNode => {
   const { fields, draft } = useJobSettings();
   const { output, targetScope } = fields;
-  const { most, least } = limitFields[targetScope];
+  const { most, least } = limitFieldsOf(fields);
   const scopes = scopeNames(output);
-  const whole = output === 'pdf' ? 'pdf' : 'together';
-  const limits = commonLimitsKB[targetScope === 'each' ? 'each' : whole];
+
   const oneFile = draft.items.length === 1 && output === 'files';
   return (
     <>
-      <Columns key={targetScope} shares={[3, 2]}>
+      <Columns key={most} shares={[3, 2]}>
         <FormNumber name={most} label={`${scopes[targetScope]} at most (KB)`} />
         <FormNumber name={least} label="At least (KB)" placeholder="Optional" />
       </Columns>
@@ -29,7 +29,10 @@ const LimitFields = (): ReactNode => {
         <FormPills
           name={most}
           label="Common limits"
-          options={limits.map((limit) => [String(limit), kilobytesOf(limit)])}
+          options={commonLimitsKB[most].map((limit) => [
+            String(limit),
+            limitWords(limit),
+          ])}
         />
       </SideScroll>
       {(!oneFile || targetScope === 'whole') && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { outputFormat } from '@/engine/compress/plan';
+import { plannedFormat } from '@/engine/compress/formats';
 import { isReadable, itemLabel } from '@/engine/model/lookups';
 import { isEdited } from '@/engine/model/sourceItem';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -10,7 +10,7 @@ import { useJobSettings } from './useSettingsForm';
 /** What these settings would cost these photos, said before Process. */
 export const SourceWarnings = (): ReactNode => {
   const { draft, settings } = useJobSettings();
-  const { keepPixels, output } = settings;
+  const { keepPixels, output, paper, convertPng } = settings;
   const warning = (
     applies: (item: SourceImage) => boolean,
     words: (names: string) => string,
@@ -26,9 +26,17 @@ export const SourceWarnings = (): ReactNode => {
   return (
     <>
       {warning(
-        (item) => item.transparent && outputFormat(item, settings) === 'jpeg',
+        (item) => item.transparent && plannedFormat(item, settings) === 'jpeg',
         (names) =>
-          `JPEG has no transparency, so ${names} will get a white background.`,
+          `JPEG has no transparency, so ${names} will get a white background${convertPng ? ' if it is converted' : ''}.`,
+      )}
+      {warning(
+        (item) =>
+          item.transparent &&
+          paper !== 'original' &&
+          plannedFormat(item, settings) !== 'jpeg',
+        (names) =>
+          `Paper is not transparent, so ${names} will get a white background.`,
       )}
       {warning(
         (item) => item.facts.animated && (!keepsFrames || isEdited(item)),

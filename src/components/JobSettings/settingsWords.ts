@@ -1,5 +1,5 @@
 import type { ChosenSettings } from '@/engine/model/settings';
-import { formatBytes, kilobyte } from '@/engine/units';
+import { limitWords } from '@/helpers/verdictWords';
 
 export const formatNames = {
   auto: 'Auto',
@@ -39,10 +39,6 @@ export const scopeNames = (
   whole: output === 'files' ? 'All together' : `Whole ${outputNames[output]}`,
 });
 
-/** Exact, where `formatBytes` would round 1,250 KB. */
-export const kilobytesOf = (sizeKB: number): string =>
-  sizeKB % 100 === 0 ? formatBytes(sizeKB * kilobyte) : `${sizeKB} KB`;
-
 const weightOf = ({
   targetKB,
   minKB,
@@ -50,7 +46,7 @@ const weightOf = ({
   quality,
 }: ChosenSettings): string => {
   if (!targetKB) return `Quality ${quality}`;
-  const limit = minKB ? `${minKB}–${targetKB} KB` : kilobytesOf(targetKB);
+  const limit = minKB ? `${minKB}–${targetKB} KB` : limitWords(targetKB);
   return targetScope === 'whole' ? `${limit} in all` : limit;
 };
 

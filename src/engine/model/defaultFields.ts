@@ -4,19 +4,22 @@ import type { DraftAction } from './record';
 import type { ChangedFields, SettingsFields } from './settingsFields';
 
 export const commonLimitsKB = {
-  each: [20, 50, 100, 200, 500, 1000, 2000],
-  pdf: [100, 300, 500, 1000, 2000, 5000, 10_000, 18_000],
-  together: [1000, 2000, 5000, 10_000, 18_000],
+  targetKB: [20, 50, 100, 200, 500, 1000, 2000],
+  pdfKB: [100, 300, 500, 1000, 2000, 5000, 10_000, 18_000],
+  wholeKB: [1000, 2000, 5000, 10_000, 18_000],
 };
 
 export const printDpi = 300;
+
+/** Still under 25 MB once it is encoded as an attachment. */
+export const emailKB = 18_000;
 
 const readablePageKB = 300;
 
 /** The smallest common limit that leaves every page readable. */
 const pdfLimitKB = (pages: number): number =>
-  commonLimitsKB.together.find((limit) => limit >= pages * readablePageKB) ??
-  18_000;
+  commonLimitsKB.wholeKB.find((limit) => limit >= pages * readablePageKB) ??
+  emailKB;
 
 export const defaultScope = (
   output: SettingsFields['output'],
@@ -46,8 +49,10 @@ export const defaultFields = (
     quality: prefs.defaultQuality,
     targetKB: String(prefs.lastTargetKB),
     minKB: '',
-    wholeKB: String(output === 'pdf' ? pdfLimitKB(items.length) : 18_000),
+    wholeKB: String(emailKB),
     wholeMinKB: '',
+    pdfKB: String(pdfLimitKB(items.length)),
+    pdfMinKB: '',
     targetScope: defaultScope(output),
     format: 'auto',
     convertPng: null,

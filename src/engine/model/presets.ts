@@ -1,3 +1,4 @@
+import { emailKB } from './defaultFields';
 import type { Prefs, Preset } from './prefs';
 import { validFields } from './settingsFields';
 import type { ChangedFields } from './settingsFields';
@@ -75,13 +76,18 @@ export const builtInPresets: PresetChoice[] = [
       output: 'pdf',
       pageSize: 'a4',
       paper: 'white',
-      wholeKB: '300',
+      pdfKB: '300',
     },
   },
   {
     id: 'email',
     name: 'Email',
-    fields: { ...limited, targetScope: 'whole', wholeKB: '18000' },
+    fields: {
+      ...limited,
+      targetScope: 'whole',
+      wholeKB: String(emailKB),
+      pdfKB: String(emailKB),
+    },
   },
 ];
 
@@ -115,7 +121,7 @@ export const presetsFor = (
  */
 export const withPreset = (
   { changedFields }: Pick<DraftChoices, 'changedFields'>,
-  { fields }: PresetChoice,
+  fields: ChangedFields,
 ): ChangedFields => {
   const { privacy } = validFields(changedFields);
   if (!privacy) return fields;

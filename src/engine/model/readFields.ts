@@ -4,7 +4,7 @@ import type { NumberRule } from '../typedNumber';
 import { kilobyte } from '../units';
 import { exactSize, numberRules } from './settings';
 import type { ChosenSettings } from './settings';
-import { fieldsSchema, limitFields } from './settingsFields';
+import { choicesSchema, fieldsSchema, limitFieldsOf } from './settingsFields';
 import type { SettingsFields, TypedField } from './settingsFields';
 
 type Problems = Map<TypedField, string>;
@@ -12,11 +12,11 @@ type Problems = Map<TypedField, string>;
 const kibibyte = 1024;
 
 const findImpossible = (settings: ChosenSettings, problems: Problems): void => {
-  const { targetKB, minKB, targetScope, dpi } = settings;
+  const { targetKB, minKB, dpi } = settings;
   const highest = Math.floor(((targetKB ?? Infinity) * kilobyte) / kibibyte);
   if (minKB && minKB > highest) {
     problems.set(
-      limitFields[targetScope].least,
+      limitFieldsOf(settings).least,
       `Choose ${highest} KB or less, or raise the limit.`,
     );
   }
@@ -47,18 +47,19 @@ export const readFields = (
   };
   const filled = (name: TypedField): boolean => fields[name].trim() !== '';
 
-  const { wholeKB: _most, wholeMinKB: _least, ...choices } = fields;
   const { resize, format, privacy } = fields;
   const limited = fields.mode === 'target';
   const exact = resize === 'exact';
   const inMm = exact && fields.unit === 'mm';
   const forPdf = fields.output === 'pdf';
-  const { most, least } = limitFields[fields.targetScope];
+  const { most, least } = limitFieldsOf(fields);
+  const limit =
+    most === 'targetKB' ? numberRules.targetKB : numberRules.wholeKB;
   const side = inMm ? numberRules.sideMm : numberRules.side;
   const settings: ChosenSettings = {
-    ...choices,
+    ...choicesSchema.parse(fields),
     targetScope: limited ? fields.targetScope : 'each',
-    targetKB: read(most, numberRules[most], limited),
+    targetKB: read(most, limit, limited),
     minKB: read(least, numberRules.minKB, limited && filled(least)),
     convertPng: format === 'keep' && !forPdf ? fields.convertPng : null,
     longestPx: read('longestPx', numberRules.longestPx, resize === 'longest'),

@@ -6,6 +6,8 @@ const typedFields = {
   minKB: z.string(),
   wholeKB: z.string(),
   wholeMinKB: z.string(),
+  pdfKB: z.string(),
+  pdfMinKB: z.string(),
   longestPx: z.string(),
   width: z.string(),
   height: z.string(),
@@ -13,7 +15,20 @@ const typedFields = {
   marginMm: z.string(),
 };
 
-export const fieldsSchema = chosenSettingsSchema.required().extend(typedFields);
+/** The settings that are chosen rather than typed. */
+export const choicesSchema = chosenSettingsSchema
+  .omit({
+    targetKB: true,
+    minKB: true,
+    longestPx: true,
+    width: true,
+    height: true,
+    dpi: true,
+    marginMm: true,
+  })
+  .required();
+
+export const fieldsSchema = choicesSchema.extend(typedFields);
 
 /** The settings as the screen holds them, numbers still as they were typed. */
 export type SettingsFields = z.infer<typeof fieldsSchema>;
@@ -24,11 +39,23 @@ export type TypedField = keyof typeof typedFields;
 
 export const typedFieldNames = z.object(typedFields).keyof().options;
 
-/** Each scope keeps its own numbers, as a limit for one photo does not suit twenty. */
-export const limitFields = {
+const limitFields = {
   each: { most: 'targetKB', least: 'minKB' },
-  whole: { most: 'wholeKB', least: 'wholeMinKB' },
+  together: { most: 'wholeKB', least: 'wholeMinKB' },
+  pdf: { most: 'pdfKB', least: 'pdfMinKB' },
 } as const;
+
+/** Each scope keeps its own numbers, as a limit for one photo does not suit twenty. */
+export const limitFieldsOf = ({
+  output,
+  targetScope,
+}: Pick<
+  SettingsFields,
+  'output' | 'targetScope'
+>): (typeof limitFields)[keyof typeof limitFields] => {
+  if (targetScope === 'each') return limitFields.each;
+  return output === 'pdf' ? limitFields.pdf : limitFields.together;
+};
 
 /** The stored values that are still valid; each falls back alone. */
 export const validFields = (stored: Record<string, unknown>): ChangedFields =>

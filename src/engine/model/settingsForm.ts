@@ -4,7 +4,7 @@ import type { Prefs } from './prefs';
 import { readFields } from './readFields';
 import type { DraftAction } from './record';
 import type { ChosenSettings } from './settings';
-import { limitFields, validFields } from './settingsFields';
+import { limitFieldsOf, validFields } from './settingsFields';
 import type { ChangedFields, SettingsFields } from './settingsFields';
 
 export type DraftChoices = Pick<Draft, 'action' | 'items' | 'changedFields'>;
@@ -52,9 +52,9 @@ export const withOutput = (
   { changedFields }: DraftChoices,
   output: SettingsFields['output'],
 ): ChangedFields => {
-  const { targetKB, minKB, wholeKB, wholeMinKB } = validFields(changedFields);
-  if (output !== 'pdf' || wholeKB || wholeMinKB) return { output };
-  return validFields({ output, wholeKB: targetKB, wholeMinKB: minKB });
+  const { targetKB, minKB, pdfKB, pdfMinKB } = validFields(changedFields);
+  if (output !== 'pdf' || pdfKB || pdfMinKB) return { output };
+  return validFields({ output, pdfKB: targetKB, pdfMinKB: minKB });
 };
 
 /** A typed value that is invalid falls back to its default. */
@@ -77,7 +77,7 @@ export const settingsFor = (
 /** The changes that bring these settings back. They never turn privacy off. */
 export const changedFieldsOf = (settings: ChosenSettings): ChangedFields => {
   const { targetKB, minKB, targetScope, privacy, output, ...rest } = settings;
-  const { most, least } = limitFields[targetScope];
+  const { most, least } = limitFieldsOf(settings);
   const ownScope = targetKB !== null && targetScope !== defaultScope(output);
   return validFields({
     ...rest,
