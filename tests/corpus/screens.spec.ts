@@ -35,10 +35,10 @@ const ways = {
   'exact pixels': ['clean', { keepPixels: true }],
   'already optimal': ['compress', { mode: 'target', targetKB: 10_000 }],
   'Compress, same format': ['compress', { mode: 'target', targetKB: 100 }],
-  'Compress to JPEG': ['compress', { format: 'jpeg' }],
+  'Compress to JPEG': ['compress', { format: 'jpeg', quality: 75 }],
   'Compress to WebP': [
     'compress',
-    { format: 'webp', resize: 'longest', longestPx: 1600 },
+    { format: 'webp', quality: 75, resize: 'longest', longestPx: 1600 },
   ],
 };
 
@@ -74,7 +74,7 @@ for (const format of ['keep', 'jpeg', 'webp']) {
       app,
       'compress',
       corpusFolder('formats'),
-      { format },
+      { format, quality: 75 },
     );
     expect(skipped).toEqual(['unsupported.gif', 'unsupported.heic']);
     expect(items.filter(({ error }) => error)).toMatchObject([

@@ -69,6 +69,29 @@ test('a whole ZIP lands under its limit, under the name that was typed', async (
   await expect(app.results.totals).toContainText('Target met');
 });
 
+test('a PDF’s limit and minimum are on the whole file', async ({ app }) => {
+  const settings = { targetKB: 150, minKB: 140 };
+  const { saved, outputs, items, warnings } = await run(
+    app,
+    'pdf',
+    await photosOnDisk(3),
+    settings,
+  );
+  assertSoundPdf(outputs[0]);
+  expect(saved[0].length).toBeGreaterThanOrEqual(140 * 1024);
+  expect(saved[0].length).toBeLessThanOrEqual(150_000);
+  expect(items.map(({ targetMet }) => targetMet)).toEqual([true, true, true]);
+  expect(warnings).toEqual([]);
+});
+
+test('All together shares one limit among separate files', async ({ app }) => {
+  const settings = { targetScope: 'archive', targetKB: 200 };
+  const { saved } = await run(app, 'compress', await photosOnDisk(3), settings);
+  expect(saved).toHaveLength(3);
+  expect(Buffer.concat(saved).length).toBeGreaterThanOrEqual(184_320);
+  expect(Buffer.concat(saved).length).toBeLessThanOrEqual(200_000);
+});
+
 test('separate results can be shared as a ZIP, and a second Save asks first', async ({
   app,
 }) => {
