@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { TypedField } from '@/engine/model/settingsFields';
-import { usePalette } from '@/hooks/usePalette';
+
 import { Field } from '../Field';
 import type { FieldProps } from '../Field';
 import { useJobSettings } from './useSettingsForm';
@@ -20,13 +20,13 @@ export const FormNumber = ({ name, onLeave, ...props }: Props): ReactNode => {
     field: { ref },
     fieldState: { error },
   } = useController({ name, control: form.control });
-  const palette = usePalette();
+
   return (
     <Field
       ref={ref}
       inputMode="numeric"
       selectTextOnFocus
-      placeholderTextColor={palette.muted}
+
       value={fields[name]}
       onChangeText={(text) => change({ [name]: text })}
       onBlur={() => {

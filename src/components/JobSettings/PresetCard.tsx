@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants';
-import { usePalette } from '@/hooks/usePalette';
+import { useChoiceLook } from '@/hooks/useChoiceLook';
 import { Label } from '../Label';
 import { Tappable } from '../Tappable';
 
@@ -19,14 +19,7 @@ export const PresetCard = ({
   chosen,
   onPress,
 }: Props): ReactNode => {
-  const palette = usePalette();
-  const look = chosen
-    ? {
-        borderColor: palette.accent,
-        backgroundColor: palette.accentTint,
-        boxShadow: `inset 0 0 0 1px ${palette.accent}`,
-      }
-    : { borderColor: palette.outline };
+  const lookOf = useChoiceLook();
   return (
     <Tappable
       role="radio"
@@ -36,7 +29,7 @@ export const PresetCard = ({
         void selectionAsync();
         onPress();
       }}
-      style={[styles.card, look]}
+      style={[styles.card, lookOf(chosen)]}
     >
       <Label strong small numberOfLines={1} tone={chosen ? 'accent' : 'text'}>
         {name}

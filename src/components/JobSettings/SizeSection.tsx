@@ -29,6 +29,7 @@ const LimitFields = (): ReactNode => {
         <FormPills
           name={most}
           label="Common limits"
+          fill={false}
           options={commonLimitsKB[most].map((limit) => [
             String(limit),
             limitWords(limit),

@@ -17,7 +17,7 @@ export const FormPills = <Name extends keyof SettingsFields>({
   name,
   onChange,
   ...props
-}: Pick<PillGroupProps<SettingsFields[Name]>, 'label' | 'options'> & {
+}: Pick<PillGroupProps<SettingsFields[Name]>, 'label' | 'options' | 'fill'> & {
   name: Name;
   /** In place of setting this field alone. */
   onChange?: (value: SettingsFields[Name]) => void;
@@ -25,6 +25,7 @@ export const FormPills = <Name extends keyof SettingsFields>({
   const { fields, change } = useJobSettings();
   return (
     <PillGroup
+      fill
       {...props}
       value={fields[name]}
       onChange={(value) => {
