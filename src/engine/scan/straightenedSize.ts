@@ -8,11 +8,19 @@ import {
 } from '../picture';
 import { mapCorners, turnCorners } from './corners';
 
-/** A phone's main camera, 26 mm on full frame, in picture diagonals. */
-const focalLength = 0.6;
+/** In picture diagonals. The usual one is a phone's main camera, 26 mm on full frame. */
+const focalLengths = { least: 0.4, usual: 0.6, most: 2 };
+
+/** With less slant than this in both directions, a quad says little of the lens. */
+const tellingSlant = 0.0075;
 
 /** Corners placed freely may fit no rectangle, so the correction is capped. */
-const maxCorrection = 1.5;
+const maxCorrection = 2;
+
+type Side = Point & { z: number };
+
+const clamp = (value: number, least: number, most: number) =>
+  Math.min(Math.max(value, least), most);
 
 const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -20,19 +28,37 @@ const doubleArea = (a: Point, b: Point, c: Point) =>
   (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 
 /**
- * Width over height of the rectangle that looks like this quad, measured from
- * the picture's centre. In a parallelogram seen in perspective, each corner's
- * depth is in proportion to the triangle of the other three.
+ * The top and left sides in space, with depth in focal lengths. In a
+ * parallelogram seen in perspective, each corner's depth is in proportion to
+ * the triangle of the other three.
  */
-const trueRatio = ([a, b, c, d]: Corners, focal: number) => {
-  const origin = doubleArea(b, c, d);
-  const lengthTo = (corner: Point, depth: number) =>
-    Math.hypot(
-      corner.x * depth - a.x * origin,
-      corner.y * depth - a.y * origin,
-      focal * (depth - origin),
-    );
-  return lengthTo(b, doubleArea(c, d, a)) / lengthTo(d, doubleArea(a, b, c));
+const sidesOf = ([a, b, c, d]: Corners): [Side, Side] => {
+  const sideTo = ({ x, y }: Point, area: number): Side => {
+    const depth = area / doubleArea(b, c, d);
+    return { x: x * depth - a.x, y: y * depth - a.y, z: depth - 1 };
+  };
+  return [sideTo(b, doubleArea(c, d, a)), sideTo(d, doubleArea(a, b, c))];
+};
+
+/** The one that squares the corner, as far as the quad can tell it. */
+const focalLengthFor = (top: Side, left: Side): number => {
+  const { least, usual, most } = focalLengths;
+  const slant = top.z * left.z;
+  const skew = top.x * left.x + top.y * left.y;
+  const squared =
+    ((usual * tellingSlant) ** 2 - skew * slant) /
+    (tellingSlant ** 2 + slant ** 2);
+  return Math.sqrt(clamp(squared, least ** 2, most ** 2));
+};
+
+/** Width over height of the rectangle that looks like this quad. */
+const trueRatio = (quad: Corners, diagonal: number): number => {
+  const [top, left] = sidesOf(
+    mapCorners(quad, ({ x, y }) => ({ x: x / diagonal, y: y / diagonal })),
+  );
+  const focal = focalLengthFor(top, left);
+  const lengthOf = ({ x, y, z }: Side) => Math.hypot(x, y, focal * z);
+  return lengthOf(top) / lengthOf(left);
 };
 
 /** The page in its real proportions, with no more pixels than the picture. */
@@ -48,10 +74,11 @@ export const straightenedSize = (
   const [a, b, c, d] = turnCorners(quad, rotation);
   const width = Math.max(distance(a, b), distance(d, c));
   const height = Math.max(distance(a, d), distance(b, c));
-  const focal = focalLength * Math.hypot(picture.width, picture.height);
-  const seen = width / height;
-  const ratio = Math.min(
-    Math.max(trueRatio([a, b, c, d], focal), seen / maxCorrection),
+  const seen =
+    (distance(a, b) + distance(d, c)) / (distance(a, d) + distance(b, c));
+  const ratio = clamp(
+    trueRatio([a, b, c, d], Math.hypot(picture.width, picture.height)),
+    seen / maxCorrection,
     seen * maxCorrection,
   );
   const area = Math.min(width * height, pixelCount(picture));

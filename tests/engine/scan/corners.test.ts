@@ -64,22 +64,30 @@ test('no run of drags crosses the sides or leaves the frame', () => {
   );
 });
 
-test('an A4 sheet photographed at a tilt keeps its proportions', () => {
+/** How far an A4 sheet's straightened shape is off, as a share. */
+const shapeError = ({ tilt, turn, focal }) => {
   const picture = { width: 3000, height: 4000 };
+  const corners = frameCorners.map((corner) => {
+    const [u, v] = [(corner.x - 0.5) * 210, (corner.y - 0.5) * 297];
+    const x = u * Math.cos(turn) - v * Math.sin(turn);
+    const y = u * Math.sin(turn) + v * Math.cos(turn);
+    const zoom = focal / (0.14 * focal + y * Math.sin(tilt));
+    return {
+      x: 0.5 + (x * zoom) / picture.width,
+      y: 0.5 + (y * Math.cos(tilt) * zoom) / picture.height,
+    };
+  });
+  const { width, height } = straightenedSize(picture, corners, 0);
+  return Math.abs(height / width / Math.SQRT2 - 1);
+};
+
+test('an A4 sheet photographed at up to 55° keeps its proportions', () =>
   assert(
-    property(between(-0.7, 0.7), between(-0.5, 0.5), (tilt, turn) => {
-      const corners = frameCorners.map((corner) => {
-        const [u, v] = [(corner.x - 0.5) * 210, (corner.y - 0.5) * 297];
-        const x = u * Math.cos(turn) - v * Math.sin(turn);
-        const y = u * Math.sin(turn) + v * Math.cos(turn);
-        const zoom = 3200 / (450 + y * Math.sin(tilt));
-        return {
-          x: 0.5 + (x * zoom) / picture.width,
-          y: 0.5 + (y * Math.cos(tilt) * zoom) / picture.height,
-        };
-      });
-      const { width, height } = straightenedSize(picture, corners, 0);
-      expect(Math.abs(height / width / Math.SQRT2 - 1)).toBeLessThan(0.04);
+    property(between(-0.96, 0.96), between(-0.5, 0.5), (tilt, turn) => {
+      expect(shapeError({ tilt, turn, focal: 3100 })).toBeLessThan(0.03);
     }),
-  );
-});
+  ));
+
+test.each([2200, 6000])('a sheet aslant tells a focal length of %i', (focal) =>
+  expect(shapeError({ tilt: 0.8, turn: 0.3, focal })).toBeLessThan(0.04),
+);

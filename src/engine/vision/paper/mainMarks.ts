@@ -8,6 +8,7 @@ interface Mark extends Record<'left' | 'top' | 'right' | 'bottom', number> {
 }
 
 const smallestWriting = 20;
+const longLine = 45;
 
 const joined = (a: Mark, b: Mark): Mark => ({
   left: Math.min(a.left, b.left),
@@ -24,6 +25,9 @@ const markOf = (cells: number[], { width }: Size): Mark =>
       return { left, top, right: left + 1, bottom: top + 1, cells: 1 };
     })
     .reduce(joined);
+
+const spanOf = ({ left, top, right, bottom }: Mark): number =>
+  right - left + bottom - top;
 
 const gapBetween = (a: Mark, b: Mark): number =>
   Math.max(
@@ -62,7 +66,13 @@ const isEdge = (cells: number[], grid: Size): boolean => {
 export const mainMarks = (regions: number[][], grid: Size): Mark | null => {
   const [largest, ...others] = regions
     .filter((cells) => !isEdge(cells, grid))
-    .map((cells) => markOf(cells, grid))
+    .map((cells) => {
+      const mark = markOf(cells, grid);
+      // A plain line may be an underline, or only a piece of an edge.
+      const isLine =
+        crossings(cells, grid) < 1.2 * spanOf(mark) && spanOf(mark) > longLine;
+      return { ...mark, cells: isLine ? smallestWriting : mark.cells };
+    })
     .sort((a, b) => b.cells - a.cells);
   if (!largest) return null;
   const letter = Math.min(
