@@ -24,7 +24,7 @@ const browser = await launch({
   },
 });
 const page = await browser.newPage();
-page.setDefaultTimeout(60_000);
+page.setDefaultTimeout(15_000);
 const errors = [];
 page.on('pageerror', ({ message }) => errors.push(message));
 afterAll(() => browser.close().finally(server.close));
@@ -39,7 +39,7 @@ const press = async (words: string) => {
       ),
     {},
     words,
-  );
+  ).catch(async () => { throw new Error(`No ${words} in: ${await page.evaluate(() => document.body.innerText)}`); });
   await control.evaluate((button) => button.click());
 };
 
