@@ -12,6 +12,11 @@ import { store } from './store';
 export const processDraft = async (
   settings: ChosenSettings,
 ): Promise<string | null> => {
+  if (jobManager.draft.current?.arriving) {
+    // The last pictures are shown, with their warnings, before the job takes them.
+    await jobManager.draft.settled();
+    await nextTurn();
+  }
   const prefs = store.get(prefsAtom);
   const action = jobManager.draft.current?.action;
   const id = await jobManager.process(settings, prefs.namePattern);

@@ -1,3 +1,5 @@
+import { assertBrowserIsFit } from './web/essentials';
+
 // Long enough for a reloaded page to let go of the lock.
 const patienceMs = 1500;
 // The offline copy is 30 MB, so it waits until the first screen is up.
@@ -13,6 +15,7 @@ export const claimDevice = async (): Promise<void> => {
       'Browsers give an app its own storage only over HTTPS or on localhost.',
     );
   }
+  await assertBrowserIsFit();
   await new Promise<void>((granted, refused) => {
     navigator.locks
       .request('storage', { signal: AbortSignal.timeout(patienceMs) }, () => {

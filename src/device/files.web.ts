@@ -1,15 +1,14 @@
 import { isFailure } from '@/engine/failure';
 import type { Files } from '@/engine/ports';
 import {
+  besideEntry,
   fileAt,
-  folderAt,
   handleAt,
+  inFolder,
   isNotFound,
-  locate,
-  openStream,
   rethrowAsFailure,
-  writeFile,
 } from './web/opfs';
+import { copyToSend, writer } from './web/writer';
 
 declare global {
   interface FileSystemFileHandle {
@@ -27,9 +26,11 @@ const whenMissing =
     throw error;
   };
 
-const namesIn = async (path: string): Promise<string[]> => {
+const namesIn = async (
+  folder: FileSystemDirectoryHandle,
+): Promise<string[]> => {
   const names = [];
-  for await (const name of (await folderAt(path)).keys()) names.push(name);
+  for await (const name of folder.keys()) names.push(name);
   return names;
 };
 
@@ -42,20 +43,13 @@ export const files: Files = {
     return new Uint8Array(await part.arrayBuffer());
   },
 
-  write: (path, bytes) => writeFile(path, new Blob([bytes as BlobPart])),
+  write: (path, bytes) => writer.write(path, copyToSend(bytes)),
 
   async openWriter(path) {
-    const stream = await openStream(path).catch(rethrowAsFailure);
-    let broken = false;
+    await writer.open(path);
     return {
-      write: (chunk) =>
-        stream.write(chunk as BufferSource).catch((error: unknown) => {
-          broken = true;
-          rethrowAsFailure(error);
-        }),
-      async close() {
-        if (!broken) await stream.close().catch(rethrowAsFailure);
-      },
+      write: (chunk) => writer.append(path, copyToSend(chunk)),
+      close: () => writer.close(path),
     };
   },
 
@@ -63,16 +57,17 @@ export const files: Files = {
 
   async move(from, to) {
     const handle = await handleAt(from).catch(rethrowAsFailure);
-    const { folder, name } = await locate(to, true);
-    await handle.move(folder, name).catch(rethrowAsFailure);
+    await besideEntry(to, true, (folder, name) =>
+      handle.move(folder, name),
+    ).catch(rethrowAsFailure);
   },
 
   remove: (path) =>
-    locate(path)
-      .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
-      .catch(whenMissing(undefined)),
+    besideEntry(path, false, (folder, name) =>
+      folder.removeEntry(name, { recursive: true }),
+    ).catch(whenMissing(undefined)),
 
-  list: (path) => namesIn(path).catch(whenMissing([])),
+  list: (path) => inFolder(path, false, namesIn).catch(whenMissing([])),
 
   async freeBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();

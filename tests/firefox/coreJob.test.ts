@@ -31,27 +31,42 @@ afterAll(() => browser.close().finally(server.close));
 
 // As a screen reader does, which is never taken for half of a double tap.
 const press = async (words: string) => {
-  const control = await page.waitForFunction(
-    (words) =>
-      [...document.querySelectorAll('button, [role=radio]')].find(
-        (one) =>
-          one.offsetWidth && !one.disabled && one.textContent.replace(/[^ -~]/g, '').startsWith(words),
-      ),
-    {},
-    words,
-  ).catch(async () => { throw new Error(`No ${words} in: ${await page.evaluate(() => document.body.innerText)}`); });
+  const control = await page
+    .waitForFunction(
+      (words) =>
+        [...document.querySelectorAll('button, [role=radio]')].find(
+          (one) =>
+            one.offsetWidth &&
+            !one.disabled &&
+            one.textContent.replace(/[^ -~]/g, '').startsWith(words),
+        ),
+      {},
+      words,
+    )
+    .catch(async () => {
+      throw new Error(
+        `No ${words} in: ${await page.evaluate(() => document.body.innerText)}`,
+      );
+    });
   await control.evaluate((button) => button.click());
 };
 
-const savedFrom = async (tile: string, files: string[], ...choices: string[]) => {
+const savedFrom = async (
+  tile: string,
+  files: string[],
+  ...choices: string[]
+) => {
   const before = readdirSync(downloads);
   await page.goto(server.url);
   // Without a screen, Firefox cancels its file dialog at once.
   await page.evaluate(() => (HTMLInputElement.prototype.click = () => {}));
   await press(tile);
   await (await page.waitForSelector('input[type=file]')).uploadFile(...files);
-  for (const words of ['Continue', ...choices, 'Process', 'Save']) await press(words);
-  const names = files.map((file) => path.basename(file).replace('.', '_small.'));
+  for (const words of ['Continue', ...choices, 'Process', 'Save'])
+    await press(words);
+  const names = files.map((file) =>
+    path.basename(file).replace('.', '_small.'),
+  );
   await expect
     .poll(() => readdirSync(downloads).sort(), { timeout: 60_000 })
     .toEqual([...before, ...names].sort());
@@ -61,8 +76,16 @@ const savedFrom = async (tile: string, files: string[], ...choices: string[]) =>
 
 test('a turned camera photo lands in its window, upright and clean', async () => {
   const stored = await photoJpeg({ width: 3200, height: 2400 });
-  const photo = withTags(stored, `-EXIF:Make=${invented.make}`, '-Orientation#=6');
-  const [saved] = await savedFrom('Compress', [onDisk('camera.jpg', photo)], '100 KB');
+  const photo = withTags(
+    stored,
+    `-EXIF:Make=${invented.make}`,
+    '-Orientation#=6',
+  );
+  const [saved] = await savedFrom(
+    'Compress',
+    [onDisk('camera.jpg', photo)],
+    '100 KB',
+  );
 
   expect(saved.length).toBeGreaterThanOrEqual(92_160);
   expect(saved.length).toBeLessThanOrEqual(100_000);
@@ -73,7 +96,9 @@ test('a turned camera photo lands in its window, upright and clean', async () =>
 
 test('Clean leaves nothing private in any format', async () => {
   const names = { jpeg: 'a.jpg', png: 'b.png', webp: 'c.webp' };
-  const sources = await Promise.all(Object.keys(names).map((format) => taggedImage(format)));
+  const sources = await Promise.all(
+    Object.keys(names).map((format) => taggedImage(format)),
+  );
   const saved = await savedFrom(
     'Clean Metadata',
     Object.values(names).map((name, at) => onDisk(name, sources[at])),

@@ -45,7 +45,7 @@ export const photos = (count: number, size = { width: 320, height: 240 }) =>
 export const pick = async (files: Seen[], tile = 'Compress') => {
   phone.picks.push(files);
   await press(tile);
-  await screen.findByRole('button', { name: 'Continue', disabled: false });
+  await screen.findByTestId('selection-read');
 };
 
 /** From Home to the job's settings, with these pills chosen. */

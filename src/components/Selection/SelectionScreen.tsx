@@ -47,8 +47,9 @@ export const SelectionScreen = (): ReactNode => {
       <ActionChooser action={action} />
       <Button
         kind="primary"
+        testID="continue"
         label="Continue"
-        disabled={arriving > 0 || !items.some(isReadable)}
+        disabled={!items.some(isReadable)}
         onPress={() => attempt(proceed(draft))}
       />
     </ButtonRow>

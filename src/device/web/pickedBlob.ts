@@ -1,9 +1,9 @@
 import type { PickedFile } from '@/engine/ports';
-import { writeFile } from './opfs';
+import { writer } from './writer';
 
 export const pickedBlob = (blob: Blob, name: string | null): PickedFile => ({
   name,
   bytes: blob.size,
-  keepAt: (path) => writeFile(path, blob),
+  keepAt: (path) => writer.write(path, blob),
   discard: () => Promise.resolve(),
 });

@@ -1,4 +1,5 @@
 import { outOfMemory } from '@/engine/failure';
+import { sameSize } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
 import type { Surface } from './drawing';
 import { byLanczos, suitsLanczos } from './lanczos';
@@ -35,6 +36,9 @@ export const resized = (
     width: Math.floor(width),
     height: Math.floor(height),
   };
-  const resize = suitsLanczos(surface, from, size) ? byLanczos : byBrowser;
+  const resize =
+    !sameSize(from, size) && suitsLanczos(surface, from, size)
+      ? byLanczos
+      : byBrowser;
   return resize(surface, from, size).catch(() => Promise.reject(outOfMemory()));
 };

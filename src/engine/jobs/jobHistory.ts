@@ -23,7 +23,9 @@ export class JobHistory {
   get records(): JobRecord[] {
     return [...this.jobs.values()]
       .map(({ record }) => record)
-      .sort((a, b) => Date.parse(b.job.createdAt) - Date.parse(a.job.createdAt));
+      .sort(
+        (a, b) => Date.parse(b.job.createdAt) - Date.parse(a.job.createdAt),
+      );
   }
 
   load(records: JobRecord[]): void {

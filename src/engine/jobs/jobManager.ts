@@ -75,7 +75,7 @@ export class JobManager {
     settings: ChosenSettings,
     namePattern: string,
   ): Promise<string | null> {
-    await this.tasks.settled({ kind: 'import' });
+    await this.draft.settled();
     const draft = this.draft.current;
     if (!draft) return null;
     const record = newRecord(draft, settings, namePattern);

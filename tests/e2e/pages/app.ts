@@ -22,8 +22,8 @@ export class App extends Screen {
     }
   }
 
-  pick(files, tile = 'Compress') {
-    return this.selection.pickWith(tile, files);
+  pick(files, tile = 'Compress', options = {}) {
+    return this.selection.pickWith(tile, files, options);
   }
 
   /** From Home to the job's settings, filled in. */

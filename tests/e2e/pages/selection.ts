@@ -5,16 +5,22 @@ export class Selection extends Screen {
 
   /**
    * Presses a button that opens the picker. Gives the milliseconds, by the page's
-   * clock, from handing over the files until they are read and Continue can be pressed.
+   * clock, from handing over the files until all are read. With `early`, that is
+   * until Continue can be pressed.
    */
-  async pickWith(button: string, files) {
+  async pickWith(button: string, files, { early = false } = {}) {
     const clock = await this.handOver(button, files);
     const read = await this.page.waitForFunction(
-      (times) =>
-        document.querySelector('[data-testid=selection-read]') && {
-          ms: Math.round(performance.now() - times.picked),
-        },
-      clock,
+      ([times, early]) => {
+        const open = '[data-testid=continue]:not([aria-disabled=true])';
+        const ready = `[data-testid=selection-read]${early ? `, ${open}` : ''}`;
+        return (
+          document.querySelector(ready) && {
+            ms: Math.round(performance.now() - times.picked),
+          }
+        );
+      },
+      [clock, early],
       { timeout: 0 },
     );
     return (await read.jsonValue()).ms;
@@ -53,19 +59,40 @@ export class Selection extends Screen {
     return this.pickWith('Add more', files);
   }
 
-  /** In the order of their numbers, which is not always the page's. */
+  /**
+   * Watches the tiles, which are gone once the job has begun. The function that it
+   * gives tells the last ones, in the order of their numbers.
+   */
+  async watchItems() {
+    const seen = await this.page.evaluateHandle(() => {
+      const seen = { tiles: [] };
+      const look = () => {
+        const tiles = [...document.querySelectorAll('[data-testid=item]')];
+        if (tiles.length >= seen.tiles.length) seen.tiles = tiles;
+      };
+      look();
+      seen.watch = new MutationObserver(look);
+      seen.watch.observe(document.body, { childList: true, subtree: true });
+      return seen;
+    });
+    return () =>
+      seen.evaluate(({ tiles, watch }) => {
+        watch.disconnect();
+        return tiles
+          .map((tile) => {
+            const picture = tile.querySelector('[data-testid=picture]');
+            return {
+              place: parseInt(picture.textContent.replace(/\D/g, ''), 10),
+              name: picture.getAttribute('aria-label').replace('Edit ', ''),
+              hadGps: tile.textContent.includes('Location'),
+            };
+          })
+          .sort((a, b) => a.place - b.place);
+      });
+  }
+
   async items() {
-    const tiles = await this.tiles.evaluateAll((all) =>
-      all.map((tile) => {
-        const picture = tile.querySelector('[data-testid=picture]');
-        return {
-          place: parseInt(picture.textContent.replace(/\D/g, ''), 10),
-          name: picture.getAttribute('aria-label').replace('Edit ', ''),
-          hadGps: tile.textContent.includes('Location'),
-        };
-      }),
-    );
-    return tiles.sort((a, b) => a.place - b.place);
+    return (await this.watchItems())();
   }
 
   async drag(from: number, to: number) {

@@ -77,6 +77,11 @@ export class DraftManager {
     return editItem(this.context, itemId, edit);
   }
 
+  /** Resolves when every pick is read and every edit made. */
+  settled(): Promise<void> {
+    return this.context.tasks.settled({ kind: 'import' });
+  }
+
   reorder(itemIds: string[]): Promise<void> {
     const place = ({ id }: SourceItem): number =>
       itemIds.includes(id) ? itemIds.indexOf(id) : itemIds.length;
