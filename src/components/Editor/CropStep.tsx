@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import type { Rect } from '@/engine/picture';
@@ -19,5 +20,20 @@ export const CropStep = ({ item, settings, onCrop }: Props): ReactNode => {
   if (!uri || framed?.item.corners !== item.corners) {
     return <Waiting error={error} />;
   }
-  return <CropStage uri={uri} framed={framed} onCrop={onCrop} />;
+  // The frame of the step before stays until the new one is worked out.
+  const outdated = framed.item !== item;
+  return (
+    <View
+      testID="crop-step"
+      aria-busy={outdated}
+      style={[styles.fill, outdated && styles.inert]}
+    >
+      <CropStage uri={uri} framed={framed} onCrop={onCrop} />
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+});

@@ -40,22 +40,24 @@ export class Editor extends Screen {
 
   /** The picture's and the crop's boxes on the screen, once they are at rest. */
   async boxes() {
-    await this.picture.waitFor();
+    await this.page
+      .locator('[data-testid=crop-step][aria-busy=false]')
+      .waitFor();
     return this.page.evaluate(async () => {
-      const find = (id) => document.querySelector(`[data-testid=${id}]`);
-      const read = () => {
-        const stage = find('crop-stage').getBoundingClientRect();
-        const { x, y, width, height } = find('crop').getBBox();
-        return JSON.stringify([
-          find('crop-picture').getBoundingClientRect(),
-          { x: stage.x + x, y: stage.y + y, width, height },
-        ]);
-      };
+      const [stage, image, crop] = ['crop-stage', 'crop-picture', 'crop'].map(
+        (id) => document.querySelector(`[data-testid=${id}]`),
+      );
       let [last, stillFor] = ['', 0];
       while (stillFor < 4) {
         await new Promise(requestAnimationFrame);
-        stillFor = read() === last ? stillFor + 1 : 0;
-        last = read();
+        const { left, top } = stage.getBoundingClientRect();
+        const { x, y, width, height } = crop.getBBox();
+        const now = JSON.stringify([
+          image.getBoundingClientRect(),
+          { x: left + x, y: top + y, width, height },
+        ]);
+        stillFor = now === last ? stillFor + 1 : 0;
+        last = now;
       }
       const [picture, frame] = JSON.parse(last);
       return { picture, frame };
@@ -79,13 +81,13 @@ export class Editor extends Screen {
     await this.boxes();
     if (await this.button('Top left corner').isVisible()) {
       await this.zoom(1 / 100);
-      await this.bring('Bottom right corner', x + width, y + height, 1);
-      await this.bring('Top left corner', x, y, 0);
+      await this.bring(true, x + width, y + height, 1);
+      await this.bring(true, x, y, 0);
       return;
     }
     const [, , shownWidth, shownHeight] = await this.crop();
     await this.zoom(Math.max(shownWidth / width, shownHeight / height));
-    await this.bring(null, x + width / 2, y + height / 2, 0.5);
+    await this.bring(false, x + width / 2, y + height / 2, 0.5);
   }
 
   async zoom(factor: number) {
@@ -97,7 +99,7 @@ export class Editor extends Screen {
    * Drags a corner, or else the picture, until the point that lies `share` of
    * the way along the crop's diagonal is at x and y.
    */
-  private async bring(corner: string | null, x, y, share: number) {
+  private async bring(corner: boolean, x, y, share: number) {
     const { mouse } = this.page;
     for (let tries = 0; tries < 6; tries++) {
       const { picture, frame } = await this.boxes();
@@ -109,14 +111,12 @@ export class Editor extends Screen {
       const dy = picture.y + y * picture.height - from[1];
       if (Math.hypot(dx / picture.width, dy / picture.height) < tolerance)
         return;
-      const sign = corner ? 1 : -1;
-      await mouse.move(from[0], from[1]);
+      // The picture's drag is measured from where it is recognised.
+      const [sign, slop] = corner ? [1, 0] : [-1, 2];
+      await mouse.move(from[0] - slop, from[1]);
       await mouse.down();
-      // A drag is measured from where it is recognised.
-      await mouse.move(from[0] + 2, from[1]);
-      await mouse.move(from[0] + 2 + sign * dx, from[1] + sign * dy, {
-        steps: 2,
-      });
+      await mouse.move(from[0], from[1]);
+      await mouse.move(from[0] + sign * dx, from[1] + sign * dy, { steps: 2 });
       await mouse.up();
     }
     throw new Error(`The crop does not reach ${x}, ${y} in the picture.`);
