@@ -1,32 +1,16 @@
 import type { ChosenSettings } from '../model/settings';
 import type { Picture } from '../model/sourceItem';
 import { longestSide } from '../picture';
-import type { Rect, Size } from '../picture';
-import type { Device } from '../ports';
+import type { Size } from '../picture';
+import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
+import { clamp } from '../units';
+import { aroundInk, personAcross } from './findSubject';
 import { frameFor } from './frame';
 import type { Framing } from './frame';
 
-const inkSearchSide = 1000;
-// As a share of the ink's longer side.
-const inkMargin = 0.04;
-
-const withMargin = (ink: Rect, picture: Size): Rect => {
-  const margin =
-    inkMargin *
-    Math.max(ink.width * picture.width, ink.height * picture.height);
-  const across = margin / picture.width;
-  const down = margin / picture.height;
-  const x = Math.max(0, ink.x - across);
-  const y = Math.max(0, ink.y - down);
-  return {
-    x,
-    y,
-    width: Math.min(1, ink.x + ink.width + across) - x,
-    height: Math.min(1, ink.y + ink.height + down) - y,
-  };
-};
+const searchSides = { signature: 1000, portrait: 400 };
 
 /** How a picture will be framed. Processing and the preview both ask here. */
 export const framingOf = async (
@@ -34,15 +18,24 @@ export const framingOf = async (
   item: Picture & Size,
   settings: ChosenSettings,
 ): Promise<Framing> => {
-  const seeksInk =
-    settings.subject === 'signature' &&
-    settings.resize === 'exact' &&
-    !item.crop;
-  if (!seeksInk) return frameFor(item, settings);
-  const scale = inkSearchSide / longestSide(item);
-  const ink = await consume(
-    await loadPicture(device, item, { scale, wideGamut: false }),
-    (raster) => device.vision.findInk(raster),
-  );
-  return frameFor(item, settings, ink ? withMargin(ink, item) : undefined);
+  const { subject, resize } = settings;
+  const plain = frameFor(item, settings);
+  if (subject === 'any' || resize !== 'exact' || item.crop) return plain;
+
+  const search = async <Found>(
+    find: (raster: Raster) => Promise<Found>,
+  ): Promise<Found> => {
+    const scale = searchSides[subject] / longestSide(item);
+    const options = { scale, wideGamut: false };
+    return consume(await loadPicture(device, item, options), find);
+  };
+  if (subject === 'signature') {
+    const ink = await search((raster) => aroundInk(device.vision, raster));
+    return frameFor(item, settings, ink);
+  }
+  const { width } = plain.shown;
+  if (width > 0.99) return plain;
+  const middle = await search((raster) => personAcross(device.codec, raster));
+  const shown = { ...plain.shown, x: clamp(middle - width / 2, 0, 1 - width) };
+  return { ...plain, region: shown, shown };
 };

@@ -6,6 +6,7 @@ import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
 import { croppedFurther } from '../raster/croppedFurther';
 import { loadPicture } from '../raster/loadPicture';
+import { isPageAtRisk } from './smallText';
 
 export interface Pixels {
   /** The output size that they have to fill. */
@@ -22,17 +23,18 @@ const pageSide = 2200;
 /** The picture edited, framed and with its paper cleaned, from one decode. */
 export const loadFramed = async (
   device: Device,
-  { item, plan }: CompressRequest,
+  request: CompressRequest,
   { size, exact, maxScale }: Pixels,
 ): Promise<Raster> => {
   const { codec, vision } = device;
+  const { item, plan } = request;
   const picture = croppedFurther(item, plan.shown);
   const inner = shownSize(plan, size);
   const padded = !sameSize(inner, size);
   const resized = exact || padded;
   // One-bit pages are cleaned in each pass, at their final size.
   const look = plan.kind === 'bilevel' ? 'original' : plan.paper;
-  const isPage = look !== 'original' || (!exact && plan.kind === 'page');
+  const isPage = look !== 'original' || isPageAtRisk(request);
 
   // The slack keeps a rounded short side from enlarging a panorama's long one.
   const needed = Math.max(

@@ -1,14 +1,14 @@
 import { guessAutoSize } from '../compress/autoSize';
 import { isFailure } from '../failure';
-import { isTextTooSmall } from '../graphics';
 import { limits } from '../limits';
 import { boundSize, longestSide, pixelCount, sameSize } from '../picture';
 import type { Size } from '../picture';
-import type { Device, Raster } from '../ports';
+import type { Device } from '../ports';
 import { consume } from '../raster/consume';
 import { loadFramed } from './loadFramed';
 import { rightSize } from './rightSize';
 import { searchFor } from './searches';
+import { shrankText } from './smallText';
 import type { Encoded, RenderTask } from './task';
 
 const longestWritable = { jpeg: 65_500, webp: 16_383, png: Infinity };
@@ -20,23 +20,8 @@ const withNote = (
   note: Encoded['notes'][number],
 ): Encoded => ({
   ...encoded,
-  notes: [...encoded.notes, note],
+  notes: [...new Set([...encoded.notes, note])],
 });
-
-const noteSmallText = async (
-  device: Device,
-  { plan, limit }: RenderTask,
-  raster: Raster,
-  encoded: Encoded,
-): Promise<Encoded> => {
-  const shrunkPage =
-    (plan.kind === 'page' || plan.kind === 'bilevel') &&
-    limit !== null &&
-    !sameSize(encoded.size, plan.size);
-  return shrunkPage && (await isTextTooSmall(device, raster, encoded.size))
-    ? withNote(encoded, 'textTooSmall')
-    : encoded;
-};
 
 /** Auto seldom needs all of a photo's pixels, and fewer decode faster. */
 const likelyNeeded = ({ item, plan, limit }: RenderTask, size: Size): Size => {
@@ -76,7 +61,9 @@ const encodeWithin = async (
         searchFor(device, task, raster, size),
         task,
       );
-      return noteSmallText(device, task, raster, found);
+      return (await shrankText(device, task, raster, found.size))
+        ? withNote(found, 'textTooSmall')
+        : found;
     });
     const ranOutOfPixels =
       encoded.bytes.length < (limit?.min ?? 0) &&

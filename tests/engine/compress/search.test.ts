@@ -118,3 +118,22 @@ test('Auto lands in the window at quality 50 or more, from any first guess', () 
     ),
     { numRuns: 1000 },
   ));
+
+test('Auto finishes with the dimensions where a step of quality jumps over the window', () =>
+  assert(
+    asyncProperty(
+      integer({ min: 51, max: 94 }),
+      between(0.6, 0.91),
+      async (jumpAt, fullness) => {
+        const curve = (quality) => (quality < jumpAt ? 1 : 1.8) + quality / 1e4;
+        const target = encoder(curve, 1);
+        const below = target.bytesAt(picture, jumpAt - 1);
+        const window = limitOf({ targetKB: below / fullness / 1000 });
+        const best = await fitByAuto(
+          { ...target, window },
+          { guess: picture, largest: picture, picture },
+        );
+        expect(isWithin(best.bytes.length, window)).toBe(true);
+      },
+    ),
+  ));
