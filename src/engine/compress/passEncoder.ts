@@ -18,7 +18,7 @@ export interface PassEncoder {
 export const passEncoder = (
   { codec, vision }: Pick<Device, 'codec' | 'vision'>,
   decoded: Raster,
-  plan: Pick<Plan, 'format' | 'enhance'> & { crop?: false },
+  plan: Pick<Plan, 'format' | 'enhance'>,
 ): PassEncoder => {
   const { format } = plan;
   let sized: Raster | undefined;

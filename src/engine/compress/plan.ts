@@ -101,7 +101,3 @@ export const planPhoto = (
       item.facts.colour === 'profiled' && settings.paper === 'original',
   };
 };
-
-export const outputFormat = (
-  ...given: Parameters<typeof plannedFormat>
-): ImageFormat => plannedFormat(...given) ?? 'png';

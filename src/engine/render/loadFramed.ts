@@ -20,6 +20,14 @@ export interface Pixels {
 // Paper is cleaned, and its text measured, where strokes are a few pixels wide.
 const pageSide = 2200;
 
+/** The slack keeps a rounded short side from enlarging a panorama's long one. */
+const scaleToFill = (picture: Size, size: Size): number => {
+  const along = (side: keyof Size): number =>
+    (size[side] - (picture[side] < longestSide(picture) ? 0.49 : 0)) /
+    picture[side];
+  return Math.max(along('width'), along('height'));
+};
+
 /** The picture edited, framed and with its paper cleaned, from one decode. */
 export const loadFramed = async (
   device: Device,
@@ -36,10 +44,8 @@ export const loadFramed = async (
   const look = plan.kind === 'bilevel' ? 'original' : plan.paper;
   const isPage = look !== 'original' || isPageAtRisk(request);
 
-  // The slack keeps a rounded short side from enlarging a panorama's long one.
   const needed = Math.max(
-    (inner.width - 0.49) / picture.width,
-    (inner.height - 0.49) / picture.height,
+    scaleToFill(picture, inner),
     isPage ? pageSide / longestSide(picture) : 0,
   );
   let raster = await loadPicture(device, picture, {

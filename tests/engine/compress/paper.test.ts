@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { runOne } from '../../support/jobs';
 import { assertSoundPdf } from '../../support/pdfReaders';
 import { colourAt } from '../../support/photos';
+import { pdfDevice } from './pdfDevice';
 
 const lines = Array.from(
   { length: 50 },
@@ -43,10 +44,14 @@ test('black and white is one bit a pixel under Auto', async () => {
 });
 
 test('black and white is one bit a pixel in a PDF', async () => {
-  const { output, record, device } = await runOne(page, {
-    paper: 'bw',
-    output: 'pdf',
-  });
+  const { output, record, device } = await runOne(
+    page,
+    {
+      paper: 'bw',
+      output: 'pdf',
+    },
+    pdfDevice(),
+  );
   expect(bitDepthOf(output)).toBe(1);
   assertSoundPdf(device.files.at(record.bundle.uri));
 });

@@ -11,7 +11,7 @@ import {
   transparentPng,
 } from '../../support/photos';
 import { taggedImage } from '../../support/taggedImages';
-import { testDevice } from '../../support/testDevice';
+import { pdfDevice } from './pdfDevice';
 
 const size = { width: 400, height: 300 };
 const photo = await photoJpeg(size);
@@ -163,7 +163,7 @@ describe('original pixels', () => {
 
   test('in arithmetic coding are encoded again for a PDF', async () => {
     const source = execFileSync('jpegtran', ['-arithmetic'], { input: photo });
-    const device = testDevice();
+    const device = pdfDevice();
     const { decode } = device.codec;
     // sharp is built without this coding.
     device.codec.decode = async (_, request) => {

@@ -3,6 +3,7 @@ import { totalBytes } from '@/engine/model/lookups';
 import { runOn } from '../../support/jobs';
 import { assertSoundPdf } from '../../support/pdfReaders';
 import { photoJpeg } from '../../support/photos';
+import { pdfDevice } from './pdfDevice';
 
 const size = { width: 640, height: 480 };
 const photos = await Promise.all(
@@ -24,11 +25,15 @@ test.each([
   [5, 150],
   [50, 300],
 ])('a PDF of %i pages lands under %i KB', async (pages, targetKB) => {
-  const run = await runOn(sources(pages), {
-    ...whole,
-    output: 'pdf',
-    targetKB,
-  });
+  const run = await runOn(
+    sources(pages),
+    {
+      ...whole,
+      output: 'pdf',
+      targetKB,
+    },
+    pdfDevice(),
+  );
   expect(await weightOf(run)).toBeLessThanOrEqual(targetKB * 1000);
   expect(await weightOf(run)).toBeGreaterThanOrEqual(targetKB * 921.6);
   expect(run.record.bundle).toMatchObject({ targetMet: true, notes: [] });
@@ -52,12 +57,16 @@ test('separate files share a limit, and a busy one gets more', async () => {
 test.each(['files', 'zip', 'pdf'])(
   'a minimum holds for %s as a whole',
   async (output) => {
-    const run = await runOn(sources(2), {
-      ...whole,
-      output,
-      minKB: 900,
-      targetKB: 930,
-    });
+    const run = await runOn(
+      sources(2),
+      {
+        ...whole,
+        output,
+        minKB: 900,
+        targetKB: 930,
+      },
+      pdfDevice(),
+    );
     expect(await weightOf(run)).toBeGreaterThanOrEqual(921_600);
     expect(await weightOf(run)).toBeLessThanOrEqual(930_000);
     expect((run.record.bundle ?? run.images[0]).notes).toContain('padded');
