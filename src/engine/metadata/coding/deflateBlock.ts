@@ -1,12 +1,19 @@
-import { u24le } from '../bytes';
-import type { BlockCodes } from './deflateCodes';
-import { codeOf, entryOf } from './deflateCodes';
+import { u24le, u8 } from '../bytes';
+import type { Code } from './deflateCodes';
+import { codeOf } from './deflateCodes';
 
 export interface Reader {
   data: Uint8Array;
   bit: number;
   /** The bytes that the stream so far inflates to. */
   size: number;
+}
+
+export interface BlockCodes {
+  /** Values are the bytes that a code adds, or minus its symbol where it takes more to tell. */
+  literals: Code;
+  /** Values are the bits that follow a code, plus one. */
+  distances: Code;
 }
 
 const peek = ({ data, bit }: Reader): number =>
@@ -18,9 +25,30 @@ export const take = (reader: Reader, count: number): number => {
   return bits;
 };
 
+const literalMeanings = Array.from({ length: 286 }, (_, symbol) => {
+  if (symbol < 256) return 1;
+  if (symbol === 285) return 258;
+  return symbol > 256 && symbol < 265 ? symbol - 254 : -symbol;
+});
+const distanceMeanings = Array.from({ length: 30 }, (_, symbol) =>
+  Math.max(1, symbol >> 1),
+);
+
+const codesOf = (literals: Uint8Array, distances: Uint8Array): BlockCodes => ({
+  literals: codeOf(literals, literalMeanings),
+  distances: codeOf(distances, distanceMeanings),
+});
+
+export const fixedCodes = (): BlockCodes =>
+  codesOf(
+    new Uint8Array(288).fill(8).fill(9, 144, 256).fill(7, 256, 280),
+    new Uint8Array(32).fill(5),
+  );
+
 const lengthOrder = [
   16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15,
 ];
+const lengthSymbols = lengthOrder.map((_, symbol) => symbol);
 
 /** The codes that a dynamic block declares; null if they are garbled. */
 export const readCodes = (reader: Reader): BlockCodes | null => {
@@ -30,85 +58,19 @@ export const readCodes = (reader: Reader): BlockCodes | null => {
   for (const symbol of lengthOrder.slice(0, 4 + take(reader, 4))) {
     ofLengths[symbol] = take(reader, 3);
   }
-  const code = codeOf(ofLengths);
+  const code = codeOf(ofLengths, lengthSymbols);
   for (let at = 0; at < lengths.length;) {
-    const entry = entryOf(code, peek(reader));
-    if (entry === 0) return null;
-    reader.bit += entry & 15;
-    const symbol = entry >> 4;
+    const index = peek(reader) & 127;
+    const symbol = code.values[index] ?? 0;
+    if (!code.lengths[index]) return null;
+    reader.bit += u8(code.lengths, index);
     if (symbol < 16) lengths[at++] = symbol;
     else if (symbol === 17) at += 3 + take(reader, 3);
     else if (symbol === 18) at += 11 + take(reader, 7);
     else lengths.fill(lengths[at - 1] ?? 0, at, (at += 3 + take(reader, 2)));
   }
-  return {
-    literals: codeOf(lengths.subarray(0, literalCount)),
-    distances: codeOf(lengths.subarray(literalCount)),
-  };
-};
-
-/** Counts what a block's codes stand for, up to its end or about byte `until`. */
-export const skipCodes = (
-  reader: Reader,
-  { literals, distances }: BlockCodes,
-  until: number,
-): 'ended' | 'paused' | 'garbled' => {
-  const { data } = reader;
-  const quickLiterals = literals.quick;
-  const quickDistances = distances.quick;
-  let { size } = reader;
-  let at = (reader.bit >>> 3) + 1;
-  let held = 8 - (reader.bit & 7);
-  let bits = (data[at - 1] ?? 0) >> (8 - held);
-  let outcome: ReturnType<typeof skipCodes> = 'paused';
-  for (;;) {
-    if (held < 15) {
-      if (at > until) break;
-      bits |= ((data[at++] ?? 0) | ((data[at++] ?? 0) << 8)) << held;
-      held += 16;
-    }
-    let entry = quickLiterals[bits & 1023] || entryOf(literals, bits);
-    let used = entry & 15;
-    bits >>= used;
-    held -= used;
-    if (entry < 256 << 4) {
-      if (entry === 0) return 'garbled';
-      size++;
-      continue;
-    }
-    const length = (entry >> 4) - 257;
-    if (length < 0) {
-      outcome = 'ended';
-      break;
-    }
-    if (length < 8) size += length + 3;
-    else if (length === 28) size += 258;
-    else {
-      if (held < 5) {
-        bits |= (data[at++] ?? 0) << held;
-        held += 8;
-      }
-      used = (length >> 2) - 1;
-      size += 3 + ((4 + (length & 3)) << used) + (bits & ((1 << used) - 1));
-      bits >>= used;
-      held -= used;
-    }
-    if (held < 15) {
-      bits |= ((data[at++] ?? 0) | ((data[at++] ?? 0) << 8)) << held;
-      held += 16;
-    }
-    entry = quickDistances[bits & 1023] || entryOf(distances, bits);
-    if (entry === 0) return 'garbled';
-    used = (entry & 15) + (entry < 4 << 4 ? 0 : (entry >> 5) - 1);
-    if (held < used) {
-      used -= held;
-      bits = (data[at++] ?? 0) | ((data[at++] ?? 0) << 8);
-      held = 16;
-    }
-    bits >>= used;
-    held -= used;
-  }
-  reader.bit = at * 8 - held;
-  reader.size = size;
-  return outcome;
+  return codesOf(
+    lengths.subarray(0, literalCount),
+    lengths.subarray(literalCount),
+  );
 };

@@ -1,24 +1,37 @@
 import { u8 } from '../bytes';
 
-/** From the next 16 bits to a code's length (high byte) and symbol; 0 if none. */
-export const symbolLookup = (table: Uint8Array): Uint16Array => {
-  const lookup = new Uint16Array(0x10000);
+// Without a JIT, a bit operation costs as much as reading a table, and a call
+// three times that. So symbols are taken apart beforehand, and each walk keeps
+// its own few lines that slide a 16-bit window along the data, and reads
+// tables with no fallback.
+
+/** What the code at the start of a window stands for. */
+export interface Lookup {
+  /** The length of the code and of the value after it; 0 for no such code. */
+  lengths: Uint8Array;
+  /** The zero coefficients that come before the value. */
+  runs: Uint8Array;
+  /** The length of the value. */
+  sizes: Uint8Array;
+}
+
+export const windows = 0x10000;
+
+export const lookupOf = (table: Uint8Array): Lookup => {
+  const lengths = new Uint8Array(windows);
+  const runs = new Uint8Array(windows);
+  const sizes = new Uint8Array(windows);
   let code = 0;
-  let symbol = 17;
+  let at = 17;
   for (let length = 1; length <= 16; length++) {
     for (let left = u8(table, length); left > 0; left--) {
-      const next = code + (0x10000 >> length);
-      lookup.fill((length << 8) | u8(table, symbol++), code, next);
+      const symbol = u8(table, at++);
+      const next = code + (windows >> length);
+      lengths.fill(length + (symbol & 15), code, next);
+      runs.fill(symbol >> 4, code, next);
+      sizes.fill(symbol & 15, code, next);
       code = next;
     }
   }
-  return lookup;
-};
-
-/** The 16 bits from this one on. The hottest loops spell it out to save the call. */
-export const bitsAt = (data: Uint8Array, bit: number): number => {
-  const at = bit >> 3;
-  const three =
-    ((data[at] ?? 0) << 16) | ((data[at + 1] ?? 0) << 8) | (data[at + 2] ?? 0);
-  return (three >> (8 - (bit & 7))) & 0xffff;
+  return { lengths, runs, sizes };
 };

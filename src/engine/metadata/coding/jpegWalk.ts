@@ -1,9 +1,8 @@
 import type { Steps } from '../steps';
-import { symbolLookup } from './huffman';
+import { lookupOf } from './huffman';
 import type { LayerCoding, Position, SkipUnits } from './layer';
 import { bandSkipper } from './skipBand';
 import { blockSkipper } from './skipBlocks';
-import { refinementSkipper } from './skipRefinement';
 
 const unitsPerStep = 256;
 
@@ -23,17 +22,17 @@ export const layerSkippers = (): ((
   channel: number,
   units: number,
 ) => SkipUnits) => {
-  const nonZero: Int32Array[] = [];
+  const nonZero: Uint8Array[] = [];
   return (coding, channel, units) => {
     const { blocks, first, refines } = coding;
     const ac = blocks[0]?.ac;
     if (first === 0 || !ac) {
       return refines ? bitSkipper(blocks.length) : blockSkipper(blocks);
     }
-    return (refines ? refinementSkipper : bandSkipper)(
+    return bandSkipper(
       coding,
-      symbolLookup(ac),
-      (nonZero[channel] ??= new Int32Array(2 * units)),
+      lookupOf(ac),
+      (nonZero[channel] ??= new Uint8Array(64 * units)),
     );
   };
 };

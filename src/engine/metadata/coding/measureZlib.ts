@@ -1,9 +1,9 @@
 import type { Steps } from '../steps';
 import type { Reader } from './deflateBlock';
-import { readCodes, skipCodes, take } from './deflateBlock';
-import { fixedCodes } from './deflateCodes';
+import { fixedCodes, readCodes, take } from './deflateBlock';
+import { skipCodes } from './skipCodes';
 
-const bytesPerStep = 32_768;
+const wordsPerStep = 16_384;
 
 export interface ZlibMeasure {
   /** Where the stream ends, after its checksum. */
@@ -17,6 +17,9 @@ export interface ZlibMeasure {
 /** Follows a zlib stream without inflating it; null if it is cut off or garbled. */
 export function* measureZlib(data: Uint8Array): Steps<ZlibMeasure | null> {
   const reader: Reader = { data, bit: 16, size: 0 };
+  // Every device is little-endian, as deflate is.
+  const words = new Uint16Array(Math.ceil(data.length / 2));
+  new Uint8Array(words.buffer).set(data);
   const fixed = fixedCodes();
   const padsWithZeros = (): boolean => take(reader, -reader.bit & 7) === 0;
   let tidy = true;
@@ -35,7 +38,7 @@ export function* measureZlib(data: Uint8Array): Steps<ZlibMeasure | null> {
     const codes = kind === 1 ? fixed : kind === 2 ? readCodes(reader) : null;
     if (!codes) return null;
     for (let outcome = 'paused'; outcome !== 'ended'; yield) {
-      outcome = skipCodes(reader, codes, reader.bit / 8 + bytesPerStep);
+      outcome = skipCodes(reader, words, codes, reader.bit / 16 + wordsPerStep);
       if (outcome === 'garbled' || reader.bit > 8 * data.length) return null;
     }
     if (kind === 2 && reader.size === before) tidy = false;

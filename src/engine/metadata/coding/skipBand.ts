@@ -1,53 +1,70 @@
-import { bitsAt } from './huffman';
+import { u32 } from '../bytes';
+import type { Lookup } from './huffman';
 import type { LayerCoding, SkipUnits } from './layer';
 
-/** The first layer of a band of AC coefficients. It notes which are not zero. */
+/** How many blocks an end-of-band code declares empty, by the bits after it. */
+const emptyRun = (data: Uint8Array, bit: number, power: number): number =>
+  power === 0
+    ? 1
+    : (1 << power) + ((u32(data, bit >> 3) << (bit & 7)) >>> (32 - power));
+
+/**
+ * For a layer of AC coefficients. In a refining one, each coefficient that is
+ * already non-zero takes one bit with no code. So `nonZero` has 64 flags a block,
+ * kept from layer to layer; the first, which DC leaves free, is the highest place set.
+ */
 export const bandSkipper =
-  (
-    { first, last }: LayerCoding,
-    lookup: Uint16Array,
-    nonZero: Int32Array,
-  ): SkipUnits =>
+  (coding: LayerCoding, lookup: Lookup, nonZero: Uint8Array): SkipUnits =>
   (data, position, until) => {
+    const { first, last, refines } = coding;
+    const { lengths, runs, sizes } = lookup;
     const end = data.length * 8;
-    while (position.unit < until) {
-      const idle = Math.min(position.emptyBlocks, until - position.unit);
-      if (idle > 0) {
-        position.emptyBlocks -= idle;
-        position.unit += idle;
-        continue;
-      }
-      let { bit } = position;
-      let low = 0;
-      let high = 0;
-      let emptyBlocks = 0;
-      for (let place = first; place <= last; place++) {
-        const at = bit >> 3;
-        const three =
-          ((data[at] ?? 0) << 16) |
-          ((data[at + 1] ?? 0) << 8) |
-          (data[at + 2] ?? 0);
-        const entry = lookup[(three >> (8 - (bit & 7))) & 0xffff];
-        if (!entry) return;
-        const zeros = (entry >> 4) & 15;
-        const size = entry & 15;
-        bit += (entry >> 8) + size;
-        place += zeros;
-        if (size > 0) {
-          if (place > last) return;
-          if (place < 32) low |= 1 << place;
-          else high |= 1 << place;
-        } else if (zeros < 15) {
-          emptyBlocks = (1 << zeros) - 1 + (bitsAt(data, bit) >> (16 - zeros));
-          bit += zeros;
+    let { emptyBlocks, unit } = position;
+    let at = position.bit >> 3;
+    let spare = -16 - (position.bit & 7);
+    let bits = 0;
+    while (unit < until) {
+      const block = 64 * unit;
+      const bandEnd = block + last;
+      const highest = block + (nonZero[block] as number);
+      // Up to here, coefficients may be waiting for their bit.
+      const refinedTo = refines ? (highest < bandEnd ? highest : bandEnd) : -1;
+      let place = block + first;
+      let lastSet = block;
+      for (
+        const stop = emptyBlocks > 0 ? -1 : bandEnd;
+        place <= stop;
+        place++
+      ) {
+        for (; spare < 0; spare += 16, at += 2) {
+          bits = (bits << 16) + (data[at] ?? 0) * 256 + (data[at + 1] ?? 0);
+        }
+        const window = (bits >> spare) & 0xffff;
+        const hasValue = (sizes[window] as number) > 0;
+        let run = runs[window] as number;
+        spare -= lengths[window] as number;
+        if (!hasValue && run < 15) {
+          if (!lengths[window]) return;
+          emptyBlocks = emptyRun(data, at * 8 - 16 - spare, run);
+          spare -= run;
           break;
         }
+        for (; place <= refinedTo; place++) {
+          if ((nonZero[place] as number) > 0) spare--;
+          else if (run > 0) run--;
+          else break;
+        }
+        place += run;
+        if (place > bandEnd) return;
+        if (hasValue) nonZero[(lastSet = place)] = 1;
       }
+      for (; place <= refinedTo; place++) spare -= nonZero[place] as number;
+      const bit = at * 8 - 16 - spare;
       if (bit > end) return;
-      const slot = 2 * position.unit++;
-      nonZero[slot] = (nonZero[slot] ?? 0) | low;
-      nonZero[slot + 1] = (nonZero[slot + 1] ?? 0) | high;
+      if (emptyBlocks > 0) emptyBlocks--;
+      if (lastSet > highest) nonZero[block] = lastSet - block;
       position.bit = bit;
       position.emptyBlocks = emptyBlocks;
+      position.unit = ++unit;
     }
   };

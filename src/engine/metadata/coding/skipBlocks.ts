@@ -1,64 +1,65 @@
-import { bitsAt, symbolLookup } from './huffman';
+import { lookupOf } from './huffman';
 import type { BlockTables, SkipUnits } from './layer';
-import { longestStride, strideOf } from './strides';
+import type { Strides } from './strides';
+import { endsBlock, measureStride, stridesOf, unmeasured } from './strides';
 
-interface AcLookups {
-  symbols: Uint16Array;
-  /** Filled in as windows are met. */
-  strides: Uint16Array;
-}
-
-/** The bit after a block's 63 AC coefficients; Infinity for an unknown code. */
-const skipAc = (
+/** The bit after one block; Infinity for an unknown code. */
+const skipBlock = (
   data: Uint8Array,
   from: number,
-  symbols: Uint16Array,
-  strides: Uint16Array,
+  dcLengths: Uint8Array,
+  ac: Strides | undefined,
 ): number => {
-  let bit = from;
+  let at = (from >> 3) + 3;
+  let bits =
+    (data[at - 3] ?? 0) * 65536 +
+    (data[at - 2] ?? 0) * 256 +
+    (data[at - 1] ?? 0);
+  let spare = 8 - (from & 7);
+  const dcLength = dcLengths[(bits >> spare) & 0xffff];
+  if (!dcLength) return Infinity;
+  if (!ac) return from + dcLength;
+  spare -= dcLength;
+
+  const { coefficients, lengths, single } = ac;
   for (let left = 63; left > 0;) {
-    const at = bit >> 3;
-    const three =
-      ((data[at] ?? 0) << 16) |
-      ((data[at + 1] ?? 0) << 8) |
-      (data[at + 2] ?? 0);
-    const window = (three >> (8 - (bit & 7))) & 0xffff;
-    let stride =
-      strides[window] || (strides[window] = longestStride(symbols, window));
-    if (stride >> 6 >= left) stride = strideOf(symbols[window] ?? 0);
-    if (stride === 0) return Infinity;
-    bit += stride & 31;
-    if (stride & 32) break;
-    left -= stride >> 6;
+    for (; spare < 0; spare += 16, at += 2) {
+      bits = (bits << 16) + (data[at] ?? 0) * 256 + (data[at + 1] ?? 0);
+    }
+    const window = (bits >> spare) & 0xffff;
+    const covered = coefficients[window] as number;
+    if (covered < left) {
+      spare -= lengths[window] as number;
+      left -= covered;
+    } else if (covered === unmeasured) {
+      measureStride(ac, window);
+    } else if (covered >= endsBlock && covered - endsBlock < left) {
+      spare -= lengths[window] as number;
+      break;
+    } else {
+      // The block may fill up part of the way through the stride.
+      const length = single.lengths[window];
+      if (!length) return Infinity;
+      spare -= length;
+      left -= 1 + (single.runs[window] ?? 0);
+    }
   }
-  return bit;
+  return at * 8 - 16 - spare;
 };
 
 /** For a sequential layer, or a progressive one that begins the DC coefficients. */
 export const blockSkipper = (blocks: BlockTables[]): SkipUnits => {
-  const made = new Map<Uint8Array, AcLookups>();
-  const lookupsOf = (table: Uint8Array): AcLookups => {
-    const lookups = made.get(table) ?? {
-      symbols: symbolLookup(table),
-      strides: new Uint16Array(0x10000),
-    };
-    made.set(table, lookups);
-    return lookups;
-  };
-  const unit = blocks.map(({ dc, ac }) => ({
-    dc: dc && lookupsOf(dc).symbols,
-    ac: ac && lookupsOf(ac),
-  }));
+  const made = new Map<Uint8Array | undefined, Strides | undefined>();
+  for (const { ac } of blocks)
+    made.set(ac, made.get(ac) ?? (ac && stridesOf(ac)));
+  const acStrides = blocks.map(({ ac }) => made.get(ac));
+  const dcLengths = blocks.map(({ dc }) => dc && lookupOf(dc).lengths);
 
   return (data, position, until) => {
     const end = data.length * 8;
     for (let { bit } = position; position.unit < until; position.unit++) {
-      for (let index = 0, block; (block = unit[index]); index++) {
-        const { dc, ac } = block;
-        const entry = dc?.[bitsAt(data, bit)];
-        if (!entry) return;
-        bit += (entry >> 8) + (entry & 15);
-        if (ac) bit = skipAc(data, bit, ac.symbols, ac.strides);
+      for (let index = 0, dc; (dc = dcLengths[index]); index++) {
+        bit = skipBlock(data, bit, dc, acStrides[index]);
         if (bit > end) return;
       }
       position.bit = bit;

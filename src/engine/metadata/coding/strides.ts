@@ -1,24 +1,38 @@
-// A stride passes over several codes of a block at once, which is what makes
-// the walk affordable without a JIT. It packs the bits that they take (5 bits),
-// whether they end the block (1 bit) and the coefficients that they cover.
+import type { Lookup } from './huffman';
+import { lookupOf, windows } from './huffman';
 
-const endsBlock = 32;
+/** Added to a stride's coefficients where it ends the block. */
+export const endsBlock = 128;
+export const unmeasured = 255;
 
-/** The stride over one code and its value; 0 for no such code. */
-export const strideOf = (entry: number): number => {
-  if (entry === 0) return 0;
-  const bits = (entry >> 8) + (entry & 15);
-  const ends = (entry & 15) === 0 && (entry & 0xf0) !== 0xf0;
-  return ends ? bits | endsBlock : bits | ((((entry >> 4) & 15) + 1) << 6);
-};
+/** A stride passes over all the AC codes in one window at once. */
+export interface Strides {
+  single: Lookup;
+  lengths: Uint8Array;
+  coefficients: Uint8Array;
+}
 
-/** The stride over every code that lies wholly within these 16 bits. */
-export const longestStride = (lookup: Uint16Array, window: number): number => {
-  let stride = 0;
-  for (let used = 0; used < 16 && !(stride & endsBlock); used = stride & 31) {
-    const entry = lookup[(window << used) & 0xffff] ?? 0;
-    if (entry === 0 || used + (entry >> 8) > 16) break;
-    stride += strideOf(entry);
+export const stridesOf = (table: Uint8Array): Strides => ({
+  single: lookupOf(table),
+  lengths: new Uint8Array(windows),
+  coefficients: new Uint8Array(windows).fill(unmeasured),
+});
+
+/** Measured as windows are met, since a small picture meets few of them. */
+export const measureStride = (strides: Strides, window: number): void => {
+  const { lengths, runs, sizes } = strides.single;
+  let length = 0;
+  let coefficients = 0;
+  while (length < 16 && coefficients < 64) {
+    const rest = (window << length) & 0xffff;
+    const step = lengths[rest];
+    const size = sizes[rest] ?? 0;
+    if (!step || length + step - size > 16) break;
+    const run = runs[rest] ?? 0;
+    length += step;
+    coefficients += size === 0 && run < 15 ? endsBlock : run + 1;
   }
-  return stride;
+  strides.lengths[window] = length;
+  // An unknown code gets a stride too long to take.
+  strides.coefficients[window] = coefficients || 64;
 };

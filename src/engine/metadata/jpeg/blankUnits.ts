@@ -1,5 +1,5 @@
 import { u8 } from '../bytes';
-import { symbolLookup } from '../coding/huffman';
+import { lookupOf } from '../coding/huffman';
 import type {
   BlockTables,
   LayerCoding,
@@ -15,16 +15,16 @@ const longestUnitBytes = 64;
 const lowestCode = (table: Uint8Array | undefined): string => {
   if (!table) return '';
   const symbol = Math.min(...table.subarray(17));
-  const lookup = symbolLookup(table);
-  const window = lookup.findIndex(
-    (entry) => entry > 0 && (entry & 0xff) === symbol,
+  const { lengths, runs, sizes } = lookupOf(table);
+  const window = lengths.findIndex(
+    (length, at) => length > 0 && runs[at] === 0 && sizes[at] === symbol,
   );
   // An AC table needs symbol 0, which ends a block.
   if (window < 0 || (u8(table, 0) >= 0x10 && symbol > 0)) throw cutOff();
   const code = window
     .toString(2)
     .padStart(16, '0')
-    .slice(0, (lookup[window] ?? 0) >> 8);
+    .slice(0, u8(lengths, window) - symbol);
   return code + '1'.padEnd(symbol, '0').slice(0, symbol);
 };
 
