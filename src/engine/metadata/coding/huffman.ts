@@ -35,3 +35,16 @@ export const lookupOf = (table: Uint8Array): Lookup => {
   }
   return { lengths, runs, sizes };
 };
+
+let swapped: Uint16Array | undefined;
+
+/**
+ * The data two bytes at a time, and a table that puts each pair in JPEG's order,
+ * as every device is little-endian.
+ */
+export const wordsOf = (data: Uint8Array): [Uint16Array, Uint16Array] => [
+  new Uint16Array(data.buffer),
+  (swapped ??= new Uint16Array(windows).map(
+    (_, word) => (word << 8) | (word >> 8),
+  )),
+];

@@ -28,7 +28,8 @@ export interface Position {
 
 /**
  * Moves over unstuffed data up to unit `until`. It stops before a unit that is
- * cut off or holds a code that its table lacks.
+ * cut off or holds a code that its table lacks. The data must start a buffer of
+ * even length.
  */
 export type SkipUnits = (
   data: Uint8Array,

@@ -1,5 +1,6 @@
 import { u32 } from '../bytes';
 import type { Lookup } from './huffman';
+import { wordsOf } from './huffman';
 import type { LayerCoding, SkipUnits } from './layer';
 
 /** How many blocks an end-of-band code declares empty, by the bits after it. */
@@ -18,10 +19,11 @@ export const bandSkipper =
   (data, position, until) => {
     const { first, last, refines } = coding;
     const { lengths, runs, sizes } = lookup;
+    const [words, swapped] = wordsOf(data);
     const end = data.length * 8;
     let { emptyBlocks, unit } = position;
-    let at = position.bit >> 3;
-    let spare = -16 - (position.bit & 7);
+    let at = position.bit >> 4;
+    let spare = -16 - (position.bit & 15);
     let bits = 0;
     while (unit < until) {
       const block = 64 * unit;
@@ -34,10 +36,10 @@ export const bandSkipper =
       for (
         const stop = emptyBlocks > 0 ? -1 : bandEnd;
         place <= stop;
-        place++
+        place += 1
       ) {
-        for (; spare < 0; spare += 16, at += 2) {
-          bits = (bits << 16) + (data[at] ?? 0) * 256 + (data[at + 1] ?? 0);
+        for (; spare < 0; spare += 16, at += 1) {
+          bits = (bits << 16) | (swapped[words[at] as number] as number);
         }
         const window = (bits >> spare) & 0xffff;
         const hasValue = (sizes[window] as number) > 0;
@@ -45,21 +47,21 @@ export const bandSkipper =
         spare -= lengths[window] as number;
         if (!hasValue && run < 15) {
           if (!lengths[window]) return;
-          emptyBlocks = emptyRun(data, at * 8 - 16 - spare, run);
+          emptyBlocks = emptyRun(data, at * 16 - 16 - spare, run);
           spare -= run;
           break;
         }
-        for (; place <= refinedTo; place++) {
-          if ((nonZero[place] as number) > 0) spare--;
-          else if (run > 0) run--;
+        for (; place <= refinedTo; place += 1) {
+          if ((nonZero[place] as number) > 0) spare -= 1;
+          else if (run > 0) run -= 1;
           else break;
         }
         place += run;
         if (place > bandEnd) return;
         if (hasValue) nonZero[(lastSet = place)] = 1;
       }
-      for (; place <= refinedTo; place++) spare -= nonZero[place] as number;
-      const bit = at * 8 - 16 - spare;
+      for (; place <= refinedTo; place += 1) spare -= nonZero[place] as number;
+      const bit = at * 16 - 16 - spare;
       if (bit > end) return;
       if (emptyBlocks > 0) emptyBlocks--;
       if (lastSet > highest) nonZero[block] = lastSet - block;

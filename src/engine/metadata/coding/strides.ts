@@ -26,9 +26,9 @@ export const measureStride = (strides: Strides, window: number): void => {
   while (length < 16 && coefficients < 64) {
     const rest = (window << length) & 0xffff;
     const step = lengths[rest];
-    const size = sizes[rest] ?? 0;
+    const size = sizes[rest] as number;
     if (!step || length + step - size > 16) break;
-    const run = runs[rest] ?? 0;
+    const run = runs[rest] as number;
     length += step;
     coefficients += size === 0 && run < 15 ? endsBlock : run + 1;
   }

@@ -1,3 +1,4 @@
+import { alignedTo } from '../bytes';
 import type { Steps } from '../steps';
 
 const bytesPerStep = 200_000;
@@ -9,7 +10,7 @@ const bytesPerStep = 200_000;
 export function* unstuff(
   coded: Uint8Array,
 ): Steps<{ data: Uint8Array; end: number }> {
-  const data = new Uint8Array(coded.length);
+  const data = new Uint8Array(alignedTo(2, coded.length));
   let length = 0;
   let pause = bytesPerStep;
   for (let from = 0; ;) {

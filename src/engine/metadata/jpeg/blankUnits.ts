@@ -48,7 +48,7 @@ export const blankFiller = (
   return (data, position, until) => {
     blankUnit ??= blocks.map(blankBlock).join('');
     const filled = new Uint8Array(
-      1 + (until - position.unit) * longestUnitBytes,
+      2 + (until - position.unit) * longestUnitBytes,
     );
     filled[0] = u8(data, position.bit >> 3) & (0xff00 >> (position.bit & 7));
     position.bit &= 7;
