@@ -12,7 +12,8 @@ const emptyRun = (data: Uint8Array, bit: number, power: number): number =>
 /**
  * For a layer of AC coefficients. In a refining one, each coefficient that is
  * already non-zero takes one bit with no code. So `nonZero` has 64 flags a block,
- * kept from layer to layer; the first, which DC leaves free, is the highest place set.
+ * kept from layer to layer. The first, which DC leaves free, holds the highest
+ * place set.
  */
 export const bandSkipper =
   (coding: LayerCoding, lookup: Lookup, nonZero: Uint8Array): SkipUnits =>
@@ -20,7 +21,7 @@ export const bandSkipper =
     const { first, last, refines } = coding;
     const { lengths, runs, sizes } = lookup;
     const [words, swapped] = wordsOf(data);
-    const end = data.length * 8;
+    const added = new Uint32Array(64);
     let { emptyBlocks, unit } = position;
     let at = position.bit >> 4;
     let spare = -16 - (position.bit & 15);
@@ -29,10 +30,10 @@ export const bandSkipper =
       const block = 64 * unit;
       const bandEnd = block + last;
       const highest = block + (nonZero[block] as number);
-      // Up to here, coefficients may be waiting for their bit.
       const refinedTo = refines ? (highest < bandEnd ? highest : bandEnd) : -1;
       let place = block + first;
-      let lastSet = block;
+      let count = 0;
+      let garbled = false;
       for (
         const stop = emptyBlocks > 0 ? -1 : bandEnd;
         place <= stop;
@@ -42,11 +43,11 @@ export const bandSkipper =
           bits = (bits << 16) | (swapped[words[at] as number] as number);
         }
         const window = (bits >> spare) & 0xffff;
-        const hasValue = (sizes[window] as number) > 0;
+        const size = sizes[window] as number;
         let run = runs[window] as number;
         spare -= lengths[window] as number;
-        if (!hasValue && run < 15) {
-          if (!lengths[window]) return;
+        if (size < 1 && run < 15) {
+          garbled = !lengths[window];
           emptyBlocks = emptyRun(data, at * 16 - 16 - spare, run);
           spare -= run;
           break;
@@ -57,14 +58,22 @@ export const bandSkipper =
           else break;
         }
         place += run;
-        if (place > bandEnd) return;
-        if (hasValue) nonZero[(lastSet = place)] = 1;
+        if (size < 1 || place > bandEnd) continue;
+        nonZero[place] = 1;
+        added[count] = place;
+        count += 1;
       }
+      garbled ||= place > bandEnd + 1;
       for (; place <= refinedTo; place += 1) spare -= nonZero[place] as number;
       const bit = at * 16 - 16 - spare;
-      if (bit > end) return;
-      if (emptyBlocks > 0) emptyBlocks--;
-      if (lastSet > highest) nonZero[block] = lastSet - block;
+      if (garbled || bit > data.length * 8) {
+        // Only a whole block may leave its mark.
+        for (const each of added.subarray(0, count)) nonZero[each] = 0;
+        return;
+      }
+      const lastAdded = count > 0 ? (added[count - 1] as number) : 0;
+      if (lastAdded > highest) nonZero[block] = lastAdded - block;
+      if (emptyBlocks > 0) emptyBlocks -= 1;
       position.bit = bit;
       position.emptyBlocks = emptyBlocks;
       position.unit = ++unit;
