@@ -19,6 +19,8 @@ const icons: Record<Tone, IconName> = {
 interface Props {
   tone: Tone;
   message: string;
+  /** It is the first thing to read on its screen. */
+  leading?: boolean;
   /** Quiet buttons that answer the message. */
   children?: ReactNode;
   /** A button that stands beside a short message. */
@@ -28,6 +30,7 @@ interface Props {
 export const Notice = ({
   tone,
   message,
+  leading,
   children,
   trailing,
 }: Props): ReactNode => {
@@ -42,7 +45,7 @@ export const Notice = ({
     >
       <Icon name={icons[tone]} size={20} tone={tone} />
       <View style={styles.body}>
-        <Label small role="alert">
+        <Label small={!leading} strong={leading} role="alert">
           {message}
         </Label>
         <Row wrap style={styles.actions}>

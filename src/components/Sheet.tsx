@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants';
+import { hideScreenToast } from '@/helpers/toasts';
 import { shortName } from '@/helpers/words';
 import { usePalette } from '@/hooks/usePalette';
 import { Heading } from './Heading';
@@ -34,6 +35,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
 
   useEffect(() => {
     const modal = sheet.current;
+    hideScreenToast();
     modal?.present();
     return () => modal?.dismiss();
   }, []);

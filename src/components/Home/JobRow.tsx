@@ -39,7 +39,7 @@ const contentsOf = (record: JobRecord): string => {
   return [
     outputWords(record),
     formatBytes(job.totalOutBytes),
-    ...(saved > 0 ? [`${formatBytes(saved)} smaller`] : []),
+    ...(saved > 0 ? [`${formatBytes(saved)} saved`] : []),
   ].join(' · ');
 };
 

@@ -5,7 +5,7 @@ import { hasUnsavedScans } from '@/engine/jobs/retention';
 import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { IconButton } from '../IconButton';
+import { HeaderButton } from '../HeaderButton';
 
 export const DeleteJobButton = ({
   record,
@@ -15,7 +15,7 @@ export const DeleteJobButton = ({
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <IconButton
+      <HeaderButton
         icon="trash-outline"
         label="Delete job"
         onPress={() => setAsking(true)}

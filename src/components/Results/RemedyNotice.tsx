@@ -29,12 +29,11 @@ export const RemedyNotice = ({
 }: Props): ReactNode => {
   const remedies = remediesFor(record, problem, device.codec.encodesWebp);
   return (
-    <Notice tone="warning" message={message}>
+    <Notice leading tone="warning" message={message}>
       {remedies.map(({ remedy, ...revision }) => (
         <Button
           key={remedy}
           kind="quiet"
-          icon="refresh-outline"
           label={labels[remedy]}
           onPress={() => attempt(jobManager.retry(record.job.id, revision))}
         />
@@ -42,7 +41,6 @@ export const RemedyNotice = ({
       {remedies.length < 2 && (
         <Button
           kind="quiet"
-          icon="options-outline"
           label="Change settings"
           onPress={() => attempt(selectAgain(record))}
         />

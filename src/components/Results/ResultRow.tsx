@@ -80,7 +80,7 @@ export const ResultRow = ({
           />
           {onRename && (
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label={`Rename ${name}`}
               onPress={onRename}
             />

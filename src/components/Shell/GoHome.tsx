@@ -1,4 +1,9 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
 
-export const GoHome = (): ReactNode => <Redirect href="/" />;
+// A redirect would put a second Home above the first.
+const goHome = (): void => router.dismissTo('/');
+
+export const GoHome = (): null => {
+  useFocusEffect(goHome);
+  return null;
+};

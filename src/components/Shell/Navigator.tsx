@@ -6,10 +6,10 @@ import {
   type Theme,
 } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { fonts, palettes, space, typeScale, type Palette } from '@/constants';
+import { Platform } from 'react-native';
+import { fonts, palettes, typeScale, type Palette } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
-import { IconButton } from '../IconButton';
+import { HeaderButton } from '../HeaderButton';
 
 const titles = {
   scanner: 'Scan',
@@ -22,22 +22,20 @@ const titles = {
 };
 
 const SettingsButton = (): ReactNode => (
-  <IconButton
+  <HeaderButton
     icon="settings-outline"
     label="App settings"
     onPress={() => router.navigate('/settings')}
-    style={styles.inHeader}
   />
 );
 
 // The browser header's own back button is too small for a thumb.
 const WebBackButton = ({ canGoBack }: { canGoBack?: boolean }): ReactNode =>
   canGoBack && (
-    <IconButton
+    <HeaderButton
       icon="arrow-back-outline"
       label="Back"
       onPress={() => router.back()}
-      style={styles.inHeader}
     />
   );
 
@@ -84,7 +82,3 @@ export const Navigator = (): ReactNode => {
     </ThemeProvider>
   );
 };
-
-const styles = StyleSheet.create({
-  inHeader: { marginHorizontal: Platform.select({ web: space.xs }) },
-});

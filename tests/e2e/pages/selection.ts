@@ -65,13 +65,13 @@ export class Selection extends Screen {
    */
   async watchItems() {
     const seen = await this.page.evaluateHandle(() => {
-      const seen = { tiles: [] };
-      const look = () => {
+      const seen = {
+        tiles: [...document.querySelectorAll('[data-testid=item]')],
+      };
+      seen.watch = new MutationObserver(() => {
         const tiles = [...document.querySelectorAll('[data-testid=item]')];
         if (tiles.length >= seen.tiles.length) seen.tiles = tiles;
-      };
-      look();
-      seen.watch = new MutationObserver(look);
+      });
       seen.watch.observe(document.body, { childList: true, subtree: true });
       return seen;
     });

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { scratchFolder } from '../support/diskFiles';
+import { photoLike, transparentPng } from '../support/photos';
+import { taggedImage } from '../support/taggedImages';
+import { onDisk, photosOnDisk, run, storedFiles } from './files';
+import { expect, test } from './fixtures';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+test('one miss among many is said first, here and on Home, with the step that fixes it', async ({
+  app,
+}) => {
+  const plain = onDisk('logo.png', await transparentPng());
+  const busy = onDisk(
+    'busy.png',
+    await (await photoLike({ grain: 0.1 })).png().toBuffer(),
+  );
+  await app.setUp([plain, plain, busy], {
+    targetKB: 10,
+    format: 'keep',
+    width: 400,
+    height: 300,
+  });
+  await app.process();
+  await expect(app.text('1 of 3 is over 10 KB')).toBeInViewport();
+
+  await app.home();
+  await expect(app.jobs).toHaveText([
+    /logo_small\.png \+2.*3 PNGs · \d+ KB.*1 of 3 is over 10 KB/,
+  ]);
+  await app.tap(app.jobs);
+  await app.button('Retry as JPEG').click();
+  await expect(app.results.row(2)).toContainText(/busy_small\.jpg.*Target met/);
+  expect(await app.results.warnings()).toEqual([]);
+  const saved = await app.results.save(scratchFolder(), 3);
+  expect(await sharp(saved[2]).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 400,
+    height: 300,
+  });
+  expect(readFileSync(saved[2]).length).toBeLessThanOrEqual(10_000);
+});
+
+test('a result is saved under a typed name, and "Saved" stays behind on its screen', async ({
+  app,
+  page,
+}) => {
+  await app.setUp(await photosOnDisk(1));
+  await app.process();
+  await app.button(/^Rename/).click();
+  await app.field('File name').fill('Passport photo');
+  await app.button('Done').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const [saved] = await app.results.save(scratchFolder(), 1);
+  expect(path.basename(saved)).toBe('Passport photo.jpg');
+
+  await app.text('Saved 1 file.').waitFor();
+  await page.goBack();
+  await expect(app.text('Saved 1 file.')).toBeHidden({ timeout: 1000 });
+});
+
+test('a long name keeps its extension, and leaves a sheet its Close', async ({
+  app,
+}) => {
+  const name = `${'W'.repeat(90)}.jpg`;
+  await run(app, 'clean', [onDisk(name, await taggedImage('jpeg'))]);
+  await expect(app.results.row(0)).toContainText(/W…W*_small\.jpg/);
+  await app.button(/^Details of/).click();
+  await expect(app.button('Close')).toBeInViewport({ ratio: 1 });
+});
+
+test("with privacy off, a ZIP's summary says what is inside", async ({
+  app,
+}) => {
+  const photo = onDisk('a.jpg', await taggedImage('jpeg'));
+  await run(app, 'compress', [photo], { stripMeta: false, output: 'zip' });
+  await expect(app.results.totals).toContainText(/Location, date.* kept/);
+});
+
+test('a job can be deleted alone', async ({ app, page }) => {
+  await run(app, 'compress', await photosOnDisk(1));
+  await app.button('Delete job').click();
+  await app.button('Delete').click();
+  await expect(app.text('No jobs yet')).toBeVisible();
+  await expect(app.button('Back')).toBeHidden();
+  await expect.poll(() => storedFiles(page)).toEqual([]);
+});
+
+test('with nothing readable there is nothing to continue with', async ({
+  app,
+}) => {
+  await app.pick([onDisk('empty.jpg', '')]);
+  await expect(app.button('Continue')).toBeDisabled();
+});
