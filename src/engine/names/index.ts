@@ -25,11 +25,7 @@ export interface NameSource {
 /** A safe name for each source, in order, distinct on any disk. */
 export const nameOutputs = (
   sources: NameSource[],
-  {
-    pattern,
-    dropDates,
-    privacy = dropDates ? 'full' : 'off',
-  }: { pattern: string; privacy?: PrivacyLevel; dropDates?: boolean },
+  { pattern, privacy }: { pattern: string; privacy: PrivacyLevel },
 ): GivenName[] => {
   const wanted = sources.map((source, index) => {
     const { name, extension, position, takenAt = null } = source;

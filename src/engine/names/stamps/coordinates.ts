@@ -1,4 +1,4 @@
-import { anyOf, words } from './parts';
+import { anyOf, rule, words } from './parts';
 
 const degrees = '(?:1[0-7]\\d|0?\\d?\\d)';
 const sixty = '[0-5]?\\d';
@@ -44,4 +44,7 @@ const position = anyOf(
 );
 
 /** A place on Earth, in the notations that maps and GPS cameras write. */
-export const coordinatesPattern = new RegExp(`(?<!\\d)${position}(?!\\d)`, 'i');
+export const coordinateRule = rule(
+  /\d[.,]\d|[°º˚+]|\D\d{1,3}_\d{5}|^\d{1,3}_|\d[c-x][\s_](\d{6}|..[\s_]\d)|(lat|lon|lng|[纬经緯経])\D*\d+_|[ns][\s_]?\d.*[ewo][\s_]?\d|\d\D{0,3}[ns].*\d\D{0,3}[ewo]/i,
+  position,
+);

@@ -3,9 +3,17 @@ export const anyOf = (...patterns: string[]): string =>
 
 export const words = (list: string): string => anyOf(...list.split(/\s+/));
 
+export interface Rule {
+  /** Browsers take 10 ms to compile a pattern, so this is looked for first. */
+  sign: RegExp;
+  pattern: RegExp;
+}
+
 /** Matches only whole numbers, in any letter case. */
-export const whole = (...patterns: string[]): RegExp =>
-  new RegExp(`(?<!\\d)${anyOf(...patterns)}(?!\\d)`, 'i');
+export const rule = (sign: RegExp, ...patterns: string[]): Rule => ({
+  sign,
+  pattern: new RegExp(`(?<!\\d)${anyOf(...patterns)}(?!\\d)`, 'i'),
+});
 
 export const gap = '[\\s_,.@+~-]{0,3}';
 

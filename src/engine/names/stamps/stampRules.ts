@@ -1,5 +1,5 @@
 import * as date from './dates';
-import { anyOf, whole, words } from './parts';
+import { anyOf, masks, rule, words } from './parts';
 import * as time from './times';
 
 const { day, month } = date;
@@ -36,15 +36,27 @@ const packedMoment = anyOf(
 
 const sureDate = anyOf(date.ownDate, date.spelledDate);
 
+const dateSign = new RegExp(
+  `\\d{8}|(?<!\\d)\\d{6}(?!\\d)|\\d{7}\\D+\\d|\\d\\D+\\d+\\D+\\d|[月월${masks.month}${masks.ownDate}]`,
+);
+
 /** The surest first: each is tried only where those before it find nothing. */
-export const datePatterns = [
+export const dateRules = [
+  // What most phones write, and all that most names need.
+  rule(
+    /\d{8}/,
+    `20[0-6]\\d${month}${day}[_-]?${hour}${sixty}${sixty}(?:\\d{3})?(?=$|[_-][a-z]{3}(?![+-]?\\d)|\\()`,
+    `(?<=^img-)20[0-6]\\d${month}${day}(?=-wa)`,
+  ),
   // Java prints the year last.
-  whole(
+  rule(
+    new RegExp(masks.month),
     `${date.monthThenDay}[\\s_]${time.markedTime('\\D')}[\\s_][a-z]{3,4}(?:[+-]\\d\\d\\D\\d\\d)?[\\s_]${date.year}`,
   ),
-  whole(anyOf(sureDate, date.packedDate) + time.thenAnyTime),
-  whole(`${date.doubtfulDate}(?!\\d)${time.thenSureTime}`),
-  whole(
+  rule(dateSign, anyOf(sureDate, date.packedDate) + time.thenAnyTime),
+  rule(dateSign, `${date.doubtfulDate}(?!\\d)${time.thenSureTime}`),
+  rule(
+    dateSign,
     `(?:${time.timeBefore})?${sureDate}`,
     notAReference + anyOf(date.packedDate, packedMoment),
     notAVersion + date.shortDate,
@@ -52,7 +64,8 @@ export const datePatterns = [
   ),
 ];
 
-export const timePattern = whole(
+export const timeRule = rule(
+  /\d\D+\d|\d\W?[ap]\W*m|\d_[ap]m/i,
   `(?:${time.halfDayBefore})?${time.markedTime('[_.:-]', hour)}${time.halfDayAfter}?`,
   `(?<![a-z])(?=\\d+\\D?\\d)${time.twelveHourTime}`,
   `\\d\\d?:${sixty}(?::${sixty})?`,
@@ -60,12 +73,16 @@ export const timePattern = whole(
 );
 
 /** A time that an unknown word parted from its date. */
-export const strayTime = whole(
+export const strayTimeRule = rule(
+  /\d{6}|\d\D\d/,
   `${anyOf(time.markedTime('[_.:-]'), hour + sixty + sixty)}${time.halfDayAfter}?`,
 );
 
 /** The zone after a time, which hints at a place. */
-export const zonePattern = new RegExp(
-  `(?<=\\d[\\sT_-]${hour}[_.:-]?${sixty}[_.:-]?${sixty}${time.fraction})${time.offset}(?!\\d)`,
-  'i',
-);
+export const zoneRule = {
+  sign: /[+-]\d/,
+  pattern: new RegExp(
+    `(?<=\\d[\\sT_-]${hour}[_.:-]?${sixty}[_.:-]?${sixty}${time.fraction})${time.offset}(?!\\d)`,
+    'i',
+  ),
+};
