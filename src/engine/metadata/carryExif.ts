@@ -1,24 +1,13 @@
 import type { ImageFormat } from '../picture';
-import { headerBlocks } from './blocks/read';
 import { join } from './bytes';
-import { compactExif } from './exif/compact';
 import type { StoredPicture } from './exif/forPicture';
 import { exifForPicture } from './exif/forPicture';
-import { withRequiredTags } from './exif/required';
-import { exifPrefix, readExif } from './exif/tiff';
-import { writeExif } from './exif/write';
+import { exifPrefix } from './exif/tiff';
 import { markers, nextSegment, writeSegment } from './jpeg/segments';
 import { pngSignature, readChunks, writeChunk } from './png/chunks';
 import { writableFormatOf } from './sniff';
 import { readWebp } from './webp/read';
 import { writeWebp } from './webp/write';
-
-/** The source's Exif without its thumbnail and maker notes; null for none. */
-export const portableExif = (source: Uint8Array): Uint8Array | null => {
-  const block = headerBlocks(source).exif.map(compactExif).find(Boolean);
-  const exif = block && readExif(block);
-  return exif ? writeExif(withRequiredTags(exif)) : null;
-};
 
 type Embed = (cleanImage: Uint8Array, exif: Uint8Array) => Uint8Array;
 

@@ -1,4 +1,4 @@
-export { portableExif, withExif } from './carryExif';
+export { withExif } from './carryExif';
 export { assertNothingPrivate } from './check/assertNothingPrivate';
 export { checkStored } from './check/checkStored';
 export { cleanOriginal } from './cleanOriginal';

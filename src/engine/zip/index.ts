@@ -12,7 +12,7 @@ import { writeZip } from './writeZip';
 export { zipOverheadBytes } from './layout';
 
 export interface PackOptions {
-  privacy: boolean;
+  privacy: PrivacyLevel;
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
@@ -22,11 +22,7 @@ export const packZip = async (
   files: Files,
   entries: ZipEntry[],
   destination: string,
-  {
-    privacy,
-    signal,
-    onProgress,
-  }: Omit<PackOptions, 'privacy'> & { privacy: PrivacyLevel | boolean },
+  { privacy, signal, onProgress }: PackOptions,
 ): Promise<number> => {
   const yieldToUi = createPacer(signal);
   await yieldToUi();
@@ -37,7 +33,7 @@ export const packZip = async (
   const work: ZipWork = {
     files,
     yieldToUi,
-    dateOf: entryDates(privacy === true ? 'full' : privacy || 'off'),
+    dateOf: entryDates(privacy),
     advance: (bytes) => onProgress((handled += bytes) / (2 * layout.bytes)),
   };
   await writeChecked(files, destination, {
