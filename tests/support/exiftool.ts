@@ -53,12 +53,21 @@ const isBlankLabel = (name: string, value: unknown) =>
   /^(ICC-header:|ICC_Profile:Profile|PNG:ProfileName)/.test(name) &&
   /^([0: \0]*|none|icc)$/.test(String(value));
 
-/** For each file, all that exiftool finds beyond what draws the picture. */
-export const privateTags = (sources: Source[]): string[][] =>
-  readTags(sources).map((tags) =>
-    Object.keys(tags).filter(
-      (name) =>
-        !drawing.some((pattern) => pattern.test(name)) &&
-        !isBlankLabel(name, tags[name]),
-    ),
+// Blank padding, whose bytes its own tests look at.
+const paddingWarning = '[minor] Unknown APP15 segment';
+
+/** All in one file's tags that goes beyond what draws the picture. */
+export const privateNames = (tags: Record<string, unknown>): string[] =>
+  Object.keys(tags).filter(
+    (name) =>
+      !drawing.some((pattern) => pattern.test(name)) &&
+      !isBlankLabel(name, tags[name]) &&
+      !String(tags[name]).startsWith(paddingWarning),
   );
+
+export const privateTags = (sources: Source[]): string[][] =>
+  readTags(sources).map(privateNames);
+
+/** The first value of a tag in any group. */
+export const tagNamed = (tags: Record<string, unknown>, name: string) =>
+  Object.entries(tags).find(([key]) => key.endsWith(`:${name}`))?.[1];

@@ -26,6 +26,7 @@ const waysOut = {
   'a missed target': {
     targetKB: 10,
     resize: 'exact',
+    lockRatio: true,
     width: 3000,
     height: 3000,
   },
@@ -65,6 +66,7 @@ describe.each(Object.entries({ ...waysOut, 'a PDF': { output: 'pdf' } }))(
 
     test('from an encoder and a filter that both leak', async () => {
       metadata.keepOnlyPicture.mockImplementation((bytes) => bytes);
+      metadata.cleanOriginal.mockImplementation(async (bytes) => bytes);
       await expectRefusal(testDevice());
     });
 
@@ -75,6 +77,60 @@ describe.each(Object.entries({ ...waysOut, 'a PDF': { output: 'pdf' } }))(
         write(path, /\.(picked|thumb)/.test(path) ? bytes : sources.jpeg);
       await expectRefusal(device);
     });
+  },
+);
+
+describe.each(Object.entries(waysOut))(
+  'Keep the date taken, through %s',
+  (_, way) => {
+    const settings = { ...way, privacy: 'keepDate' };
+
+    test('keeps that and nothing else', async () => {
+      const { saved, images } = await runOn(Object.entries(sources), settings);
+      const date = 'ExifIFD:DateTimeOriginal';
+      expect(privateTags(saved)).toEqual([[date], [date], [date]]);
+      expect(readTags(saved)).toMatchObject(
+        Array(3).fill({ [date]: invented.date }),
+      );
+      expect(images).toMatchObject(
+        Array(3).fill({ privacy: 'keepDate', carried: ['date'] }),
+      );
+      for (const output of saved) {
+        expect(await lookDifference(output, sources.png)).toBeLessThan(4);
+      }
+    });
+
+    test('fails the item if more than the date is carried', async () => {
+      const everything = await metadata.carriedMetadata(sources.jpeg, 'off');
+      metadata.carriedMetadata.mockResolvedValue(everything);
+      const { record, item, device } = await runOne(sources.jpeg, settings);
+      expect(item.error).toMatch('The privacy check found Exif data');
+      expect(record.images).toEqual([]);
+      expect(device.storedFiles()).toEqual(namedFiles(record));
+    });
+  },
+);
+
+test('a date that slips into a file at full privacy fails the item', async () => {
+  const dated = await runOne(sources.jpeg, { privacy: 'keepDate' });
+  const device = testDevice();
+  const { write } = device.files;
+  device.files.write = (path, bytes) =>
+    write(path, /\.(picked|thumb)/.test(path) ? bytes : dated.output);
+  const { item, images } = await runOne(sources.jpeg, {}, device);
+  expect(item.error).toMatch('The privacy check found Exif data');
+  expect(images).toEqual([]);
+});
+
+test.each([
+  ['full', 'roll_small.jpg'],
+  ['keepDate', 'roll 190807_small.jpg'],
+  ['off', 'roll 190807 23.4567S 45.6789E_small.jpg'],
+])(
+  "a name tells its photo's date and place as far as %s allows",
+  async (privacy, name) => {
+    const named = [['roll 190807 23.4567S 45.6789E.jpg', sources.jpeg]];
+    expect((await runOn(named, { privacy })).images[0].name).toBe(name);
   },
 );
 
@@ -105,7 +161,7 @@ test.each([
     });
     expect((await sharp(output).metadata()).orientation ?? 1).toBe(1);
     expect(image).toMatchObject({ privacy: 'off', targetMet: true });
-    expect(image.carried).not.toEqual([]);
+    expect(image.carried).toEqual(['location', 'camera', 'date', 'author']);
     expect(output.length).toBeLessThanOrEqual(settings.targetKB * 1000);
     expect(output.length).toBeGreaterThanOrEqual(settings.targetKB * 921.6);
   },
