@@ -26,9 +26,9 @@ const waysOut = {
   'a missed target': {
     targetKB: 10,
     resize: 'exact',
-    lockRatio: true,
-    width: 3000,
-    height: 3000,
+    format: 'jpeg',
+    width: 1500,
+    height: 2000,
   },
   'a ZIP': { output: 'zip' },
 };

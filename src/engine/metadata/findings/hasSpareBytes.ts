@@ -1,7 +1,6 @@
 import type { YieldToUi } from '../../pacer';
 import { cleanOriginal } from '../cleanOriginal';
-import { keepOnlyPicture } from '../keepOnlyPicture';
-import { formatOf } from '../sniff';
+import { parseImage } from '../parseImage';
 
 // Encoders round their last block off with a byte or two.
 const fewestToTell = 4;
@@ -11,9 +10,9 @@ export const hasSpareBytes = async (
   bytes: Uint8Array,
   yieldToUi: YieldToUi,
 ): Promise<boolean> => {
-  if (formatOf(bytes) === 'heic') return false;
-  const cut = await cleanOriginal(bytes, { yieldToUi });
-  return (
-    cut !== null && keepOnlyPicture(bytes).length - cut.length >= fewestToTell
-  );
+  const image = parseImage(bytes);
+  const { format, orientation } = image.facts;
+  if (format === 'heic') return false;
+  const cut = await cleanOriginal(bytes, { orientation, yieldToUi });
+  return cut !== null && image.pictureBytes() - cut.length >= fewestToTell;
 };
