@@ -124,7 +124,7 @@ test('low storage blocks a job, says how much it needs, and loses nothing', asyn
 
 test('the screen stays awake until a job ends', async () => {
   renderApp();
-  await setUp(await photos(2));
+  await setUp(await photos(2), 'Quality');
   const resume = pauseEncoderAfter(1);
   await press('Process');
   await sees('1/2');
@@ -149,7 +149,7 @@ test('a screen that crashes offers a way Home, where its job still opens', async
   await sees('Recent jobs');
   broken.mockRestore();
   complaints.mockRestore();
-  await press(/1 file/);
+  await press(/1 JPEG/);
   expect(await saveToGallery()).toHaveLength(1);
 });
 
@@ -158,7 +158,7 @@ if (isAndroid) {
     phone.pendingPick = await photos(2);
     renderApp();
 
-    await sees('You have 2 pictures selected.');
+    await sees('You have 2 photos selected.');
     await press('Resume');
     await press('Continue');
     await processJob();

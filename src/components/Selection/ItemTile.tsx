@@ -42,7 +42,7 @@ export const ItemTile = ({
     <View testID="item">
       <Tappable
         testID="picture"
-        aria-label={`Edit ${name}`}
+        aria-label={`Edit ${order + 1}: ${name}`}
         onPress={() =>
           item.facts &&
           router.navigate({ pathname: '/editor', params: { item: item.id } })

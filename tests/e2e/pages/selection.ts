@@ -83,7 +83,9 @@ export class Selection extends Screen {
             const picture = tile.querySelector('[data-testid=picture]');
             return {
               place: parseInt(picture.textContent.replace(/\D/g, ''), 10),
-              name: picture.getAttribute('aria-label').replace('Edit ', ''),
+              name: picture
+                .getAttribute('aria-label')
+                .replace(/^Edit \d+: /, ''),
               hadGps: tile.textContent.includes('Location'),
             };
           })
