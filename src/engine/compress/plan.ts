@@ -92,7 +92,8 @@ export const planPhoto = (
     sizing: sizings[settings.resize],
     original: keepsOriginal(item, cleaning, settings, framing),
     paper: settings.paper,
-    enhance: settings.enhance,
+    // Cleaned paper has its contrast, and sharpening it would only cost pixels.
+    enhance: settings.enhance && settings.paper === 'original',
     privacy: forPdf ? 'full' : settings.privacy,
     dpi: forPdf ? null : settings.dpi,
     cleaning,

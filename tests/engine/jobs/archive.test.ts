@@ -6,7 +6,7 @@ import { diskFull } from '@/engine/failure';
 import { outputsOf } from '@/engine/model/lookups';
 import { runOn } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
-import { photoJpeg, photoLike } from '../../support/photos';
+import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
 import { extractZip } from '../../support/zipReaders';
 
@@ -83,18 +83,18 @@ test('a share that a converted file cannot use is handed on', async () => {
 });
 
 test('a file that cannot shrink to its share takes from the others', async () => {
-  const png = await (
-    await photoLike({ width: 400, height: 300 })
-  )
-    .png()
-    .toBuffer();
-  const run = await runOn(named([png, large[0]]), {
+  const wide = await photoJpeg({ width: 2400, height: 1800, grain: 0.6 });
+  const small = await photoJpeg({ width: 400, height: 300, grain: 0.6 });
+  const settings = { resize: 'none', targetKB: 10 };
+  const [least] = (await runOn(named([wide]), settings)).images;
+  const targetKB = Math.round((least.bytes * 1.3) / 1000);
+  const run = await runOn(named([wide, small]), {
+    ...settings,
     ...wholeZip,
-    targetKB: 110,
-    resize: 'none',
+    targetKB,
   });
-  await expectInWindow(run, 110);
-  expect(run.images[0].bytes).toBeGreaterThan(55_000);
+  await expectInWindow(run, targetKB);
+  expect(run.images[0].bytes).toBe(least.bytes);
 });
 
 test('a limit that cannot be met is reported on the archive', async () => {
