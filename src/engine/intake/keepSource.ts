@@ -43,6 +43,7 @@ export const keepSource = async (
   const bytes = await device.files.read(arrived);
   const image = parseImage(bytes);
   assertAccepted(device, image.facts);
+  if (image.assertIntact) await runPaced(image.assertIntact(), yieldToUi);
   const closed = image.close && (await runPaced(image.close(), yieldToUi));
   if (closed) await device.files.write(arrived, closed);
   const uri = pathFor(extensionOf(image.facts.format));

@@ -8,7 +8,7 @@ import { readJpeg } from './jpeg/read';
 import { closeJpeg, trimLayers } from './jpeg/trim';
 import { exifFor } from './keepOnlyPicture';
 import { filterPng } from './png/filter';
-import { inspectPng } from './png/inspect';
+import { assertPixelsIntact, inspectPng } from './png/inspect';
 import { readPng } from './png/read';
 import { closePng } from './png/trim';
 import { formatOf } from './sniff';
@@ -22,6 +22,8 @@ export interface ParsedImage {
   facts: ImageFacts;
   /** What the file weighs without its metadata. */
   pictureBytes(): number;
+  /** For a PNG, whose pixels have checksums. */
+  assertIntact?(): Steps;
   /** For a file that lacks its end: gives it one, or throws if it is cut off. */
   close?(): Steps<Uint8Array>;
   /** For a JPEG, which can have its end and yet lack blocks. */
@@ -58,6 +60,7 @@ const parsers: Record<SourceFormat, (bytes: Uint8Array) => ParsedImage> = {
     return {
       facts,
       pictureBytes: () => lengthOf(filterPng(png, exifFor(facts.orientation))),
+      assertIntact: () => assertPixelsIntact(png),
       close: png.closed ? undefined : () => closePng(png),
     };
   },

@@ -106,5 +106,6 @@ test('a PNG is whole as long as all of its rows are there', async () => {
     expect(await c.foundIn(await c.cleanedOriginal(copy))).toBeNull();
   }
   await expectRefused(png.subarray(0, -100));
+  await expectRefused(f.spliced(png, 5000, [png[5000] ^ 1], 1));
   await expectRefused(png.subarray(0, png.length / 2), zeros);
 });

@@ -138,7 +138,7 @@ test('the check shares only the decoders with the filter', () => {
       "'../../model/privacy'",
       "'../../pacer'",
       "'../bytes'",
-      ...['jpegWalk', 'layer', 'measureZlib', 'unstuff'].map(
+      ...['checksum', 'jpegWalk', 'layer', 'measureZlib', 'unstuff'].map(
         (name) => `'../coding/${name}'`,
       ),
       "'../inflate'",

@@ -1,6 +1,6 @@
-import { buf as crc32 } from 'crc-32';
 import { zlibSync } from 'fflate';
 import { bufferOf, isZero, u8 } from '../bytes';
+import { checksumOf } from '../coding/checksum';
 import { inflate } from '../inflate';
 import type { Steps } from '../steps';
 import type { Allowed } from './allowed';
@@ -21,8 +21,6 @@ const exactLengths = new Map([
   ['fcTL', 26],
   ['IEND', 0],
 ]);
-
-const bytesPerStep = 100_000;
 
 const repeatable = ['IDAT', 'fcTL', 'fdAT'];
 
@@ -79,15 +77,6 @@ const checkChunk = (
     demand(earlier.has('acTL'), 'hidden frames');
   }
 };
-
-function* checksumOf(bytes: Uint8Array): Steps<number> {
-  let checksum = 0;
-  for (let at = 0; at < bytes.length; at += bytesPerStep) {
-    checksum = crc32(bytes.subarray(at, at + bytesPerStep), checksum);
-    yield;
-  }
-  return checksum >>> 0;
-}
 
 export function* checkPng(file: Cursor, allowed: Allowed): Steps {
   file.literal('\x89PNG\r\n\x1a\n');
