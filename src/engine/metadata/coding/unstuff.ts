@@ -10,7 +10,8 @@ const bytesPerStep = 200_000;
 export function* unstuff(
   coded: Uint8Array,
 ): Steps<{ data: Uint8Array; end: number }> {
-  const data = new Uint8Array(alignedTo(2, coded.length));
+  // The walk looks ahead, and a read past the buffer makes a JIT give up on it.
+  const data = new Uint8Array(alignedTo(2, coded.length) + 8);
   let length = 0;
   let pause = bytesPerStep;
   for (let from = 0; ;) {

@@ -18,12 +18,15 @@ export const hasBlankStretch = (coded: Uint8Array): boolean => {
 export const setsColours = ({ coding }: Layer): boolean =>
   coding?.first === 0 && !coding.refines;
 
-export const withoutLastZeros = (data: Uint8Array): Uint8Array => {
+const lengthBeforeZeros = (data: Uint8Array): number => {
   let end = data.length;
   while (data[end - 1] === 0) end--;
-  // A whole picture can end in a zero or two.
-  return data.subarray(0, end + 2);
+  return end;
 };
+
+/** It leaves two, as a whole picture can end in them. */
+export const withoutLastZeros = (data: Uint8Array): Uint8Array =>
+  data.subarray(0, lengthBeforeZeros(data) + 2);
 
 /** Zero is the first code of a table, and symbol 0 ends a block. */
 const zerosAreFlatBlocks = ({ coding }: Layer): boolean =>
@@ -39,7 +42,7 @@ export const tookZerosForBlocks = (
   end: number,
   endsEarly: boolean,
 ): boolean => {
-  const { length } = withoutLastZeros(data);
+  const length = lengthBeforeZeros(data);
   if (length + slackBytes < end && end + slackBytes < data.length) return true;
   const endsWrong = endsEarly || end + slackBytes < length;
   return (

@@ -31,24 +31,26 @@ const ending = (data: Uint8Array, bits: number): number[] =>
     index === bits >> 3 ? byte | (0xff >> (bits & 7)) : byte,
   ).flatMap((byte) => (byte === 0xff ? [byte, 0] : byte));
 
-/** One restart interval's bytes, up to any fill or stray marker. */
+/** Where a restart interval's data lies. One that is missing is empty, at the end. */
 const intervalAt = (
   { coded, restarts }: Layer,
   index: number,
-): { start: number; bytes: Uint8Array } => {
-  const marker = index === 0 ? -2 : (restarts[index - 1] ?? coded.length);
-  if (
-    index > 0 &&
-    marker < coded.length &&
-    u8(coded, marker + 1) % 8 !== (index - 1) % 8
-  ) {
+): { start: number; end: number } => {
+  const marker = restarts[index - 1];
+  if (marker === undefined && index > 0)
+    return { start: coded.length, end: coded.length };
+  if (marker !== undefined && u8(coded, marker + 1) % 8 !== (index - 1) % 8) {
     throw damaged('its picture data is out of order');
   }
   return {
-    start: marker + 2,
-    bytes: coded.subarray(marker + 2, restarts[index]),
+    start: marker === undefined ? 0 : marker + 2,
+    end: restarts[index] ?? coded.length,
   };
 };
+
+const endsAtBit = (data: Uint8Array, bit: number): boolean =>
+  Math.ceil(bit / 8) === data.length &&
+  (u8(data, data.length - 1) + 1) % (1 << (-bit & 7)) === 0;
 
 /**
  * Ends each restart interval at its last block, and fills in the few blocks that
@@ -60,16 +62,17 @@ export function* trimLayer(
   skip: SkipUnits,
   closed: boolean,
 ): Steps<TrimmedLayer> {
-  const { units, interval } = layer;
+  const { units, interval, coded, restarts } = layer;
   const fill = blankFiller(coding, skip);
   const pieces: Piece[] = [];
+  let copied = 0;
   let usedBytes = 0;
   let missing = 0;
   for (let index = 0; index * interval < units; index++) {
     const until = Math.min(units, (index + 1) * interval);
-    const { start, bytes } = intervalAt(layer, index);
-    const unstuffed = yield* unstuff(bytes);
-    const runsOut = !closed && index >= layer.restarts.length;
+    const { start, end } = intervalAt(layer, index);
+    const unstuffed = yield* unstuff(coded.subarray(start, end));
+    const runsOut = !closed && index >= restarts.length;
     const data = runsOut ? withoutLastZeros(unstuffed.data) : unstuffed.data;
     const position = yield* walkInterval(skip, data, index * interval, until);
 
@@ -82,13 +85,21 @@ export function* trimLayer(
     ) {
       throw cutOff();
     }
-    const kept = unstuffed.end - stuffedLength(unstuffed.data.subarray(whole));
-    usedBytes = start + kept + Math.sign(position.bit & 7);
-    const tail = endsEarly
-      ? ending(fill(data, position, until), position.bit)
-      : ending(data.subarray(whole), position.bit & 7);
-    if (index > 0) pieces.push(restartMarker(index - 1));
-    pieces.push(bytes.subarray(0, kept), tail);
+    const dataEnd = start + unstuffed.end;
+    const isTidy =
+      !endsEarly && dataEnd === end && endsAtBit(unstuffed.data, position.bit);
+    if (isTidy && until < units) continue;
+
+    const kept = dataEnd - stuffedLength(unstuffed.data.subarray(whole));
+    usedBytes = kept + Math.sign(position.bit & 7);
+    pieces.push(
+      coded.subarray(copied, kept),
+      index > restarts.length ? restartMarker(index - 1) : [],
+      endsEarly
+        ? ending(fill(data, position, until), position.bit)
+        : ending(data.subarray(whole), position.bit & 7),
+    );
+    copied = end;
   }
   return { pieces, usedBytes };
 }
