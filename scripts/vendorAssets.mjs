@@ -14,7 +14,10 @@ const assets = {
     'tesseract.js-core/tesseract-core-lstm.wasm.js',
     'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
     'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js',
-    '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+    ...['deu', 'eng', 'fra', 'por', 'spa'].map(
+      (name) =>
+        `@tesseract.js-data/${name}/4.0.0_best_int/${name}.traineddata.gz`,
+    ),
   ],
 };
 

@@ -3,13 +3,14 @@ import type { Worker } from 'tesseract.js';
 import { undecodable } from '@/engine/failure';
 import type { TextReader } from '@/engine/ports';
 import { fileAt } from './web/opfs';
-import { recogniseText } from './web/textRecognition';
+import { recogniseText, textLanguages } from './web/textRecognition';
+import { withTurnablePage } from './web/turnablePage';
 
 const folder = '/vendor/tesseract';
 
 const start = async () => {
   const { createWorker, OEM } = await import('tesseract.js');
-  return createWorker('eng', OEM.LSTM_ONLY, {
+  return createWorker(textLanguages, OEM.LSTM_ONLY, {
     workerPath: `${folder}/quietWorker.js`,
     corePath: folder,
     langPath: folder,
@@ -30,8 +31,10 @@ const worker = () =>
   }));
 
 export const textReader: TextReader = {
-  read: async (path) =>
-    recogniseText(await worker(), await fileAt(path)).catch(() =>
-      Promise.reject(undecodable()),
-    ),
+  async read(path) {
+    const [reader, file] = [await worker(), await fileAt(path)];
+    return withTurnablePage(file, (page) => recogniseText(reader, page)).catch(
+      () => Promise.reject(undecodable()),
+    );
+  },
 };

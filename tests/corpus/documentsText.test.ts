@@ -1,24 +1,17 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { createWorker, OEM } from 'tesseract.js';
 import { afterAll, expect, test } from 'vitest';
-import { recogniseText } from '@/device/web/textRecognition';
 import { corpusFile, corpusFolder } from '../support/corpus';
+import { nodeTextReader } from '../support/nodeTextReader';
 
-const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-  langPath: 'node_modules/@tesseract.js-data/eng/4.0.0_best_int',
-  cacheMethod: 'none',
-});
-afterAll(() => worker.terminate());
+const reader = await nodeTextReader();
+afterAll(reader.close);
 
-const read = async (file) =>
-  recogniseText(
-    worker,
-    await sharp(file)
+const read = (file) =>
+  reader.read(
+    sharp(file)
       .rotate()
-      .resize(2400, 2400, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 90 })
-      .toBuffer(),
+      .resize(2400, 2400, { fit: 'inside', withoutEnlargement: true }),
   );
 
 const editDistance = (a, b) => {
@@ -52,4 +45,11 @@ test.each([
   corpusFile('metadata/ultra-hdr-pixel8-black.jpg'),
 ])('there is no text in %s', async (file) => {
   expect(await read(file)).toBe('');
+});
+
+test("a photographed receipt's items keep their prices", async () => {
+  const text = await read(corpusFile('documents/receipt-brown-table.jpg'));
+  expect(text).toMatch(/BNLSS SK.* 18.80/);
+  expect(text).toMatch(/PINT ORGANIC.* 14.49/);
+  expect(text).toMatch(/ALMOND BUTTER.* 9.99/);
 });

@@ -5,25 +5,26 @@ export interface RecognisedWord {
 }
 
 const sure = 80;
-const minSureCharacters = 2;
-const minSureShare = 0.2;
 
-const characterCount = (words: RecognisedWord[]) =>
-  words.reduce((sum, { text }) => sum + (text.match(/\w/g)?.length ?? 0), 0);
+const characterCount = (words: RecognisedWord[]): number =>
+  words.reduce(
+    (sum, { text }) => sum + (text.match(/[\p{L}\d]/gu)?.length ?? 0),
+    0,
+  );
+
+export const sureCharacters = (words: RecognisedWord[]): number =>
+  characterCount(words.filter(({ confidence }) => confidence >= sure));
+
+const isSure = (words: RecognisedWord[], count: number, share: number) =>
+  sureCharacters(words) >= Math.max(count, share * characterCount(words));
 
 /**
  * Leaves and fur read as a few doubtful letters, which count as no text. On a
  * real page doubtful words stay, since a gap is harder to notice than a typo.
  */
-export const legibleText = (lines: RecognisedWord[][]): string => {
-  const words = lines.flat();
-  const sureCount = characterCount(
-    words.filter(({ confidence }) => confidence >= sure),
-  );
-  const needed = Math.max(
-    minSureCharacters,
-    minSureShare * characterCount(words),
-  );
-  if (sureCount < needed) return '';
-  return lines.map((line) => line.map(({ text }) => text).join(' ')).join('\n');
-};
+export const isLegible = (words: RecognisedWord[]): boolean =>
+  isSure(words, 2, 0.2);
+
+/** Too good to have come from a page that is turned the wrong way. */
+export const isWellRead = (words: RecognisedWord[]): boolean =>
+  isSure(words, 8, 0.5);
