@@ -3,18 +3,17 @@ import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
 import type { Encode, Pass } from '../compress/seek';
 import { scaleSize } from '../picture';
-import type { ImageFormat } from '../picture';
 import { hasText } from './legibility';
-import { shrinkSteps, type Graphic } from './task';
+import { shrinkSteps, type Graphic, type LossyFormat } from './task';
 
 // Letters bear coarse quantising better than they bear losing pixels.
-const textQuality = 30;
+const textQualities = { jpeg: 30, webp: 15 };
 const mostlyText = 0.5;
 
 export const fitLossy = async (
   { device, raster, task, inspection }: Graphic,
-  format: ImageFormat,
-): Promise<Pass & { format: ImageFormat }> => {
+  format: LossyFormat,
+): Promise<Pass & { format: LossyFormat }> => {
   const { window, sizing } = task;
   const size = scaleSize(raster, 1);
   const mayBeHeavy = window !== null || task.quality < qualities.enhanceBelow;
@@ -30,7 +29,8 @@ export const fitLossy = async (
   const search = async (): Promise<Pass> => {
     if (!window) return encode(size, task.quality);
     const { share } = await inspection.text();
-    const autoQuality = share >= mostlyText ? textQuality : qualities.auto;
+    const autoQuality =
+      share >= mostlyText ? textQualities[format] : qualities.auto;
     const target = { window, encode, hasQuality: true, autoQuality };
     return sizing === 'auto'
       ? fitByAuto(target, { guess: size, largest: size, picture: size })

@@ -1,9 +1,8 @@
 import { scaleSize } from '../picture';
-import type { ImageFormat } from '../picture';
 import { lossyDistortion, paletteDistortion } from './distortion';
 import { fitLossy } from './fitLossy';
 import { encodeAllColours, encodeIndexed } from './pngEncoders';
-import type { CompressedGraphic, Graphic } from './task';
+import type { CompressedGraphic, Graphic, LossyFormat } from './task';
 
 /**
  * The smallest palette that looks as good as a JPEG of the chosen quality, or
@@ -11,7 +10,7 @@ import type { CompressedGraphic, Graphic } from './task';
  */
 export const meetQuality = async (
   graphic: Graphic,
-  lossy: ImageFormat | undefined,
+  lossy: LossyFormat | undefined,
 ): Promise<CompressedGraphic> => {
   const { raster, task, inspection } = graphic;
   const bearable =

@@ -1,11 +1,15 @@
 import type { ByteWindow } from '../compress/window';
-import type { ImageFormat } from '../picture';
 import { lossyDistortion, shrinkDistortion, together } from './distortion';
 import { fitLossy } from './fitLossy';
 import { fitPalette } from './fitPalette';
 import { planPalette } from './planPalette';
 import { encodeAllColours } from './pngEncoders';
-import { leastScales, type CompressedGraphic, type Graphic } from './task';
+import {
+  leastScales,
+  type CompressedGraphic,
+  type Graphic,
+  type LossyFormat,
+} from './task';
 
 // All colours take at least this many times the room of the largest palette.
 const allColoursCost = 2;
@@ -14,7 +18,7 @@ const allColoursCost = 2;
 export const meetTarget = async (
   graphic: Graphic,
   window: ByteWindow,
-  lossy: ImageFormat | undefined,
+  lossy: LossyFormat | undefined,
 ): Promise<CompressedGraphic> => {
   const { raster, task, inspection } = graphic;
   const survey = await inspection.palettes();

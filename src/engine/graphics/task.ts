@@ -4,6 +4,8 @@ import type { ImageFormat, Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import type { Inspection } from './inspection';
 
+export type LossyFormat = Exclude<ImageFormat, 'png'>;
+
 export interface GraphicTask {
   /** PNG, one lossy format, or both to choose from. */
   formats: ImageFormat[];

@@ -2,7 +2,7 @@
 
 const windowSize = 32_768;
 const longestRepeat = 258;
-const deepestSearch = 24;
+const deepestSearch = 12;
 
 /** What a literal byte costs, by the spread of the bytes that start a run. */
 const literalBits = (data: Uint8Array): number => {
@@ -86,7 +86,7 @@ export const findRepeats = (data: Uint8Array, stride: number): Uint32Array => {
       continue;
     }
     if (held) tokens[count++] = data[at - 1] ?? 0;
-    held = length < 32 ? best : 0;
+    held = length < 16 ? best : 0;
     heldGain = gain;
     if (!held) tokens[count++] = best || (data[at] ?? 0);
     at += best && !held ? length : 1;

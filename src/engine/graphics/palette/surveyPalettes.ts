@@ -23,8 +23,8 @@ export interface PaletteSurvey {
 }
 
 const paletteSizes = [2, 3, 4, 6, 8, 16, 48, 256];
-const bandRows = 20;
-const sampledRuns = 60_000;
+const bandRows = 16;
+const sampledRuns = 30_000;
 // A blank row costs about as much as this many more runs.
 const rowCost = 4;
 

@@ -10,7 +10,8 @@ export interface TextMeasure {
 }
 
 const edgeContrast = 48;
-const strips = 6;
+// Half of the width is looked at.
+const strips = 4;
 const lineHeights = { min: 5, max: 150 };
 // Letters cross a row this often in a stretch as long as their line is high.
 const edgesPerHeight = 1.2;
@@ -49,11 +50,11 @@ const edgesByRow = (
  * strips keep columns, pictures and a slight skew from joining the bands.
  */
 export const measureText = (pixels: Pixels): TextMeasure => {
-  const stripWidth = Math.floor(pixels.width / strips);
+  const stripWidth = Math.floor(pixels.width / strips / 2);
   const lines: { height: number; edges: number }[] = [];
   let allEdges = 0;
   for (let strip = 0; strip < strips; strip++) {
-    const left = strip * stripWidth;
+    const left = Math.floor((2 * strip + 0.5) * stripWidth);
     const rows = edgesByRow(pixels, left, left + stripWidth);
     let height = 0;
     let edges = 0;
