@@ -1,9 +1,6 @@
 'worklet';
 
-import type {
-  ColorConversionCodes,
-  OpenCVModel,
-} from 'react-native-fast-opencv';
+import type { ColorConversionCodes } from 'react-native-fast-opencv';
 import { applyRoutine } from '@/engine/graphics/routines';
 import type {
   RoutineName,
@@ -12,9 +9,10 @@ import type {
 } from '@/engine/graphics/routines';
 import type { Size } from '@/engine/picture';
 import { toEightBits } from './opencv/binding';
+import type { PatchedOpenCv } from './opencv/routines';
 
-export interface PngText extends Size {
-  base64: string;
+interface PngFile extends Size {
+  path: string;
   sixteenBits: boolean;
   /** One channel, which OpenCV does not widen as it does grey with alpha. */
   grey: boolean;
@@ -24,9 +22,9 @@ export interface PngText extends Size {
 const COLOR_GRAY2RGBA = 9 as ColorConversionCodes;
 const COLOR_BGRA2RGBA = 5 as ColorConversionCodes;
 
-const rgbaOf = (library: OpenCVModel, png: PngText): Uint8Array => {
+const rgbaOf = (library: PatchedOpenCv, png: PngFile): Uint8Array => {
   try {
-    const image = library.base64ToMat(png.base64);
+    const image = library.readMatFromFile(png.path);
     if (png.sixteenBits) toEightBits(library, image);
     const code = png.grey ? COLOR_GRAY2RGBA : COLOR_BGRA2RGBA;
     library.invoke('cvtColor', image, image, code);
@@ -37,8 +35,8 @@ const rgbaOf = (library: OpenCVModel, png: PngText): Uint8Array => {
 };
 
 export const applyToPng = <Name extends RoutineName>(
-  library: OpenCVModel,
-  png: PngText,
+  library: PatchedOpenCv,
+  png: PngFile,
   name: Name,
   request: RoutineRequest<Name>,
 ): RoutineResult<Name> =>

@@ -1,60 +1,43 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
 import type { PixelWorker, Raster } from '@/engine/ports';
-import { deleteIfPresent } from './cacheFolders';
 import { codec } from './codec';
-import { onDisk } from './onDisk';
 import { colourTagsOf } from './opencv/colourTags';
+import { pathOf, withFile } from './opencv/passingFile';
 import { runWithOpenCv } from './opencv/thread';
-import { applyToPng, type PngText } from './pixelRoutine';
-
-interface Exported {
-  png: PngText;
-  profileChunks: Uint8Array[];
-}
+import { applyToPng } from './pixelRoutine';
 
 const depthAt = 24;
 const colourTypeAt = 25;
 
-// The system's PNG is the only way to a raster's pixels, and takes a while.
-const exported = new WeakMap<Raster, Exported>();
+// The system's PNG is the only way to a raster's exact pixels, and takes a while.
+const exported = new WeakMap<Raster, Uint8Array>();
 
-/** The file system turns bytes into base64 in native code. */
-const base64Of = (bytes: Uint8Array): Promise<string> => {
-  // Encoding has made this folder, and start-up sweeps it.
-  const file = new File(Paths.cache, 'ImageManipulator', `${randomUUID()}.png`);
-  return onDisk(() => {
-    file.write(bytes);
-    return file.base64();
-  }).finally(() => deleteIfPresent(file));
+const pngOf = async (raster: Raster): Promise<Uint8Array> => {
+  const png = exported.get(raster) ?? (await codec.encode(raster, 'png', 100));
+  exported.set(raster, png);
+  return png;
 };
 
-const exportOnce = async (raster: Raster): Promise<Exported> => {
-  const known = exported.get(raster);
-  if (known) return known;
-  const bytes = await codec.encode(raster, 'png', 100);
-  const grey = bytes[colourTypeAt] === 0;
-  const fresh = {
-    png: {
-      base64: await base64Of(bytes),
-      width: raster.width,
-      height: raster.height,
-      sixteenBits: bytes[depthAt] === 16,
-      grey,
-    },
-    // A grey profile does not fit a palette.
-    profileChunks: grey
-      ? []
-      : colourTagsOf(bytes, 'png').map((chunk) => chunk.slice()),
-  };
-  exported.set(raster, fresh);
-  return fresh;
-};
+const isGrey = (png: Uint8Array): boolean => png[colourTypeAt] === 0;
 
 export const pixelWorker: PixelWorker = {
   async apply(raster, name, request) {
-    const { png } = await exportOnce(raster);
-    return runWithOpenCv(applyToPng<typeof name>, png, name, request);
+    const png = await pngOf(raster);
+    return withFile('png', (file) => {
+      file.write(png);
+      const source = {
+        path: pathOf(file),
+        width: raster.width,
+        height: raster.height,
+        sixteenBits: png[depthAt] === 16,
+        grey: isGrey(png),
+      };
+      return runWithOpenCv(applyToPng<typeof name>, source, name, request);
+    });
   },
-  profileChunks: async (raster) => (await exportOnce(raster)).profileChunks,
+
+  async profileChunks(raster) {
+    const png = await pngOf(raster);
+    // A grey profile does not fit a palette.
+    return isGrey(png) ? [] : colourTagsOf(png, 'png');
+  },
 };
