@@ -26,7 +26,7 @@ export const compressGraphic = (
   withInspection(device, raster, async (inspection) => {
     const best = await bestOf({ device, raster, task, inspection });
     const scale = best.size.height / raster.height;
-    return (await isTooSmallAt(inspection, scale))
+    return (await isTooSmallAt(inspection, scale, best.format))
       ? { ...best, notes: [...best.notes, 'textTooSmall'] }
       : best;
   });

@@ -1,9 +1,12 @@
-import type { Size } from '../picture';
+import type { ImageFormat, Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { withInspection, type Inspection } from './inspection';
 
-// Below this, Tesseract misses more than one word in ten, and people squint.
-const leastLineHeight = 6.5;
+/** `bilevel` is pure black and white, which has no greys to hint at thin strokes. */
+type Coding = ImageFormat | 'bilevel';
+
+// Below these heights in pixels, Tesseract misses more than one word in ten.
+const leastLineHeights = { jpeg: 6.5, png: 6.5, webp: 6, bilevel: 8.3 };
 // Text that has barely shrunk is as readable as it came.
 const harmlessScale = 0.8;
 // A photo's fences and windows can pass for a few lines of text.
@@ -15,17 +18,19 @@ export const hasText = async (inspection: Inspection): Promise<boolean> =>
 export const isTooSmallAt = async (
   inspection: Inspection,
   scale: number,
+  coding: Coding,
 ): Promise<boolean> =>
   scale < harmlessScale &&
   (await hasText(inspection)) &&
-  (await inspection.text()).lineHeight * scale < leastLineHeight;
+  (await inspection.text()).lineHeight * scale < leastLineHeights[coding];
 
 /** Whether the raster holds text that cannot be read at this size. */
 export const isTextTooSmall = (
   device: Device,
   raster: Raster,
   size: Size,
+  coding: Coding = 'jpeg',
 ): Promise<boolean> =>
   withInspection(device, raster, (inspection) =>
-    isTooSmallAt(inspection, size.height / raster.height),
+    isTooSmallAt(inspection, size.height / raster.height, coding),
   );

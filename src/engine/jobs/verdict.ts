@@ -1,3 +1,4 @@
+import { planPhoto } from '../compress/plan';
 import {
   imageOf,
   isReadable,
@@ -9,6 +10,8 @@ import {
 import type { OutputFile } from '../model/outputFile';
 import type { JobRecord } from '../model/record';
 import type { ChosenSettings } from '../model/settings';
+import type { SourceImage } from '../model/sourceItem';
+import type { ImageFormat } from '../picture';
 import { kilobyte } from '../units';
 import type { Revision } from './retry';
 
@@ -27,19 +30,68 @@ export const missedImages = (record: JobRecord): OutputFile[] =>
 export const illegibleImages = (record: JobRecord): OutputFile[] =>
   presentImages(record).filter(({ notes }) => notes.includes('textTooSmall'));
 
-const remedies = {
-  jpeg: { format: 'jpeg' },
-  webp: { format: 'webp' },
-  auto: { resize: 'auto' },
-  bw: { paper: 'bw' },
-} satisfies Record<string, Partial<ChosenSettings>>;
-
-export type Remedy = keyof typeof remedies;
+export type Remedy = 'jpeg' | 'webp' | 'auto' | 'bw';
 
 export interface Problem {
   kind: 'overTarget' | 'textTooSmall';
   images: OutputFile[];
 }
+
+/** Each remedy's settings, the likeliest first; false where it would not help. */
+type Offers = [Remedy, Partial<ChosenSettings> | false][];
+
+const anyIs = (images: OutputFile[], format: ImageFormat): boolean =>
+  images.some(({ mime }) => mime === `image/${format}`);
+
+const forOverTarget = (
+  { resize, paper, output, mode }: ChosenSettings,
+  items: SourceImage[],
+  images: OutputFile[],
+): Offers => {
+  const isPdf = output === 'pdf';
+  const isOpaque = !items.some((item) => item.transparent);
+  const isPaper =
+    isPdf || paper === 'white' || items.some((item) => item.kind === 'scan');
+  // An exact size is the user's own demand, so it is the last thing to give up.
+  const mayShrink = resize === 'none' || resize === 'longest';
+  return [
+    ['jpeg', !isPdf && anyIs(images, 'png') && isOpaque && { format: 'jpeg' }],
+    ['auto', mode === 'target' && mayShrink && { resize: 'auto' }],
+    ['bw', paper !== 'bw' && isPaper && { paper: 'bw' }],
+    ['webp', !isPdf && !anyIs(images, 'webp') && { format: 'webp' }],
+  ];
+};
+
+/**
+ * At the same weight, a screenshot reads best as a few-colour PNG and worst in
+ * black and white; a page reads best at one bit a pixel. WebP beats only JPEG.
+ */
+const forSmallText = (
+  { settings, job }: JobRecord,
+  items: SourceImage[],
+  images: OutputFile[],
+): Offers => {
+  const { resize, paper, output, mode, format } = settings;
+  if (mode !== 'target') return [];
+  const isPdf = output === 'pdf';
+  const arePages = items.every(
+    (item) => planPhoto(item, job.action, settings).kind !== 'graphic',
+  );
+  const mayBecomePng =
+    !isPdf &&
+    format !== 'auto' &&
+    (paper === 'bw' || items.some(({ facts }) => facts.format === 'png'));
+  const auto: Partial<ChosenSettings> = {
+    ...(mayBecomePng && { format: 'auto' }),
+    ...(resize === 'longest' && { resize: 'auto' }),
+  };
+  const toWebp = !isPdf && anyIs(images, 'jpeg');
+  return [
+    ['auto', Object.keys(auto).length > 0 && auto],
+    ['bw', arePages && paper !== 'bw' && { paper: 'bw', format: 'auto' }],
+    ['webp', toWebp && { format: 'webp' }],
+  ];
+};
 
 /** The retries that could put these results right, the likeliest first. */
 export const remediesFor = (
@@ -47,7 +99,6 @@ export const remediesFor = (
   { kind, images }: Problem,
   encodesWebp: boolean,
 ): (Revision & { remedy: Remedy })[] => {
-  const { resize, paper, output, mode } = record.settings;
   const items = record.items
     .filter(isReadable)
     .filter(
@@ -56,32 +107,15 @@ export const remediesFor = (
     );
   if (items.length === 0) return [];
 
-  const anyIs = (mime: string): boolean =>
-    images.some((image) => image.mime === mime);
-  const isPdf = output === 'pdf';
-  const isOver = kind === 'overTarget';
-  const isPaper =
-    isPdf || paper === 'white' || items.some((item) => item.kind === 'scan');
-  const helps: Record<Remedy, boolean> = {
-    jpeg:
-      isOver &&
-      !isPdf &&
-      anyIs('image/png') &&
-      !items.some((item) => item.transparent),
-    bw: paper !== 'bw' && (isOver ? isPaper : true),
-    // An exact size is the user's own demand, so it is the last thing to give up.
-    auto: mode === 'target' && (resize === 'none' || resize === 'longest'),
-    webp: encodesWebp && !isPdf && !anyIs('image/webp'),
-  };
-  const order: Remedy[] = isOver
-    ? ['jpeg', 'auto', 'bw', 'webp']
-    : ['bw', 'webp'];
-  return order
-    .filter((remedy) => helps[remedy])
-    .slice(0, 2)
-    .map((remedy) => ({
-      remedy,
-      settings: remedies[remedy],
-      itemIds: items.map(({ id }) => id),
-    }));
+  const itemIds = items.map(({ id }) => id);
+  const offers =
+    kind === 'overTarget'
+      ? forOverTarget(record.settings, items, images)
+      : forSmallText(record, items, images);
+  return offers
+    .filter(([remedy]) => encodesWebp || remedy !== 'webp')
+    .flatMap(([remedy, settings]) =>
+      settings ? [{ remedy, settings, itemIds }] : [],
+    )
+    .slice(0, 2);
 };
