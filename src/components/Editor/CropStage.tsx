@@ -62,10 +62,14 @@ export const CropStage = ({ uri, framed, onCrop }: Props): ReactNode => {
     <View style={[styles.fill, { backgroundColor: palette.surface }]}>
       <View
         testID="crop-stage"
-        style={[styles.area, !measured && styles.unmeasured]}
+        style={[
+          styles.area,
+          item.transparent && styles.white,
+          !measured && styles.unmeasured,
+        ]}
         onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}
       >
-        {item.transparent && <TransparencyBacking />}
+        {item.transparent && !rules.ground && <TransparencyBacking />}
         <MovablePicture {...{ uri, item, frame, crop, steps }} />
         <FrameOverlay frame={frame} area={area} resizable={!rules.shape} />
         {shape && rules.subject === 'portrait' && (
@@ -81,5 +85,6 @@ export const CropStage = ({ uri, framed, onCrop }: Props): ReactNode => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   area: { flex: 1, overflow: 'hidden' },
+  white: { backgroundColor: 'white' },
   unmeasured: { opacity: 0 },
 });

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { ChosenSettings } from '@/engine/model/settings';
 import { isEdited, type SourceImage } from '@/engine/model/sourceItem';
@@ -30,13 +31,25 @@ export const Editor = ({ item, settings }: Props): ReactNode => {
     () => busy || setAsking(true),
   );
 
+  const header = (
+    <Stack.Screen
+      // The back swipe would take drags of the left handles.
+      options={{
+        title: straightening ? 'Straighten' : 'Edit',
+        gestureEnabled: false,
+      }}
+    />
+  );
   if (straightening) {
     return (
-      <StraightenStep
-        item={staged}
-        onApply={change.straighten}
-        onClose={() => setStraightening(false)}
-      />
+      <>
+        {header}
+        <StraightenStep
+          item={staged}
+          onApply={change.straighten}
+          onClose={() => setStraightening(false)}
+        />
+      </>
     );
   }
   const footer = (
@@ -68,6 +81,7 @@ export const Editor = ({ item, settings }: Props): ReactNode => {
   );
   return (
     <Screen footer={footer}>
+      {header}
       <CropStep item={staged} settings={settings} onCrop={change.crop} />
       {asking && (
         <UnsavedSheet

@@ -1,13 +1,10 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { draftAtom, draftSettingsAtom } from '@/atoms/draft';
 import { isReadable } from '@/engine/model/lookups';
 import { GoHome } from '../Shell/GoHome';
 import { Editor } from './Editor';
-
-// The back swipe would take drags of the left handles.
-const options = { title: 'Edit', gestureEnabled: false };
 
 export const EditorScreen = (): ReactNode => {
   const params = useLocalSearchParams<{ item: string }>();
@@ -16,10 +13,5 @@ export const EditorScreen = (): ReactNode => {
     ?.items.filter(isReadable)
     .find(({ id }) => id === params.item);
   if (!item || !settings) return <GoHome />;
-  return (
-    <>
-      <Stack.Screen options={options} />
-      <Editor key={item.id} item={item} settings={settings} />
-    </>
-  );
+  return <Editor key={item.id} item={item} settings={settings} />;
 };

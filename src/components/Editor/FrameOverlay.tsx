@@ -28,7 +28,13 @@ export const FrameOverlay = ({
     d:
       outlinePath({ x: 0, y: 0, width, height }) +
       outlinePath(placement.get().crop),
-    fillOpacity: 0.82 - 0.32 * activity.get(),
+    fillOpacity: 0.74 - 0.3 * activity.get(),
+  }));
+  // Covers the backing of a transparent picture.
+  const beyond = useAnimatedProps(() => ({
+    d:
+      outlinePath({ x: 0, y: 0, width, height }) +
+      outlinePath(placement.get().picture),
   }));
   const ground = useAnimatedProps(() => ({
     d: outlinePath(placement.get().frame) + outlinePath(placement.get().crop),
@@ -51,6 +57,11 @@ export const FrameOverlay = ({
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Svg width={width} height={height} fill="none">
+        <AnimatedPath
+          animatedProps={beyond}
+          fill={palette.surface}
+          fillRule="evenodd"
+        />
         <AnimatedPath
           animatedProps={veil}
           fill={palette.surface}

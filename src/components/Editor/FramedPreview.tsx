@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
-import { itemLabel } from '@/engine/model/lookups';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { dimensionsOf } from '@/helpers/words';
@@ -29,7 +28,6 @@ export const FramedPreview = ({ item, settings }: Props): ReactNode => {
   return (
     <Tappable
       testID="framed-preview"
-      aria-label={`Edit ${itemLabel(item)}, ${size}`}
       onPress={() =>
         router.navigate({ pathname: '/editor', params: { item: item.id } })
       }

@@ -1,10 +1,11 @@
-import type { RefCallback } from 'react';
+import { useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { Point } from '@/engine/picture';
 
+/** Gives the ref of the view that the wheel zooms. */
 export type UseWheel = (
   onZoom: (factor: number, at: Point) => void,
-) => RefCallback<View> | undefined;
+) => RefObject<View | null>;
 
 /** Phones have no wheel. */
-export const useWheel: UseWheel = () => undefined;
+export const useWheel: UseWheel = () => useRef(null);

@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 import { device } from '@/device';
 import { reasonOf } from '@/engine/failure';
-import { makePreview, type PreviewSource } from '@/engine/previews/makePreview';
+import type { SourceImage } from '@/engine/model/sourceItem';
+import {
+  makePreview,
+  type PreviewRequest,
+} from '@/engine/previews/makePreview';
 
 /** Neither is set while it loads. */
 export interface Preview {
@@ -9,22 +13,33 @@ export interface Preview {
   error?: string;
 }
 
-const open = async (source: PreviewSource, maxSide: number) => {
-  const path = await makePreview(device, source, maxSide);
+const open = async (request: PreviewRequest) => {
+  const path = await makePreview(device, request);
   return { path, link: await device.files.link(path) };
 };
 
 /** A picture as edited, in a file that lasts for as long as it is shown. */
 export const usePreview = (
-  { uri, facts, transparent, corners, crop, rotation }: PreviewSource,
+  { uri, facts, transparent, corners, crop, rotation }: SourceImage,
   maxSide: number,
+  paper: PreviewRequest['paper'] = 'original',
 ): Preview => {
   const [preview, setPreview] = useState<Preview>({});
+  // As text, so that an equal request starts no second decode.
+  const request = JSON.stringify({
+    uri,
+    facts,
+    transparent,
+    corners,
+    crop,
+    rotation,
+    maxSide,
+    paper,
+  });
 
   useEffect(() => {
     let current = true;
-    const source = { uri, facts, transparent, corners, crop, rotation };
-    const opening = open(source, maxSide);
+    const opening = open(JSON.parse(request) as PreviewRequest);
     opening.then(
       ({ link }) => current && setPreview({ uri: link.uri }),
       (error: unknown) => current && setPreview({ error: reasonOf(error) }),
@@ -40,7 +55,7 @@ export const usePreview = (
         // What stays behind is swept at the next launch.
         .catch(() => null);
     };
-  }, [uri, facts, transparent, corners, crop, rotation, maxSide]);
+  }, [request]);
 
   return preview;
 };

@@ -1,5 +1,6 @@
 import { qualities } from '../compress/qualities';
-import type { Picture, SourceImage } from '../model/sourceItem';
+import type { ChosenSettings } from '../model/settings';
+import type { Picture } from '../model/sourceItem';
 import { extensionOf, previewsFolder } from '../model/paths';
 import { boundSize, longestSide } from '../picture';
 import type { Device, Raster } from '../ports';
@@ -7,7 +8,11 @@ import { consume } from '../raster/consume';
 import { editedSize } from '../raster/editedSize';
 import { loadPicture } from '../raster/loadPicture';
 
-export type PreviewSource = Picture & Pick<SourceImage, 'transparent'>;
+export interface PreviewRequest extends Picture {
+  transparent: boolean;
+  maxSide: number;
+  paper: ChosenSettings['paper'];
+}
 
 /** The edited picture, with its longest side at `side` or more if it is that large. */
 export const loadAtSide = (
@@ -26,20 +31,21 @@ export const loadAtSide = (
  */
 export const makePreview = async (
   device: Device,
-  source: PreviewSource,
-  maxSide: number,
+  { maxSide, paper, ...source }: PreviewRequest,
 ): Promise<string> => {
-  const { codec, files } = device;
+  const { codec, files, vision } = device;
   const format = source.transparent || source.facts.lossless ? 'png' : 'jpeg';
-  const decoded = await loadAtSide(device, source, maxSide);
-  const bounded =
-    longestSide(decoded) > maxSide
-      ? await consume(decoded, (raster) =>
-          codec.resize(raster, boundSize(raster, maxSide)),
-        )
-      : decoded;
-  const bytes = await consume(bounded, (raster) =>
-    codec.encode(raster, format, qualities.visuallyLossless),
+  let raster = await loadAtSide(device, source, maxSide);
+  if (longestSide(raster) > maxSide) {
+    raster = await consume(raster, (large) =>
+      codec.resize(large, boundSize(large, maxSide)),
+    );
+  }
+  if (paper !== 'original') {
+    raster = await consume(raster, (page) => vision.cleanPaper(page, paper));
+  }
+  const bytes = await consume(raster, (shown) =>
+    codec.encode(shown, format, qualities.visuallyLossless),
   );
   const path = `${previewsFolder}/${device.newId()}.${extensionOf(format)}`;
   await files.write(path, bytes);
