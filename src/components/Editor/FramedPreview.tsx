@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
+import { itemLabel } from '@/engine/model/lookups';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { dimensionsOf } from '@/helpers/words';
@@ -25,9 +26,12 @@ export const FramedPreview = ({ item, settings }: Props): ReactNode => {
   const size = framed
     ? `${mayShrink ? 'Up to ' : ''}${dimensionsOf(framed.size)} px`
     : '';
+  const hint =
+    settings.resize === 'exact' ? 'Adjust the framing' : 'Crop or rotate';
   return (
     <Tappable
       testID="framed-preview"
+      aria-label={`Edit ${itemLabel(item)}, ${size} ${hint}`}
       onPress={() =>
         router.navigate({ pathname: '/editor', params: { item: item.id } })
       }
@@ -37,9 +41,7 @@ export const FramedPreview = ({ item, settings }: Props): ReactNode => {
       <View style={styles.words}>
         <Label strong>{size}</Label>
         <Label small tone="muted">
-          {settings.resize === 'exact'
-            ? 'Adjust the framing'
-            : 'Crop or rotate'}
+          {hint}
         </Label>
       </View>
       <Icon name="crop-outline" />
