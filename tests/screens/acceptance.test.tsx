@@ -67,7 +67,7 @@ afterEach(leavesNothingBehind);
 test('1: three JPEGs at quality 60 come out smaller with no network, and Save works', async () => {
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error());
   const files = await photos(3);
-  await setUp(files);
+  await setUp(files, 'Quality');
   fireEvent(screen.getByLabelText('Quality'), 'valueChange', 60);
   phone.encodes.length = 0;
   await processJob();
@@ -148,7 +148,9 @@ test('6: three scans with the third moved first make an A4 PDF in that order', a
     ),
   );
   for (const place of [2, 1]) {
-    const tile = screen.getByRole('img', { name: new RegExp(`${place + 1}$`) });
+    const tile = screen.getByRole('button', {
+      name: new RegExp(`^Edit ${place + 1}:`),
+    });
     fireEvent(tile, 'accessibilityAction', {
       nativeEvent: { actionName: 'earlier' },
     });
@@ -222,7 +224,7 @@ test('10: transparency stays in WebP, and turns white in JPEG with a warning', a
 });
 
 test('11: a job of 30 cancelled at 10 lists its 10, and is kept awake only until then', async () => {
-  await setUp(await photos(30, { width: 96, height: 64 }));
+  await setUp(await photos(30, { width: 96, height: 64 }), 'Quality');
   expect(phone.keptAwake.size).toBe(0);
   const resume = pauseEncoderAfter(10);
   await press('Process');
