@@ -54,6 +54,10 @@ describe('a name in privacy mode', () => {
     ['WP_20240131_10_15_00_Pro', 'WP_Pro'],
     ['Scan Jan 31, 2024 at 10.15 AM', 'Scan'],
     ['Doc Jan 31 24', 'Doc'],
+    ['doc00987620240131101500_001', 'doc009876_001'],
+    ['SKM_C36824013110150', 'SKM_C368'],
+    ['31012024123', 'photo'],
+    ['Photo-310124-1015', 'Photo'],
     ['IMG20240131101500', 'IMG'],
     ['IMG_20240131_101500123_HDR', 'IMG_HDR'],
     [
@@ -160,6 +164,8 @@ describe('a name in privacy mode', () => {
     'card 4111 1111 1111 1111',
     'call 555-123-4567',
     'score 3-1',
+    'GX010123',
+    'flat 12-3-45',
     '100%20cotton',
     '5 am club',
   ])('%s stays', (stem) => {

@@ -34,6 +34,8 @@ describe("a photo's own capture time", () => {
     ['trip 10.15', 'trip'],
     ['trip 10h15', 'trip'],
     ['P1310042', 'P'],
+    ['job 7720240131', 'job 77'],
+    ['job 772401311015', 'job 77'],
   ])('goes from %s', (stem, expected) => {
     expect(named(stem, 'full', '2024-01-31T10:15:00')).toBe(expected);
     expect(named(stem, 'keepDate', '2024-01-31T10:15:00')).toBe(stem);

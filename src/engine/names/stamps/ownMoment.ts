@@ -39,6 +39,19 @@ const dayRule = ({ month, day }: Clock): Rule =>
     `(?<=^[p_])${month.toString(16)}${padded(day)}\\d{4}`,
   );
 
+/** So many right digits in a row are no chance, even inside a longer number. */
+const amongDigitsRule = ({ year, month, day, hour, minute }: Clock): Rule => {
+  const [m, d] = [padded(month), padded(day)];
+  const time = `${padded(hour)}${padded(minute)}(?:${sixty})?`;
+  const inFull = anyOf(`${year}${m}${d}`, `${d}${m}${year}`, `${m}${d}${year}`);
+  return {
+    sign: /\d{9}/,
+    pattern: new RegExp(
+      `${inFull}(?:${time})?|${padded(year % 100)}${m}${d}${time}`,
+    ),
+  };
+};
+
 const masked = (text: string): string =>
   masks.ownDate.repeat(Array.from(text).length);
 
@@ -55,7 +68,7 @@ export const ownMoment = (takenAt: string): OwnMoment => {
       date.length < shortestDate ? date : masked(date),
     );
   return {
-    parts: [timeRule(clock), dayRule(clock)],
+    parts: [amongDigitsRule(clock), timeRule(clock), dayRule(clock)],
     maskDate: (text) =>
       (sign.test(text) ? maskSpelled(text) : text).replace(counts, (count) =>
         countsTo(takenAt, count) ? masked(count) : count,

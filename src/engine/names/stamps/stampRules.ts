@@ -13,9 +13,10 @@ const notAReference = notAfter(references);
 const notAnIdentifier = notAfter(`${references} id passport roll reg account
   acct a/?c card licen[cs]e policy serial sn ticket case claim member student
   employee customer application app tracking item sku part pin code otp number
-  num phone tel mobile aadhaar pnr snapchat received`);
+  num phone tel mobile aadhaar pnr snapchat received g[hxs]`);
 const notAVersion = notAfter(
-  `${references} v ver version rev build release ios android chapter section fig figure`,
+  `${references} v ver version rev build release ios android chapter section fig figure
+  page flat house plot room`,
 );
 const standsAlone = (number: string): string =>
   // Neither a stretch of a hash, nor one of the three numbers in a Facebook name.
@@ -48,6 +49,16 @@ export const dateRules = [
     `20[0-6]\\d${month}${day}[_-]?${hour}${sixty}${sixty}(?:\\d{3})?(?=$|[_-][a-z]{3}(?![+-]?\\d)|\\()`,
     `(?<=^img-)20[0-6]\\d${month}${day}(?=-wa)`,
   ),
+  // Office scanners write it straight after their model or a job's number.
+  {
+    sign: /\d{14}/,
+    pattern: new RegExp(
+      anyOf(
+        `(?<=\\d{3})20[0-6]\\d${month}${day}${hour}${sixty}${sixty}`,
+        `(?<=^SKM(?:BT)?_\\w{3,5})${date.recentYear}${month}${day}${hour}${sixty}\\d`,
+      ) + '(?!\\d)',
+    ),
+  },
   // Java prints the year last.
   rule(
     new RegExp(masks.month),
@@ -59,8 +70,10 @@ export const dateRules = [
     dateSign,
     `(?:${time.timeBefore})?${sureDate}`,
     notAReference + anyOf(date.packedDate, packedMoment),
+    // Nokia's phones count on after the date.
+    `^${day}${month}20[0-2]\\d{4}$`,
     notAVersion + date.shortDate,
-    standsAlone(anyOf(epoch, date.sixDigitDate)),
+    standsAlone(anyOf(epoch, `${date.sixDigitDate}(?:[_-]${hour}${sixty})?`)),
   ),
 ];
 
