@@ -38,7 +38,7 @@ describe('during a job', () => {
   test('the banner is on Home and not on Progress', async () => {
     renderApp();
     await screen.findByLabelText('Advertisement');
-    await setUp(await photos(1));
+    await setUp(await photos(1), 'Quality');
     const resume = pauseEncoderAfter(0);
     await press('Process');
 
