@@ -112,7 +112,9 @@ test('a preset is saved, renamed, deleted and brought back', async () => {
   await press('Undo');
   await choose('100 KB');
   await choose('Club, 50 KB');
-  expect(screen.getByRole('radio', { name: '50 KB' })).toBeChecked();
+  expect(screen.getByLabelText('Each photo at most (KB)')).toHaveDisplayValue(
+    '50',
+  );
 });
 
 test('WebP is neither offered nor restored where it cannot be written', async () => {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { TypedField } from '@/engine/model/settingsFields';
-
 import { Field } from '../Field';
 import type { FieldProps } from '../Field';
 import { useJobSettings } from './useSettingsForm';
