@@ -30,7 +30,7 @@ test('check 1: three JPEGs at quality 60 come out smaller, and Save works', asyn
     });
   }
   await app.home();
-  await expect(app.jobs).toContainText(/Compress.*3 files · .* saved/);
+  await expect(app.jobs).toContainText(/3 JPEGs · .* smaller.*Compress/);
 });
 
 test('check 2: five taps take a 3 MB photo to 100 KB, and Compress remembers', async ({
@@ -101,7 +101,7 @@ test('check 10: transparency stays in WebP, and turns white in JPEG with a warni
   expect(await colourAt(jpeg, 2, 2)).toEqual([255, 255, 255, 255]);
 });
 
-test('OpenCV is loaded only for a job that sharpens', async ({
+test('a photo is compressed and sharpened without loading OpenCV', async ({
   app,
   context,
 }) => {
@@ -109,14 +109,15 @@ test('OpenCV is loaded only for a job that sharpens', async ({
   context.on('request', (request) => requested.push(request.url()));
   const files = await photosOnDisk(1);
   await run(app, 'compress', files, { mode: 'target', targetKB: 50 });
-  expect(requested.join()).not.toContain('opencv');
+
   const plain = await run(app, 'compress', files, {
     mode: 'quality',
     quality: 30,
     enhance: false,
   });
   const sharper = await run(app, 'compress', files, { quality: 30 });
-  expect(requested.join()).toContain('opencv');
+  expect(requested.join()).toContain('codec');
+  expect(requested.join()).not.toContain('opencv');
   expect(sharper.saved[0].length).toBeGreaterThan(plain.saved[0].length);
 });
 
@@ -136,7 +137,7 @@ test('other types are skipped, and a damaged file fails alone', async ({
   await app.button('Continue').click();
   await app.process();
   expect(await app.results.rows(2)).toMatchObject([
-    { error: 'Part of this picture is missing from the file.' },
+    { error: 'The file is cut off: part of the picture is missing.' },
     { error: null },
   ]);
 });
@@ -186,7 +187,7 @@ test('a pick past the batch limit keeps the first 50 and says so', async ({
   app,
 }) => {
   const [photo] = await photosOnDisk(1, { width: 64, height: 48 });
-  await app.pick(Array(52).fill(photo));
+  await app.selection.handOver('Compress', Array(52).fill(photo));
   await expect(app.text('2 photos stayed out')).toBeVisible();
   await expect(app.selection.tiles).toHaveCount(50);
 });

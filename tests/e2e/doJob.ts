@@ -1,17 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { App } from './pages/app';
-import { Editor } from './pages/editor';
-import { Scanner } from './pages/scanner';
-
-const tiles = {
-  compress: 'Compress',
-  clean: 'Clean Metadata',
-  pdf: 'Images to PDF',
-  ocr: 'Compress',
-};
-
-const batchLimit = 50;
+import { placesOf, selectFiles } from './selectFiles';
+import { watchGap } from './watchGap';
 
 const blankItem = {
   error: null,
@@ -23,53 +14,10 @@ const blankItem = {
   corners: null,
 };
 
-const scan = async (app: App, { files, preset, settings = {} }) => {
-  const scanner = new Scanner(app.page);
-  await app.button('Scan').click();
-  const corners = await scanner.scanPage();
-  await scanner.done();
-  await app.selection.settled();
-  const asImages = settings.output
-    ? settings.output !== 'pdf'
-    : preset && !['documentPdf', 'email'].includes(preset);
-  await app.selection.choose(asImages ? 'Compress' : 'PDF');
-  const source = path.basename(files[0]);
-  return { pickMs: 0, selected: [{ source, hadGps: false, corners }] };
-};
-
-const pick = async (app: App, { action, files }) => {
-  if (!tiles[action]) throw new Error(`Unknown action: ${action}`);
-  let pickMs = await app.pick(files.slice(0, batchLimit), tiles[action]);
-  for (let from = batchLimit; from < files.length; from += batchLimit) {
-    pickMs += await app.selection.addMore(files.slice(from, from + batchLimit));
-  }
-  if (action === 'ocr') await app.selection.choose('OCR');
-  const items = await app.selection.items();
-  const selected = items.map(({ name, hadGps }) => ({ source: name, hadGps }));
-  return { pickMs, selected };
-};
-
-/** Each file's place on Selection, or -1 if it was skipped. */
-const placesOf = (files: string[], selected) => {
-  let next = 0;
-  return files.map((file) =>
-    selected[next]?.source === path.basename(file) ? next++ : -1,
-  );
-};
-
-/** Before the settings, so the crop is free; an exact size then takes its largest centred part. */
-const edit = async (app: App, edits, places: number[]) => {
-  for (const [index, wanted] of edits.entries()) {
-    if (!wanted || !(places[index] >= 0)) continue;
-    await app.selection.edit(places[index]);
-    await new Editor(app.page).apply(wanted);
-  }
-};
-
 /** With nothing readable there is no job, and Selection says why. */
 const readRefusals = async (app: App, selected) => {
   const notices = await app.page.getByRole('alert').allTextContents();
-  const rows = selected.map(({ source }) => ({
+  const rows = (await selected()).map(({ source }) => ({
     error: notices
       .find((words) => words.startsWith(`${source}: `))
       .slice(source.length + 2),
@@ -97,7 +45,7 @@ const wholeTargetMet = async (app: App, warnings: string[]) => {
 const makeFiles = async (
   app: App,
   { out, preset, settings = {} },
-  count: number,
+  selected,
 ) => {
   await app.button('Continue').click();
   if (preset) await app.settings.choosePreset(preset);
@@ -107,7 +55,7 @@ const makeFiles = async (
   const status = await app.results.status();
   const warnings = await app.results.warnings();
   const wholeMet = await wholeTargetMet(app, warnings);
-  const rows = await app.results.rows(count);
+  const rows = await app.results.rows((await selected()).length);
   const made = rows.filter(({ error }) => !error);
   const outputs =
     made.length > 0
@@ -125,28 +73,28 @@ const finish = async (app: App, job, selected) => {
     return readRefusals(app, selected);
   return job.action === 'ocr'
     ? readText(app, job.out)
-    : makeFiles(app, job, selected.length);
+    : makeFiles(app, job, selected);
 };
 
 /** Does a job through the screens, from Home to saved files, and says what they showed. */
 export const doJob = async (app: App, job) => {
-  const { action, files, out } = job;
+  const { files, out } = job;
   mkdirSync(out, { recursive: true });
-  const { pickMs, selected } = await (action === 'scan' ? scan : pick)(
-    app,
-    job,
-  );
+  const gapAfter = await watchGap(app.page);
+  const selection = await selectFiles(app, job);
+  const { pickMs } = selection;
+  const { rows, ...outcome } = await finish(app, job, selection.selected);
+  const selected = await selection.selected();
   const places = placesOf(files, selected);
   const skipped = files
     .filter((_, index) => places[index] < 0)
     .map((file) => path.basename(file));
-  await edit(app, job.edits ?? [], places);
-  const { rows, ...outcome } = await finish(app, job, selected);
+
   const items = selected.map(({ source, ...seen }, order) => ({
     source,
     ...blankItem,
     ...seen,
     ...rows[order],
   }));
-  return { ...outcome, pickMs, skipped, items };
+  return { ...outcome, pickMs, ...(await gapAfter(pickMs)), skipped, items };
 };

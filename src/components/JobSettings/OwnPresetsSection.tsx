@@ -17,10 +17,9 @@ import { useJobSettings } from './useSettingsForm';
 
 export const OwnPresetsSection = (): ReactNode => {
   const { presets } = useAtomValue(prefsAtom);
-  const { form } = useJobSettings();
+  const { submit } = useJobSettings();
   const [naming, setNaming] = useState<Preset | 'new' | null>(null);
   const stopNaming = (): void => setNaming(null);
-  const whenValid = form.handleSubmit;
 
   return (
     <Section title="Your presets">
@@ -61,17 +60,17 @@ export const OwnPresetsSection = (): ReactNode => {
           others={presets}
           onCancel={stopNaming}
           onSave={(name) =>
-            void whenValid((settings) => {
+            submit((settings) => {
               addPreset(name, settings);
               stopNaming();
-            })()
+            })
           }
         />
       ) : (
         <Button
           icon="bookmark-outline"
           label="Save as preset"
-          onPress={() => void whenValid(() => setNaming('new'))()}
+          onPress={() => submit(() => setNaming('new'))}
         />
       )}
     </Section>

@@ -19,10 +19,13 @@ export const PresetRow = (): ReactNode => {
   const { draft, settings, replace } = useJobSettings();
   const [tapped, setTapped] = useState<string | null>(null);
 
-  const { action, items } = draft;
+  const { action, items, arriving } = draft;
   const presets = presetsFor(action, prefs).map((preset) => {
     const fields = writableFields(preset.fields);
-    const gives = settingsFor({ action, items, changedFields: fields }, prefs);
+    const gives = settingsFor(
+      { action, items, arriving, changedFields: fields },
+      prefs,
+    );
     return { ...preset, fields, gives };
   });
   // Several can be alike, as Last used is after a preset.

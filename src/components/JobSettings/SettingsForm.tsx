@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { processDraft } from '@/atoms/processing';
 import { reasonOf } from '@/engine/failure';
-import type { Draft } from '@/engine/model/draft';
+import type { OpenDraft } from '@/engine/jobs/draft/storedDraft';
+import type { ChosenSettings } from '@/engine/model/settings';
 import { openJob } from '@/helpers/openJob';
 import { Button } from '../Button';
 import { FormScroll } from '../FormScroll';
@@ -16,16 +17,19 @@ import { PrivacySection } from './PrivacySection';
 import { SourceWarnings } from './SourceWarnings';
 import { SettingsFormContext, useSettingsForm } from './useSettingsForm';
 
-export const SettingsForm = ({ draft }: { draft: Draft }): ReactNode => {
+export const SettingsForm = ({ draft }: { draft: OpenDraft }): ReactNode => {
   const state = useSettingsForm(draft);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [starting, setStarting] = useState(false);
 
-  const process = state.form.handleSubmit((settings) =>
-    processDraft(settings).then(
+  const process = (settings: ChosenSettings): Promise<unknown> => {
+    setStarting(draft.arriving > 0);
+    return processDraft(settings).then(
       (id) => id && openJob(id),
       (error: unknown) => setRefusal(reasonOf(error)),
-    ),
-  );
+    );
+  };
+  const waiting = starting && draft.arriving > 0;
 
   const footer = (
     <>
@@ -34,7 +38,13 @@ export const SettingsForm = ({ draft }: { draft: Draft }): ReactNode => {
           <Notice tone="danger" message={refusal} />
         </View>
       )}
-      <Button kind="primary" label="Process" onPress={() => void process()} />
+      <Button
+        kind="primary"
+        testID="process"
+        label={waiting ? 'Reading photos…' : 'Process'}
+        disabled={waiting}
+        onPress={() => state.submit(process)}
+      />
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { commonLimitsKB } from '@/engine/model/defaultFields';
+import { commonLimitsKB, pictureCount } from '@/engine/model/defaultFields';
 import { qualityRange } from '@/engine/model/settings';
 import { limitFieldsOf } from '@/engine/model/settingsFields';
 import { limitWords } from '@/helpers/verdictWords';
@@ -18,7 +18,7 @@ const LimitFields = (): ReactNode => {
   const { most, least } = limitFieldsOf(fields);
   const scopes = scopeNames(output);
 
-  const oneFile = draft.items.length === 1 && output === 'files';
+  const oneFile = pictureCount(draft) === 1 && output === 'files';
   return (
     <>
       <Columns key={most} shares={[3, 2]}>

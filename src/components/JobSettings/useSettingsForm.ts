@@ -6,7 +6,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { keepChangedFields } from '@/atoms/draft';
 import { prefsAtom } from '@/atoms/prefs';
 import { device } from '@/device';
-import type { Draft } from '@/engine/model/draft';
+import type { OpenDraft } from '@/engine/jobs/draft/storedDraft';
 import { settingsFormSchema } from '@/engine/model/readFields';
 import type { ChosenSettings } from '@/engine/model/settings';
 import { typedFieldNames, validFields } from '@/engine/model/settingsFields';
@@ -23,7 +23,7 @@ import {
 
 export interface SettingsFormState {
   form: UseFormReturn<SettingsFields, unknown, ChosenSettings>;
-  draft: Draft;
+  draft: OpenDraft;
   fields: SettingsFields;
   /** As they would be processed, with defaults in place of invalid numbers. */
   settings: ChosenSettings;
@@ -32,6 +32,8 @@ export interface SettingsFormState {
   replace: (fields: ChangedFields) => void;
   /** Shows what is wrong with the numbers typed so far. */
   checkTyped: () => void;
+  /** Shows what is wrong, or goes on with the settings. */
+  submit: (onValid: (settings: ChosenSettings) => unknown) => void;
 }
 
 /** A stored choice of WebP falls back to the default where it cannot be written. */
@@ -46,7 +48,7 @@ export const writableFields = (fields: ChangedFields): ChangedFields =>
   );
 
 /** The draft holds what the user changed; the form follows it, and validates it. */
-export const useSettingsForm = (stored: Draft): SettingsFormState => {
+export const useSettingsForm = (stored: OpenDraft): SettingsFormState => {
   const prefs = useAtomValue(prefsAtom);
   const changedFields = writableFields(validFields(stored.changedFields));
   const draft = { ...stored, changedFields };
@@ -76,6 +78,11 @@ export const useSettingsForm = (stored: Draft): SettingsFormState => {
     replace,
     change: (change) => replace(withChange(draft, prefs, change)),
     checkTyped: () => check((name) => form.getValues(name) !== ''),
+    submit: (onValid) => {
+      // A default can have followed the pictures that arrived since the last change.
+      form.setValues(fields);
+      void form.handleSubmit(onValid)();
+    },
   };
 };
 

@@ -3,6 +3,14 @@ import type { Prefs } from './prefs';
 import type { DraftAction } from './record';
 import type { ChangedFields, SettingsFields } from './settingsFields';
 
+export type DraftChoices = Pick<Draft, 'action' | 'items' | 'changedFields'> & {
+  arriving?: number;
+};
+
+/** With those that are still being read. */
+export const pictureCount = ({ items, arriving = 0 }: DraftChoices): number =>
+  items.length + arriving;
+
 export const commonLimitsKB = {
   targetKB: [20, 50, 100, 200, 500, 1000, 2000],
   pdfKB: [100, 300, 500, 1000, 2000, 5000, 10_000, 18_000],
@@ -35,10 +43,11 @@ export const fixedFields: Record<DraftAction, ChangedFields> = {
 
 /** Some defaults follow the mode, output and unit that were chosen. */
 export const defaultFields = (
-  { action, items }: Pick<Draft, 'action' | 'items'>,
+  draft: DraftChoices,
   prefs: Prefs,
   chosen: ChangedFields,
 ): SettingsFields => {
+  const { action } = draft;
   const forPdf = action === 'pdf';
   const defaultMode = action === 'compress' ? prefs.lastMode : 'quality';
   const { mode = defaultMode, output = 'files', unit } = chosen;
@@ -51,7 +60,7 @@ export const defaultFields = (
     minKB: '',
     wholeKB: String(emailKB),
     wholeMinKB: '',
-    pdfKB: String(pdfLimitKB(items.length)),
+    pdfKB: String(pdfLimitKB(pictureCount(draft))),
     pdfMinKB: '',
     targetScope: defaultScope(output),
     format: 'auto',

@@ -1,9 +1,9 @@
 import { emailKB } from './defaultFields';
+import type { DraftChoices } from './defaultFields';
 import type { Prefs, Preset } from './prefs';
 import { validFields } from './settingsFields';
 import type { ChangedFields } from './settingsFields';
 import { changedFieldsOf } from './settingsForm';
-import type { DraftChoices } from './settingsForm';
 
 /** A preset as the settings screen offers it. */
 export interface PresetChoice extends Pick<Preset, 'id' | 'name'> {

@@ -1,13 +1,11 @@
 import { defaultFields, defaultScope, fixedFields } from './defaultFields';
-import type { Draft } from './draft';
+import type { DraftChoices } from './defaultFields';
 import type { Prefs } from './prefs';
 import { readFields } from './readFields';
 import type { DraftAction } from './record';
 import type { ChosenSettings } from './settings';
 import { limitFieldsOf, validFields } from './settingsFields';
 import type { ChangedFields, SettingsFields } from './settingsFields';
-
-export type DraftChoices = Pick<Draft, 'action' | 'items' | 'changedFields'>;
 
 /** Today's defaults, under what the user changed. */
 export const fieldsFor = (
