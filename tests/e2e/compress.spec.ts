@@ -30,7 +30,7 @@ test('check 1: three JPEGs at quality 60 come out smaller, and Save works', asyn
     });
   }
   await app.home();
-  await expect(app.jobs).toContainText(/3 JPEGs · .* smaller.*Compress/);
+  await expect(app.jobs).toContainText(/3 JPEGs · .* saved.*Compress/);
 });
 
 test('check 2: five taps take a 3 MB photo to 100 KB, and Compress remembers', async ({

@@ -5,36 +5,47 @@ import type { Page } from '@playwright/test';
  * app may go on reading the files.
  */
 export const watchGap = async (page: Page) => {
+  // No function in here may have a name, as tsx would wrap it in a helper that the page lacks.
   const clock = await page.evaluateHandle(() => {
     const times = { stop: new AbortController() };
     const options = { capture: true, signal: times.stop.signal };
-    const awaitRead = () => {
-      if (document.querySelector('[data-testid=selection-read]')) {
+    addEventListener(
+      'change',
+      async ({ target }) => {
+        if (target.type !== 'file' || times.picked) return;
+        times.picked = performance.now();
+        while (!document.querySelector('[data-testid=selection-read]')) {
+          if (times.pressed || options.signal.aborted) return;
+          await new Promise(requestAnimationFrame);
+        }
         times.read = performance.now();
-      } else if (!times.pressed) requestAnimationFrame(awaitRead);
-    };
-    const onPicked = ({ target }) => {
-      if (target.type !== 'file' || times.picked) return;
-      times.picked = performance.now();
-      awaitRead();
-    };
-    const onPress = ({ target }) => {
-      if (target.closest('[data-testid=process]'))
+      },
+      options,
+    );
+    addEventListener(
+      'pointerup',
+      ({ target }) => {
+        if (!target.closest('[data-testid=process]')) return;
         times.pressed ??= performance.now();
-    };
-    addEventListener('change', onPicked, options);
-    addEventListener('pointerup', onPress, options);
+      },
+      options,
+    );
     return times;
   });
-  return (pickMs: number) =>
-    clock.evaluate(({ stop, picked, read, pressed }, pickMs) => {
+  return async (pickMs: number) => {
+    const {
+      picked,
+      pressed,
+      read = pressed,
+    } = await clock.evaluate(({ stop, ...times }) => {
       stop.abort();
-      const until = (time) => Math.max(0, Math.round(time - picked - pickMs));
-      return picked && pressed
-        ? {
-            gapMs: until(pressed),
-            gapReadingMs: until(Math.min(read ?? pressed, pressed)),
-          }
-        : { gapMs: 0, gapReadingMs: 0 };
-    }, pickMs);
+      return times;
+    });
+    const until = (time) =>
+      picked && pressed ? Math.max(0, Math.round(time - picked - pickMs)) : 0;
+    return {
+      gapMs: until(pressed),
+      gapReadingMs: until(Math.min(read, pressed)),
+    };
+  };
 };
