@@ -18,6 +18,8 @@ import * as f from './fixtures';
 
 const { secret } = f;
 
+const keptParts = async (bytes) => (await describeKept(bytes)).parts;
+
 const cleaned = async (source, options?) => {
   const before = Buffer.from(source);
   const clean = Buffer.from(keepOnlyPicture(source, options));
@@ -50,14 +52,14 @@ describe.each(imageFormats)('%s', (format) => {
       ]),
     );
     const clean = await expectSamePicture(f.bytesOf(tagged, secret));
-    expect(describeKept(clean)).toEqual([]);
+    expect(await keptParts(clean)).toEqual([]);
   });
 
   test('keeps only an orientation that is asked for', async () => {
     const source = await taggedImage(format, { orientation: 3 });
     const turned = await cleaned(source, { orientation: 6 });
     expect((await sharp(turned).metadata()).orientation).toBe(6);
-    expect(describeKept(turned)).toEqual(['orientation']);
+    expect(await keptParts(turned)).toEqual(['orientation']);
     expect(
       (await sharp(await cleaned(source)).metadata()).exif,
     ).toBeUndefined();
@@ -68,7 +70,9 @@ describe.each(imageFormats)('%s', (format) => {
     expect(privateTags([source])[0]).toContain(
       'ICC_Profile:ProfileDescription',
     );
-    expect(describeKept(await expectSamePicture(source))).toEqual(['profile']);
+    expect(await keptParts(await expectSamePicture(source))).toEqual([
+      'profile',
+    ]);
   });
 
   test('drops an sRGB profile', async () => {
@@ -83,14 +87,16 @@ describe('JPEG', () => {
     const icc = f.indexOf(source, 'acsp') - 36;
     const red = icc + source.readUInt32BE(f.indexOf(source, 'rXYZ') + 4);
     source[red + 10] += 16;
-    expect(describeKept(await expectSamePicture(source))).toEqual(['profile']);
+    expect(await keptParts(await expectSamePicture(source))).toEqual([
+      'profile',
+    ]);
   });
 
   test('keeps a CMYK profile that spans segments', async () => {
     const source = await f.profiled('jpeg', 'cmyk');
     const clean = await expectSamePicture(source);
     expect(clean.length).toBeGreaterThan(0x10000);
-    expect(describeKept(clean)).toEqual(['profile']);
+    expect(await keptParts(clean)).toEqual(['profile']);
   });
 
   test('keeps what tells the decoder its channels', async () => {
@@ -191,7 +197,7 @@ describe('PNG', () => {
     );
     assertNothingPrivate(clean);
     expect(png.equals(clean)).toBe(true);
-    expect(describeKept(clean)).toEqual(['profile', 'animation']);
+    expect(await keptParts(clean)).toEqual(['profile', 'animation']);
   });
 
   test('drops a profile that inflates without end', async () => {
@@ -222,7 +228,7 @@ describe('WebP', () => {
     const clean = await expectSamePicture(
       await f.animatedWebp(f.riffChunk('note', secret)),
     );
-    expect(describeKept(clean)).toEqual(['animation']);
+    expect(await keptParts(clean)).toEqual(['animation']);
   });
 
   test('copes with padding that was left out', async () => {
