@@ -1,45 +1,16 @@
 import { boundSize, longestSide, scaleSize } from '../picture';
 import type { Size } from '../picture';
-import { bytesPerSideSlope } from './autoSize';
+import { fitQuality } from './fitQuality';
+import type { Target } from './fitQuality';
+import { finishBySize, fitSide } from './fitSide';
 import { qualities } from './qualities';
-import { seek } from './seek';
-import type { Encode, Pass } from './seek';
-import { isWithin } from './window';
-import type { ByteWindow } from './window';
-
-export interface Target {
-  window: ByteWindow;
-  /** False for PNG, whose only parameter is its dimensions. */
-  hasQuality: boolean;
-  encode: Encode;
-  /** Auto gives up pixels rather than go under this. */
-  autoQuality?: number;
-}
+import type { Pass } from './seek';
 
 const stepFactor = 0.85;
 // Bytes against the side, on log scales; 2 is in step with the pixel count.
 const steepestSlope = 2.2;
-const smallestSide = 16;
 // From here up, raising the quality costs less than another resize.
 const closeEnough = 0.85;
-const slightlySmaller = 0.99;
-
-const fitQuality = async (target: Target, first: Pass): Promise<Pass> =>
-  target.hasQuality
-    ? seek(
-        {
-          ...qualities.search,
-          toAxis: (quality) => Math.log(quality / (100 - quality)),
-          fromAxis: (position) => 100 / (1 + Math.exp(-position)),
-          slope: 0.42,
-          // Sharpening starts below this and adds bytes, so the curve jumps here.
-          stop: target.autoQuality ? undefined : qualities.enhanceBelow,
-          encodeAt: (quality) => target.encode(first.size, quality),
-        },
-        { value: first.quality, pass: first },
-        target.window,
-      )
-    : first;
 
 const stepSize = (size: Size, step: number): Size =>
   scaleSize(size, stepFactor ** step);
@@ -88,45 +59,6 @@ export const fitBySteps = async (
     if (pass.bytes.length < best.bytes.length) best = pass;
   }
   return best;
-};
-
-const fitSide = (
-  { encode, window }: Target,
-  picture: Size,
-  first: Pass,
-  max: number,
-  enough?: number,
-): Promise<Pass> =>
-  seek(
-    {
-      min: Math.min(smallestSide, longestSide(first.size)),
-      max,
-      toAxis: Math.log,
-      fromAxis: Math.exp,
-      slope: bytesPerSideSlope,
-      encodeAt: (side) => encode(boundSize(picture, side), first.quality),
-    },
-    { value: longestSide(first.size), pass: first },
-    window,
-    enough,
-  );
-
-/** Where one step of quality jumps over the window, the dimensions close the gap. */
-const finishBySize = async (
-  target: Target,
-  picture: Size,
-  under: Pass,
-): Promise<Pass> => {
-  const { encode, window } = target;
-  // Any resampling at all smooths the picture, so that jump is taken first.
-  const side = Math.floor(longestSide(under.size) * slightlySmaller);
-  const size = boundSize(picture, side);
-  let pass = await fitQuality(target, await encode(size, under.quality + 1));
-  if (!isWithin(pass.bytes.length, window)) {
-    const over = await encode(size, pass.quality + 1);
-    pass = await fitSide(target, picture, over, side);
-  }
-  return isWithin(pass.bytes.length, window) ? pass : under;
 };
 
 /** Finds the dimensions that meet the target at a good quality, then tunes it. */

@@ -2,53 +2,22 @@ import { shareBudget } from '../compress/shareBudget';
 import type { Need } from '../compress/shareBudget';
 import { isWithin, limitBetween } from '../compress/window';
 import type { SizeLimit } from '../compress/window';
-import {
-  imageOf,
-  isFinished,
-  isReadable,
-  presentImages,
-  totalBytes,
-  unfinishedItems,
-} from '../model/lookups';
-import type { JobRecord } from '../model/record';
+import { isFinished, unfinishedItems } from '../model/lookups';
 import type { SourceImage } from '../model/sourceItem';
 import { sum } from '../units';
+import { budgetOf, bytesOf, canMake } from './budget';
 import type { JobContext } from './context';
 import { makeImages } from './makeImages';
 import { firstNeed, fixedNeed } from './needs';
-import { wrappingBytes } from './wrapping';
 
 const maxRounds = 4;
 // A search needs some width to land in.
 const narrowestWindow = 0.96;
 
-const bytesOf = (record: JobRecord, item: SourceImage): number => {
-  const image = imageOf(record, item);
-  return image?.gone === false ? image.bytes : 0;
-};
-
-/** It has not failed, and its source is still there. */
-const canMake = ({ gone, error }: SourceImage): boolean => !gone && !error;
-
-/** The items that the output will hold, and the limit on their images together. */
-const budgetOf = (
-  record: JobRecord,
-  limit: SizeLimit,
-): SizeLimit & { items: SourceImage[]; total: number } => {
-  const items = record.items
-    .filter(isReadable)
-    .filter((item) => canMake(item) || bytesOf(record, item) > 0);
-  const wrapping = wrappingBytes(record, items);
-  return {
-    items,
-    total: totalBytes(presentImages(record)),
-    min: limit.min - wrapping.min,
-    max: limit.max - wrapping.max,
-    atLeast: limit.atLeast - wrapping.min,
-  };
-};
-
-/** Usually one round does it. If a file could not use or keep to its share, the others are made again. */
+/**
+ * Usually one round does it. If a file could not use or keep to its share, the
+ * others are made again.
+ */
 const shareOut = async (
   context: JobContext,
   limit: SizeLimit,

@@ -1,0 +1,31 @@
+import { qualities } from './qualities';
+import { seek } from './seek';
+import type { Encode, Pass } from './seek';
+import type { ByteWindow } from './window';
+
+export interface Target {
+  window: ByteWindow;
+  /** False for PNG, whose only parameter is its dimensions. */
+  hasQuality: boolean;
+  encode: Encode;
+  /** Auto gives up pixels rather than go under this. */
+  autoQuality?: number;
+}
+
+/** Tunes the quality at the size of the first pass. */
+export const fitQuality = async (target: Target, first: Pass): Promise<Pass> =>
+  target.hasQuality
+    ? seek(
+        {
+          ...qualities.search,
+          toAxis: (quality) => Math.log(quality / (100 - quality)),
+          fromAxis: (position) => 100 / (1 + Math.exp(-position)),
+          slope: 0.42,
+          // Sharpening starts below this and adds bytes, so the curve jumps here.
+          stop: target.autoQuality ? undefined : qualities.enhanceBelow,
+          encodeAt: (quality) => target.encode(first.size, quality),
+        },
+        { value: first.quality, pass: first },
+        target.window,
+      )
+    : first;

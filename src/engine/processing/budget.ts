@@ -1,0 +1,37 @@
+import type { SizeLimit } from '../compress/window';
+import {
+  imageOf,
+  isReadable,
+  presentImages,
+  totalBytes,
+} from '../model/lookups';
+import type { JobRecord } from '../model/record';
+import type { SourceImage } from '../model/sourceItem';
+import { wrappingBytes } from './wrapping';
+
+export const bytesOf = (record: JobRecord, item: SourceImage): number => {
+  const image = imageOf(record, item);
+  return image?.gone === false ? image.bytes : 0;
+};
+
+/** It has not failed, and its source is still there. */
+export const canMake = ({ gone, error }: SourceImage): boolean =>
+  !gone && !error;
+
+/** The items that the output will hold, and the limit on their images together. */
+export const budgetOf = (
+  record: JobRecord,
+  limit: SizeLimit,
+): SizeLimit & { items: SourceImage[]; total: number } => {
+  const items = record.items
+    .filter(isReadable)
+    .filter((item) => canMake(item) || bytesOf(record, item) > 0);
+  const wrapping = wrappingBytes(record, items);
+  return {
+    items,
+    total: totalBytes(presentImages(record)),
+    min: limit.min - wrapping.min,
+    max: limit.max - wrapping.max,
+    atLeast: limit.atLeast - wrapping.min,
+  };
+};
