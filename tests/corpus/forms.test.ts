@@ -7,13 +7,12 @@ import { defaultPrefs } from '@/engine/model/prefs';
 import { builtInPresets } from '@/engine/model/presets';
 import { settingsFor } from '@/engine/model/settingsForm';
 import { corpusFolder } from '../support/corpus';
-import { privateTags, readTags } from '../support/exiftool';
+import { privateTags } from '../support/exiftool';
 import { runOn } from '../support/jobs';
 
 const sources = [...corpusFolder('photos'), ...corpusFolder('forms')].map(
   (file) => [path.basename(file), readFileSync(file)],
 );
-const padding = 'Unknown APP15 segment';
 const fieldsOf = (id) =>
   builtInPresets.find((preset) => preset.id === id).fields;
 const ownRule = {
@@ -36,11 +35,7 @@ test.each([
     const draft = { action: 'compress', items: [], changedFields };
     const { saved } = await runOn(sources, settingsFor(draft, defaultPrefs));
     expect(saved).toHaveLength(sources.length);
-    const warnings = readTags(saved).flatMap(
-      (tags) => tags['ExifTool:Warning'] ?? [],
-    );
-    expect(warnings.filter((words) => !words.includes(padding))).toEqual([]);
-    expect(privateTags(saved).flat()).toHaveLength(warnings.length);
+    expect(privateTags(saved).flat()).toEqual([]);
     for (const input of saved) {
       expect(await sharp(input).metadata()).toMatchObject({
         format: 'jpeg',

@@ -61,7 +61,7 @@ const encodeWithin = async (
         searchFor(device, task, raster, size),
         task,
       );
-      return (await shrankText(device, task, raster, found.size))
+      return (await shrankText(device, task, raster, found))
         ? withNote(found, 'textTooSmall')
         : found;
     });

@@ -64,9 +64,13 @@ test('black and white is grey in a JPEG', async () => {
 });
 
 test.each([
-  [10, ['textTooSmall']],
-  [150, []],
-])('a page at %i KB is noted %j', async (targetKB, notes) => {
-  const { image } = await runOne(page, { paper: 'white', targetKB });
-  expect(image).toMatchObject({ targetMet: true, notes });
-});
+  ['white', 10, ['textTooSmall']],
+  ['original', 10, ['textTooSmall']],
+  ['white', 150, []],
+])(
+  'a page on %s paper at %i KB is noted %j',
+  async (paper, targetKB, notes) => {
+    const { image } = await runOne(page, { paper, targetKB });
+    expect(image).toMatchObject({ targetMet: true, notes });
+  },
+);

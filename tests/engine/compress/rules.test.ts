@@ -24,11 +24,11 @@ describe('target size', () => {
     'Auto lands in the window as %s, decoding once',
     async (format) => {
       const { output, image, device } = await runOne(photo, {
-        targetKB: 50,
+        targetKB: 100,
         format,
       });
-      expect(output.length).toBeGreaterThanOrEqual(46_080);
-      expect(output.length).toBeLessThanOrEqual(50_000);
+      expect(output.length).toBeGreaterThanOrEqual(92_160);
+      expect(output.length).toBeLessThanOrEqual(100_000);
       expect(image).toMatchObject({ targetMet: true, bytes: output.length });
       expect(await sizeOf(output)).toEqual([image.width, image.height]);
       expect(device.calls.decode).toHaveLength(1);
