@@ -61,13 +61,14 @@ export const fitPalette = async (
     ? seekSize(plan.scale, plan.colours)
     : passAt(whole, plan.colours));
   if (longestSide(pass.size) === side) {
-    pass = await seekColours(pass, Math.ceil(plan.colours ** leastOfPlan));
+    const least = Math.ceil(plan.colours ** leastOfPlan);
+    pass = await seekColours(pass, Math.max(plan.fewest, least));
     if (isOver(pass) && leastSide < side) {
       const excess = pass.bytes.length / window.max;
       pass = await seekSize(fittingScale(excess, pass.quality), pass.quality);
     }
   }
-  if (isOver(pass)) pass = await seekColours(pass, 2);
+  if (isOver(pass)) pass = await seekColours(pass, plan.fewest);
 
   const { bytes, size } = pass;
   const notes = exact.has(bytes) ? [] : (['fewColours'] as const);

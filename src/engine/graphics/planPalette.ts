@@ -3,10 +3,16 @@ import type { Forecast, PaletteSurvey } from './palette/surveyPalettes';
 
 export interface PalettePlan {
   colours: number;
+  /** With fewer the picture is no longer itself, and missing the target is better. */
+  fewest: number;
   /** Against the raster. */
   scale: number;
   distortion: number;
 }
+
+// Text and flat drawings stay under this error with a few colours; photos never do.
+const bearableError = 30;
+const fewestForPhotos = 16;
 
 /** Twice the side takes about 2^1.35 times the bytes. */
 export const bytesPerSide = 1.35;
@@ -40,6 +46,10 @@ export const planPalette = (
   { maxBytes, leastScale }: Record<'maxBytes' | 'leastScale', number>,
 ): PalettePlan => {
   const budget = maxBytes * surveyScale ** bytesPerSide;
+  const fewest = Math.min(
+    fewestForPhotos,
+    forecasts.find(({ error }) => error <= bearableError)?.colours ?? Infinity,
+  );
   const filling = forecasts.flatMap((low, at) => {
     const high = forecasts[at + 1];
     const straddles = high && low.bytes <= budget && high.bytes > budget;
@@ -53,11 +63,13 @@ export const planPalette = (
       paletteDistortion(error),
       shrinkDistortion(scale / surveyScale, detail),
     );
-    return { colours, scale, distortion };
+    return { colours, fewest, scale, distortion };
   });
-  const allowed = plans.filter(({ scale }) => scale >= leastScale);
+  const allowed = plans.filter(
+    ({ colours, scale }) => colours >= fewest && scale >= leastScale,
+  );
   if (allowed.length === 0) {
-    return { colours: 2, scale: leastScale, distortion: Infinity };
+    return { colours: fewest, fewest, scale: leastScale, distortion: Infinity };
   }
   return allowed.reduce((a, b) => (b.distortion < a.distortion ? b : a));
 };

@@ -49,16 +49,19 @@ const forOverTarget = (
   images: OutputFile[],
 ): Offers => {
   const isPdf = output === 'pdf';
-  const isOpaque = !items.some((item) => item.transparent);
   const isPaper =
     isPdf || paper === 'white' || items.some((item) => item.kind === 'scan');
-  // An exact size is the user's own demand, so it is the last thing to give up.
-  const mayShrink = resize === 'none' || resize === 'longest';
-  return [
-    ['jpeg', !isPdf && anyIs(images, 'png') && isOpaque && { format: 'jpeg' }],
-    ['auto', mode === 'target' && mayShrink && { resize: 'auto' }],
+  const others: Offers = [
     ['bw', paper !== 'bw' && isPaper && { paper: 'bw' }],
     ['webp', !isPdf && !anyIs(images, 'webp') && { format: 'webp' }],
+  ];
+  const auto: Offers = [
+    ['auto', mode === 'target' && resize !== 'auto' && { resize: 'auto' }],
+  ];
+  return [
+    ['jpeg', !isPdf && { format: 'jpeg' }],
+    // An exact size is the user's own demand, so it is the last thing to give up.
+    ...(resize === 'exact' ? [...others, ...auto] : [...auto, ...others]),
   ];
 };
 
@@ -105,17 +108,20 @@ export const remediesFor = (
       (item) =>
         !item.gone && images.some((image) => image === imageOf(record, item)),
     );
-  if (items.length === 0) return [];
-
-  const itemIds = items.map(({ id }) => id);
+  const isOpaquePng = (item: SourceImage): boolean =>
+    !item.transparent && imageOf(record, item)?.mime === 'image/png';
   const offers =
     kind === 'overTarget'
       ? forOverTarget(record.settings, items, images)
       : forSmallText(record, items, images);
   return offers
     .filter(([remedy]) => encodesWebp || remedy !== 'webp')
-    .flatMap(([remedy, settings]) =>
-      settings ? [{ remedy, settings, itemIds }] : [],
-    )
+    .flatMap(([remedy, settings]) => {
+      const redone = remedy === 'jpeg' ? items.filter(isOpaquePng) : items;
+      const itemIds = redone.map(({ id }) => id);
+      return settings && itemIds.length > 0
+        ? [{ remedy, settings, itemIds }]
+        : [];
+    })
     .slice(0, 2);
 };
