@@ -23,7 +23,9 @@ export const momentIn = (text: unknown): Moment | undefined => {
   if (!parts) return undefined;
   const [, year, packedMonth, packedDay, month, date, ...clock] = parts;
   const day = `${year}-${twoDigits(packedMonth ?? month)}-${twoDigits(packedDay ?? date)}`;
-  const exists = new Date(`${day}T00:00:00Z`).toJSON()?.startsWith(day);
+  // A day past the month's end rolls over into the next.
+  const exists =
+    new Date(`${day}T00:00:00Z`).getUTCDate() === Number(day.slice(-2));
   if (!exists || Number(year) < firstYear) return undefined;
   // Some phones call the hour after midnight 24.
   const time = clock.map(twoDigits).join(':').replace(/^24/, '00');
