@@ -16,7 +16,7 @@ interface Props {
 
 export const CropStep = ({ item, settings, onCrop }: Props): ReactNode => {
   const { uri, error } = useUncropped(item, item.corners);
-  const { value: framed } = useFraming(item, settings);
+  const framed = useFraming(item, settings);
   if (!uri || framed?.item.corners !== item.corners) {
     return <Waiting error={error} />;
   }

@@ -20,10 +20,13 @@ const gripWidth = 4;
 /** Veils what the frame leaves out, less so under a finger, and marks the frame. */
 export const FrameOverlay = ({
   frame: { placement, activity },
-  area: { width, height },
+  area,
   resizable,
 }: Props): ReactNode => {
   const palette = usePalette();
+  // A layout's size comes rounded, and may fall short of the view's.
+  const width = area.width + 1;
+  const height = area.height + 1;
   const veil = useAnimatedProps(() => ({
     d:
       outlinePath({ x: 0, y: 0, width, height }) +

@@ -21,7 +21,7 @@ interface Props {
 /** The picture as the settings will frame it. A tap opens the editor. */
 export const FramedPreview = ({ item, settings }: Props): ReactNode => {
   const palette = usePalette();
-  const { value: framed } = useFraming(item, settings);
+  const framed = useFraming(item, settings);
   const mayShrink = settings.resize === 'auto';
   const size = framed
     ? `${mayShrink ? 'Up to ' : ''}${dimensionsOf(framed.size)} px`

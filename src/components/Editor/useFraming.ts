@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { device } from '@/device';
-import type { Framing } from '@/engine/compress/frame';
+import { frameFor, type Framing } from '@/engine/compress/frame';
 import { framingOf } from '@/engine/compress/framingOf';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -14,7 +14,10 @@ interface Request {
 export type Framed = Request & Framing;
 
 const frame = async ({ item, settings }: Request): Promise<Framed> => ({
-  ...(await framingOf(device, item, settings)),
+  // If the search for the subject fails, it can still be framed by hand.
+  ...(await framingOf(device, item, settings).catch(() =>
+    frameFor(item, settings),
+  )),
   item,
   settings,
 });
@@ -23,8 +26,8 @@ const frame = async ({ item, settings }: Request): Promise<Framed> => ({
 export const useFraming = (
   item: SourceImage,
   settings: ChosenSettings,
-): { value?: Framed; failed?: boolean } =>
+): Framed | undefined =>
   useLoaded(
     frame,
     useMemo(() => ({ item, settings }), [item, settings]),
-  );
+  ).value;
