@@ -169,3 +169,20 @@ test('a rotated scan is saved turned, at the camera’s resolution, unmirrored',
   const [red] = await saved.extract(spot).raw().toBuffer();
   expect(red).toBeGreaterThan(200);
 });
+
+test('Back in the crop view returns to the camera, by the header or the browser', async ({
+  app,
+  page,
+}) => {
+  const scanner = await openScanner(app, '');
+  const browserBack = () => page.evaluate(() => history.back());
+  for (const goBack of [() => app.button('Back').click(), browserBack]) {
+    await scanner.capture();
+    await goBack();
+    await expect(scanner.picture).toBeHidden();
+    await expect(app.button('Capture')).toBeEnabled();
+  }
+
+  await browserBack();
+  await expect(app.button('App settings')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import {
 import sharp from 'sharp';
 import { draftAtom } from '@/atoms/draft';
 import { store } from '@/atoms/store';
+import { limits } from '@/engine/limits';
 import { frameCorners } from '@/engine/scan';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { phone } from '../phone/phone';
@@ -68,7 +69,6 @@ const openScanner = async () => {
 
 beforeEach(async () => {
   resetLens();
-  store.set(draftAtom, null);
   lens.scene = await photoOf(sheet);
 });
 
@@ -124,11 +124,32 @@ test('corners moved in the rotated view are kept in the picture’s own terms', 
     nativeEvent: { actionName: 'right' },
   });
   await press('Keep');
+  await sees('Done (1)');
 
   const [page] = await keptPages();
   expect(page.rotation).toBe(90);
   expect(page.corners).toEqual(near(sheetCorners.with(3, [0.2, 0.78])));
   expect(page.width).toBeGreaterThan(page.height);
+});
+
+test('a kept page reopens with its corners, which can be corrected', async () => {
+  await openScanner();
+  await capture();
+  await press('Keep');
+  await press('Done (1)');
+  await press(/^Edit 1/);
+  await press('Straighten');
+  await sees('Apply');
+  fireEvent(button('Top left corner'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'down' },
+  });
+  await press('Apply');
+  await press('Done');
+
+  await waitFor(() => expect(screen).toHavePathname('/selection'), patience);
+  expect(await keptPages()).toMatchObject([
+    { corners: near(sheetCorners.with(0, [0.2, 0.12])) },
+  ]);
 });
 
 test('without a page the corners start at the frame, and cannot cross', async () => {
@@ -143,6 +164,7 @@ test('without a page the corners start at the frame, and cannot cross', async ()
     { translationX: 5000, translationY: 5000 },
   ]);
   await press('Keep');
+  await sees('Done (1)');
 
   const [{ corners }] = await keptPages();
   expect(corners.slice(1)).toEqual(frameCorners.slice(1));
@@ -192,25 +214,18 @@ test('a failed capture says why and can be repeated', async () => {
   await capture();
 });
 
-test('the 200th page is the last', async () => {
+test('the camera stops at the most pages that a job takes', async () => {
+  const limit = jest.replaceProperty(limits, 'pdfPages', 2);
   await openScanner();
-  await capture();
-  await press('Keep');
-  const [page] = await keptPages();
-  act(() =>
-    store.set(draftAtom, (draft) => ({
-      ...draft,
-      items: Array(199).fill(page),
-    })),
-  );
+  for (let pages = 0; pages < 2; pages++) {
+    await capture();
+    await press('Keep');
+  }
 
-  await capture();
-  await press('Keep');
-
-  await sees('200 pages is the most for one job.');
+  await sees('2 pages is the most for one job.');
   expect(button('Capture')).toBeDisabled();
-  expect(button('Done (200)')).toBeEnabled();
-  await keptPages();
+  await press('Done (2)');
+  limit.restore();
 });
 
 test('a denied camera is explained, and starts on return from settings', async () => {
