@@ -29,7 +29,7 @@ test('the shared report has the time of each step, and no name of a photo', asyn
 
   const report = phone.shared[0][0].bytes.toString();
   expect(report).toMatch(
-    /passed: Your own photos to 100 KB\n +2 × 1.1 MP, .* \d+ ms a photo\n +Import: \d+ ms .*decode ×2 .*\n +Process: .*encode ×/,
+    /passed: Your own photos to 100 KB\n +2 × 1.1 MP, .* \d+ ms a photo\n +Import: \d+ ms .*2 decodes in .*\n +Process: .*encodes in/,
   );
   expect(report).toContain('waiting: One file is shared');
   expect(report).not.toContain('photo 1');

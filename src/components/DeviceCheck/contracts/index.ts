@@ -6,8 +6,10 @@ import { encodingContract } from './encoding';
 import { filesContract } from './files';
 import { exporterContract } from './exporter';
 import { habitsContract } from './habits';
+import { jobsContract } from './jobs';
 import { pdfRendererContract } from './pdfRenderer';
 import { pickerContract } from './picker';
+import { pixelWorkerContract } from './pixelWorker';
 import { speedContract } from './speed';
 import { storeContract } from './store';
 import { textReaderContract } from './textReader';
@@ -25,8 +27,10 @@ export const contracts: Contract[] = [
   encodingContract,
   habitsContract,
   visionContract,
+  pixelWorkerContract,
   textReaderContract,
   pdfRendererContract,
+  jobsContract,
   speedContract,
   backgroundContract,
   pickerContract,

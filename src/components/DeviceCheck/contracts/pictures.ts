@@ -60,3 +60,15 @@ export const texturedPng = (): Uint8Array =>
       128 + grain + 90 * Math.sin(x / period + 3 * Math.cos(y / period));
     return [wave(31), wave(37), wave(43), 255];
   });
+
+/** Too grainy for a PNG of 20 KB in all of its colours, and plain in a few. */
+export const grainyQuadrantsPng = (): Uint8Array =>
+  drawPng({ width: 240, height: 180 }, (x, y) => {
+    const { red, green, blue, yellow } = colours;
+    const [left, right] = y < 90 ? [red, green] : [blue, yellow];
+    return (x < 120 ? left : right).map((level, channel) =>
+      channel === 3
+        ? level
+        : level + 4 * Math.sin(x * x * 0.37 + y * y * channel + x * y),
+    );
+  });

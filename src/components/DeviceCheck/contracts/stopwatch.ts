@@ -1,3 +1,4 @@
+import { countOf } from '@/helpers/words';
 import type { Workbench } from './contract';
 
 const tickMs = 10;
@@ -52,7 +53,7 @@ export class Stopwatch {
 
     const span = lastTick - start;
     const calls = [...this.calls].map(
-      ([name, each]) => `${name} ×${each.count} ${ms(each.span)}`,
+      ([name, each]) => `${countOf(each.count, name)} in ${ms(each.span)}`,
     );
     const figures = `${ms(span)} (${calls.join(', ')}), longest freeze ${ms(freeze)}`;
     return { result, span, figures };
