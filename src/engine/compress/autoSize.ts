@@ -13,14 +13,18 @@ export const bytesPerSideSlope = 1.7;
 
 const weightAgainstJpeg = { jpeg: 1, webp: 0.75, png: 8 };
 
-/** A first guess at the dimensions that land in the window. */
-export const guessAutoSize = (
-  picture: Size,
+/** The longest side that would fill the window at Auto's quality, if the photo had it. */
+export const affordableSide = (
   probe: Probe,
   format: ImageFormat,
   { min, max }: ByteWindow,
-): Size => {
+): number => {
   const growth = (min + max) / 2 / (probe.bytes * weightAgainstJpeg[format]);
-  const side = probe.side * growth ** (1 / bytesPerSideSlope);
-  return boundSize(picture, side);
+  return probe.side * growth ** (1 / bytesPerSideSlope);
 };
+
+/** A first guess at the dimensions that land in the window. */
+export const guessAutoSize = (
+  picture: Size,
+  ...budget: Parameters<typeof affordableSide>
+): Size => boundSize(picture, affordableSide(...budget));

@@ -1,4 +1,5 @@
-import { guessAutoSize } from '../compress/autoSize';
+import { affordableSide } from '../compress/autoSize';
+import { ampleSide, ampleSideToDecode } from '../compress/fitAmple';
 import { isFailure } from '../failure';
 import { limits } from '../limits';
 import { boundSize, longestSide, pixelCount, sameSize } from '../picture';
@@ -32,8 +33,12 @@ const likelyNeeded = ({ item, plan, limit }: RenderTask, size: Size): Size => {
     plan.kind !== 'graphic' &&
     item.pictureBytes >= limit.min;
   if (!guessable) return size;
-  const guess = guessAutoSize(size, item.probe, plan.format, limit);
-  return boundSize(size, longestSide(guess) * autoHeadroom);
+  const affordable = affordableSide(item.probe, plan.format, limit);
+  const ample = plan.kind === 'photo' && ampleSide(size, affordable);
+  return boundSize(
+    size,
+    ample ? ampleSideToDecode(size, ample) : affordable * autoHeadroom,
+  );
 };
 
 const encodeWithin = async (

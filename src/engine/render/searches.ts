@@ -1,4 +1,5 @@
-import { guessAutoSize } from '../compress/autoSize';
+import { affordableSide, guessAutoSize } from '../compress/autoSize';
+import { ampleSide, fitAmple } from '../compress/fitAmple';
 import { fitByAuto, fitBySteps } from '../compress/fitTarget';
 import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
@@ -14,7 +15,7 @@ const maxSteps = 5;
 // About 150 dpi down an A4 page.
 const firstBilevelSide = 1700;
 
-const fit = (
+const fit = async (
   { item, plan }: RenderTask,
   encode: Encode,
   goal: Goal,
@@ -26,6 +27,13 @@ const fit = (
   const target = { window, encode, hasQuality: plan.format !== 'png' };
   if (sizing !== 'auto') {
     return fitBySteps(target, picture, sizing === 'steps' ? maxSteps : 0);
+  }
+  if (plan.kind === 'photo' && target.hasQuality) {
+    const affordable = affordableSide(item.probe, plan.format, window);
+    const side = ampleSide(picture, affordable);
+    const pass =
+      side && (await fitAmple(target, sizes.largest, { side, affordable }));
+    if (pass) return pass;
   }
   const guess =
     plan.kind === 'bilevel'
