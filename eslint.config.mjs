@@ -33,9 +33,11 @@ const directions = [
     'src/engine',
     ['jobs'],
     ['processing', 'intake', 'previews'],
-    ['compress', 'graphics'],
+    ['render'],
+    ['graphics'],
+    ['compress'],
     ['raster', 'zip', 'pdf'],
-    ['metadata', 'vision', 'scan', 'names', 'model', 'ports'],
+    ['metadata', 'vision', 'scan', 'crop', 'names', 'model', 'ports'],
   ),
   {
     target: ['app', 'components', 'hooks', 'atoms', 'helpers'].map(
