@@ -14,8 +14,11 @@ const coloursIn = async (image) =>
   new Set(new Uint32Array((await pixelsOf(sharp(image))).data.buffer)).size;
 
 describe('Auto', () => {
+  const onAuto = (png, settings) =>
+    runOne(png, { format: 'auto', ...settings });
+
   test('gives text fewer colours, and keeps every pixel', async () => {
-    const { image, device } = await runOne(screen, { targetKB: 45 });
+    const { image, device } = await onAuto(screen, { targetKB: 45 });
     expect(image).toMatchObject({
       mime: 'image/png',
       width: 540,
@@ -28,7 +31,7 @@ describe('Auto', () => {
   test.each([{ targetKB: 40 }, { mode: 'quality', quality: 75 }])(
     'turns a photo into a JPEG: %o',
     async (settings) => {
-      const { image } = await runOne(photo, settings);
+      const { image } = await onAuto(photo, settings);
       expect(image).toMatchObject({ mime: 'image/jpeg', notes: ['pngToJpeg'] });
     },
   );
@@ -39,7 +42,7 @@ describe('Auto', () => {
     const cutOut = await sharp(photo)
       .composite([{ input: Buffer.from(disc), blend: 'dest-in' }])
       .toBuffer();
-    const { image, output } = await runOne(cutOut, { targetKB: 20 });
+    const { image, output } = await onAuto(cutOut, { targetKB: 20 });
     expect(image).toMatchObject({ mime: 'image/png', targetMet: true });
     expect((await colourAt(output, 2, 2))[3]).toBe(0);
     const [x, y] = [image.width >> 1, image.height >> 1];
