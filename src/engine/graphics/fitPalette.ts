@@ -8,6 +8,8 @@ import { encodeIndexed } from './pngEncoders';
 import { leastScales, type CompressedGraphic, type Graphic } from './task';
 
 const smallestSide = 16;
+// Shrinking makes greys, even of pure black and white, and thin strokes need them.
+const fewestWhenShrunk = 4;
 // A palette may fall to this power of its plan before pixels go instead.
 const leastOfPlan = 0.7;
 const logScale = { toAxis: Math.log, fromAxis: Math.exp };
@@ -47,7 +49,7 @@ export const fitPalette = async (
     );
   const seekSize = async (scale: number, colours: number): Promise<Pass> => {
     const encodeAt = (value: number): Promise<Pass> =>
-      passAt(boundSize(whole, value), colours);
+      passAt(boundSize(whole, value), Math.max(colours, fewestWhenShrunk));
     const value = Math.max(leastSide, Math.round(side * scale));
     return seek(
       { ...logScale, min: leastSide, max: side, slope: bytesPerSide, encodeAt },

@@ -29,7 +29,7 @@ export const isTextTooSmall = (
   device: Device,
   raster: Raster,
   size: Size,
-  coding: Coding = 'jpeg',
+  coding: Coding,
 ): Promise<boolean> =>
   withInspection(device, raster, (inspection) =>
     isTooSmallAt(inspection, size.height / raster.height, coding),

@@ -28,6 +28,17 @@ describe('Auto', () => {
     expect(device.held.size).toBe(0);
   });
 
+  test('keeps shrunk text from taking the colour of a bar', async () => {
+    const { output } = await onAuto(longScreen, { targetKB: 25 });
+    const { data } = await pixelsOf(
+      sharp(output).extract({ left: 0, top: 200, width: 100, height: 200 }),
+    );
+    const tints = data.filter(
+      (blue, at) => at % 4 === 2 && blue > data[at - 2] + 20,
+    );
+    expect(tints.length).toBe(0);
+  });
+
   test.each([{ targetKB: 40 }, { mode: 'quality', quality: 75 }])(
     'turns a photo into a JPEG: %o',
     async (settings) => {

@@ -22,7 +22,8 @@ export interface PaletteSurvey {
   detail: number;
 }
 
-const paletteSizes = [2, 3, 4, 6, 8, 16, 48, 256];
+// With fewer than four, text takes the colour of whatever bar stands over it.
+const paletteSizes = [4, 6, 8, 16, 48];
 const bandRows = 16;
 const sampledRuns = 30_000;
 // A blank row costs about as much as this many more runs.
