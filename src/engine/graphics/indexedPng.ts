@@ -30,7 +30,7 @@ export const indexedPng = (
   profileChunks: Uint8Array[],
 ): Uint8Array => {
   const alphas = picture.palette.map(([, , , alpha = 255]) => alpha);
-  while (alphas.at(-1) === 255) alphas.pop();
+  while (alphas[alphas.length - 1] === 255) alphas.pop();
   return keepOnlyPicture(
     pngOf(picture, colourTypes.indexed, [
       ...profileChunks,

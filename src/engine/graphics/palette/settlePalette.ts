@@ -12,6 +12,8 @@ export interface Palette {
 
 // A background must come out exactly, not as the mean of what lies near it.
 const dominantShare = 0.3;
+// In a small palette, the grey edge of a letter must not borrow a button's hue.
+const greyLoyalty = { upToColours: 8, chroma: 3, factor: 4 };
 
 /** Colours are sorted by lightness, so the search ends once that alone is too far. */
 const assign = (shades: Shade[], unsorted: Shade[]): Palette => {
@@ -22,9 +24,13 @@ const assign = (shades: Shade[], unsorted: Shade[]): Palette => {
     starts[level] = place;
   }
   const places = new Uint8Array(shades.length);
+  const loyalty =
+    colours.length <= greyLoyalty.upToColours ? greyLoyalty.factor : 1;
   let error = 0;
   shades.forEach(({ light, blue, red, alpha, weight }, id) => {
     const start = starts[light | 0] ?? 0;
+    const isGrey = blue * blue + red * red < greyLoyalty.chroma ** 2;
+    const hueWeight = isGrey ? loyalty : 1;
     let least = Infinity;
     for (let step = 1; step >= -1; step -= 2) {
       for (let place = step > 0 ? start : start - 1; ; place += step) {
@@ -35,7 +41,7 @@ const assign = (shades: Shade[], unsorted: Shade[]): Palette => {
         const b = colour.blue - blue;
         const r = colour.red - red;
         const a = colour.alpha - alpha;
-        const distance = l * l + b * b + r * r + a * a;
+        const distance = l * l + (b * b + r * r) * hueWeight + a * a;
         if (distance >= least) continue;
         least = distance;
         places[id] = place;
