@@ -1,12 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
 import type { Raster, Vision } from '@/engine/ports';
 import { createVision } from '@/engine/vision';
 import type { Edit } from '@/engine/vision/edit';
-import { deleteIfPresent } from './cacheFolders';
 import { codec } from './codec';
-import { onDisk } from './onDisk';
 import { colourTagsOf, withColourTags } from './opencv/colourTags';
+import { pathOf, withFile } from './opencv/passingFile';
 import { editParcel, findInParcel, type Parcel } from './opencv/routines';
 import { runWithOpenCv } from './opencv/thread';
 import { rasterOf, renderRef } from './rasters';
@@ -18,19 +15,6 @@ const pngDepthAt = 24;
  * needs less, as it is then compressed hard.
  */
 const qualities = { fine: 98, quick: 90 };
-
-const pathOf = ({ uri }: File): string =>
-  decodeURIComponent(uri.replace('file://', ''));
-
-const withFile = <Result>(
-  format: Parcel['format'],
-  work: (file: File) => Promise<Result>,
-): Promise<Result> => {
-  // Encoding has made this folder, and start-up sweeps it.
-  const name = `${randomUUID()}.${format}`;
-  const file = new File(Paths.cache, 'ImageManipulator', name);
-  return onDisk(() => work(file)).finally(() => deleteIfPresent(file));
-};
 
 const withParcel = async <Result>(
   raster: Raster,

@@ -10,7 +10,14 @@ import type {
 import type { DecodeRequest } from '@/engine/ports';
 import { sharpenOpaque } from '@/engine/vision/sharpen';
 import { decodeBitmap } from './decode';
-import { discard, encoded, surfaceOf, oriented, pixelsIn } from './drawing';
+import {
+  discard,
+  encoded,
+  surfaceOf,
+  oriented,
+  pixelsIn,
+  repainted,
+} from './drawing';
 import type { Surface } from './drawing';
 import './failureTransfer';
 import { fileAt } from './opfs';
@@ -92,9 +99,9 @@ const api = {
   },
 
   sharpenOpaque(id: number): SurfaceHandle {
-    const pixels = pixelsIn(held(id));
-    sharpenOpaque(plainFilters, pixels);
-    return hold(surfaceOf(pixels));
+    return hold(
+      repainted(held(id), (pixels) => sharpenOpaque(plainFilters, pixels)),
+    );
   },
 
   readPixels(id: number): Pixels {

@@ -56,6 +56,35 @@ export const pixelsIn = (surface: Surface): ImageData => {
   return pixels;
 };
 
+const bandRows = 64;
+
+/** A copy, changed by a filter that looks one pixel around. */
+export const repainted = (
+  surface: Surface,
+  change: (pixels: ImageData) => void,
+): Surface => {
+  const { image } = surface;
+  const pen = penFor(image, surface);
+  pen.drawImage(image, 0, 0);
+  // A band at a time stays in the processor's cache. Its outer rows are context.
+  const band = (top: number) => {
+    const from = Math.max(0, top - 1);
+    const to = Math.min(image.height, top + bandRows + 1);
+    return {
+      top,
+      from,
+      pixels: pen.getImageData(0, from, image.width, to - from),
+    };
+  };
+  for (let next = band(0); next.top < image.height;) {
+    const { top, from, pixels } = next;
+    next = band(Math.min(top + bandRows, image.height));
+    change(pixels);
+    pen.putImageData(pixels, 0, from, 0, top - from, image.width, bandRows);
+  }
+  return { ...surface, image: pen.canvas };
+};
+
 const hasTransparentPixel = ({ data }: ImageData): boolean => {
   for (let at = 3; at < data.length; at += 4) {
     if (data[at] !== 255) return true;

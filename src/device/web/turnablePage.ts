@@ -24,7 +24,7 @@ const turned = (bitmap: ImageBitmap, degrees: number): Promise<Blob> => {
 
 export const withTurnablePage = async <Result>(
   file: Blob,
-  use: (page: TurnablePage) => Promise<Result>,
+  work: (page: TurnablePage) => Promise<Result>,
 ): Promise<Result> => {
   const bitmap = await createImageBitmap(file);
   try {
@@ -32,7 +32,7 @@ export const withTurnablePage = async <Result>(
     const pen = penFor({ width, height }, opaque);
     pen.imageSmoothingQuality = 'high';
     pen.drawImage(bitmap, 0, 0, width, height);
-    return await use({
+    return await work({
       small: pen.getImageData(0, 0, width, height),
       turnedBy: async (degrees) =>
         degrees === 0 ? file : turned(bitmap, degrees),

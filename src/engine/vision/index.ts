@@ -1,7 +1,6 @@
 import { outOfMemory, reasonOf } from '../failure';
 import { boundSize, type Corners, type Size } from '../picture';
 import type { Codec, Raster, Vision } from '../ports';
-import { consume } from '../raster/consume';
 import {
   frameCorners,
   mapCorners,
@@ -46,10 +45,10 @@ export const createVision = (
     raster: Raster,
     kind: Kind,
     side: number,
-  ) =>
-    consume(await codec.resize(raster, boundSize(raster, side)), (small) =>
-      thread.find(small, kind),
-    );
+  ) => {
+    const small = await codec.resize(raster, boundSize(raster, side));
+    return thread.find(small, kind).finally(() => small.release());
+  };
   return {
     flatten: (raster) => apply(raster, { kind: 'flatten' }),
     sharpen: (raster) => apply(raster, { kind: 'sharpen' }),

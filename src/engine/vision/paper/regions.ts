@@ -5,7 +5,10 @@ import type { Size } from '../../picture';
 const frameCells = 5;
 
 /** The cells beside one in a grid; at the frame, the cell stands in for them. */
-export const neighboursOf = (cell: number, { width, height }: Size) => [
+export const neighboursOf = (
+  cell: number,
+  { width, height }: Size,
+): number[] => [
   cell % width > 0 ? cell - 1 : cell,
   cell % width < width - 1 ? cell + 1 : cell,
   cell >= width ? cell - width : cell,
