@@ -9,7 +9,7 @@ import { columnWidth, space } from '@/constants';
 import type { Draft } from '@/engine/model/draft';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { attempt } from '@/helpers/toasts';
-import { ItemTile } from './ItemTile';
+import { holdMs, ItemTile } from './ItemTile';
 
 // The caption's longest line, at the standard text size, with its gap.
 const narrowestTile = 115;
@@ -41,6 +41,7 @@ export const ItemGrid = ({
       columnGap={space.sm}
       rowGap={12}
       data={items}
+      dragActivationDelay={holdMs}
       scrollableRef={scroller}
       itemEntering={null}
       itemExiting={null}

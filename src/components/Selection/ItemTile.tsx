@@ -22,6 +22,8 @@ interface Props {
   onRemove: (label: string) => void;
 }
 
+export const holdMs = 300;
+
 // A screen reader cannot drag.
 const moves = [
   { name: 'earlier', label: 'Move earlier' },
@@ -47,6 +49,9 @@ export const ItemTile = ({
           item.facts &&
           router.navigate({ pathname: '/editor', params: { item: item.id } })
         }
+        // A hold begins a drag, whose end a browser would take for a tap.
+        delayLongPress={holdMs}
+        onLongPress={() => undefined}
         accessibilityActions={moves}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(nativeEvent.actionName === 'earlier' ? -1 : 1)
