@@ -17,7 +17,7 @@ export interface TurnablePage {
 }
 
 /** A word goes to the next model only while it is doubtful, so the order counts. */
-export const textLanguages = ['deu', 'por', 'spa', 'fra', 'eng'];
+export const textLanguages = ['por', 'spa', 'fra', 'deu', 'eng'];
 
 const layouts = { columns: '3' as PSM.AUTO, rows: '6' as PSM.SINGLE_BLOCK };
 
