@@ -10,10 +10,7 @@ const everythingAt = (place) =>
 
 const generated = ['dist', 'build', 'test-results'];
 // A hidden route does not exist, and any import of the rest fails the build.
-const devOnly = [
-  'src/app/device-check.tsx',
-  'src/components/DeviceCheck',
-];
+const devOnly = ['src/app/device-check.tsx', 'src/components/DeviceCheck'];
 
 const config = getDefaultConfig(root);
 

@@ -12,6 +12,8 @@ export default defineConfig({
     testTimeout: 180_000,
     hookTimeout: 300_000,
     setupFiles: ['tests/support/seed.ts'],
-    projects: ['engine', 'corpus', 'opencv', 'phoneBuilds', 'firefox'].map(project),
+    projects: ['engine', 'corpus', 'opencv', 'phoneBuilds', 'firefox'].map(
+      project,
+    ),
   },
 });

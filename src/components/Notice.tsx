@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
-import type { Tone } from '@/constants';
+import type { IconName, Tone } from '@/constants';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
-import type { IconName } from '@/constants';
 import { Label } from './Label';
 import { Row } from './Row';
 

@@ -1,7 +1,7 @@
 import { exactSize, type ChosenSettings } from '../model/settings';
 import type { PictureEdit, SourceImage } from '../model/sourceItem';
 import type { Corners, Rect, Rotation, Size } from '../picture';
-import { editedSize } from '../raster/editedSize';
+import { editedSize } from './editedSize';
 import { frameCorners } from '../scan';
 import { reshapeCrop } from './adjustCrop';
 import { partOf, ratioOn, rotateRect, wholePicture } from './rects';

@@ -6,7 +6,7 @@ import { isEdited, noEdit } from '../model/sourceItem';
 import type { PictureEdit, SourceImage, SourceItem } from '../model/sourceItem';
 import { createPacer } from '../pacer';
 import type { Device, PickedFile, Raster } from '../ports';
-import { editedSize } from '../raster/editedSize';
+import { editedSize } from '../crop/editedSize';
 import { endsFlat } from './endsFlat';
 import { keepSource } from './keepSource';
 import { makeThumbnail } from './thumbnail';

@@ -2,6 +2,7 @@ import type {
   RoutineName,
   RoutineRequest,
   RoutineResult,
+  // eslint-disable-next-line import/no-restricted-paths -- the routines define this port's types
 } from '../graphics/routines';
 import type { Raster } from './codec';
 

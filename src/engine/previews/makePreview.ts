@@ -5,7 +5,7 @@ import { extensionOf, previewsFolder } from '../model/paths';
 import { boundSize, longestSide } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
-import { editedSize } from '../raster/editedSize';
+import { editedSize } from '../crop/editedSize';
 import { loadPicture } from '../raster/loadPicture';
 
 export interface PreviewRequest extends Picture {

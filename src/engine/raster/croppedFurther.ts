@@ -2,7 +2,7 @@ import { partOf, rotateRect, wholePicture } from '../crop/rects';
 import type { Picture } from '../model/sourceItem';
 import { sameSize } from '../picture';
 import type { Rect, Size } from '../picture';
-import { editedSize } from './editedSize';
+import { editedSize } from '../crop/editedSize';
 
 /** The picture with a part of it, as it looks when edited, joined to its crop. */
 export const croppedFurther = <Item extends Picture & Size>(

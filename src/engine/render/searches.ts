@@ -5,7 +5,7 @@ import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
 import type { Encode, Pass } from '../compress/seek';
 import { compressGraphic } from '../graphics';
-import { boundSize, longestSide } from '../picture';
+import { boundSize, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { bilevelEncoder } from './bilevelEncoder';
@@ -43,6 +43,14 @@ const fit = async (
   return fitByAuto({ ...target, autoQuality }, { ...sizes, guess });
 };
 
+/** A reduced decode rounds its own way, and resizing by one pixel would only blur it. */
+const largestFrom = ({ width, height }: Size, size: Size): Size => {
+  const fitting = boundSize(size, Math.max(width, height));
+  const apart =
+    Math.abs(fitting.width - width) + Math.abs(fitting.height - height);
+  return apart <= 1 && !sameSize(fitting, size) ? { width, height } : fitting;
+};
+
 /** The search that suits this kind of picture, over its loaded pixels. */
 export const searchFor = (
   device: Device,
@@ -73,7 +81,7 @@ export const searchFor = (
       onPass();
       return encoder.encode(...pass);
     };
-    const largest = boundSize(size, longestSide(raster));
+    const largest = largestFrom(raster, size);
     const { quality, ...pass } = await fit(task, encode, goal, {
       picture: size,
       largest,

@@ -2,7 +2,7 @@ import { makeThumbnail } from '../../intake/thumbnail';
 import { isReadable } from '../../model/lookups';
 import { jobFile } from '../../model/paths';
 import type { PictureEdit, SourceImage } from '../../model/sourceItem';
-import { editedSize } from '../../raster/editedSize';
+import { editedSize } from '../../crop/editedSize';
 import { removeFiles } from './storedDraft';
 import type { DraftContext } from './storedDraft';
 
