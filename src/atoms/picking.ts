@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { device } from '@/device';
 import type { DraftAction } from '@/engine/model/record';
+import { nextTurn } from '@/engine/nextTurn';
 import type { PickedFile } from '@/engine/ports';
 import { toast } from '@/helpers/toasts';
 import { countOf, listOf } from '@/helpers/words';
@@ -56,6 +57,8 @@ export const receiveFiles = async (
   if (picked.length === 0) return;
   if (!(await beginSelection(action))) return void (await discard(picked));
   const added = addPick(picked);
+  // Lets the first files reach the storage before the next screen is drawn.
+  await Promise.race([added, nextTurn()]);
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/selection');
   await added;

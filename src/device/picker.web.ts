@@ -1,5 +1,6 @@
 import type { Picker } from '@/engine/ports';
 import { pickedBlob } from './web/pickedBlob';
+import { startLanes } from './web/rasters';
 
 // expo-image-picker's web build refuses a whole pick over one file of another type.
 export const picker: Picker = {
@@ -21,6 +22,7 @@ export const picker: Picker = {
       input.addEventListener('cancel', finish);
       document.body.append(input);
       input.click();
+      startLanes();
     }),
   recover: () => Promise.resolve([]),
   takeShared: () => Promise.resolve([]),

@@ -17,15 +17,22 @@ export const laneCount = Math.min(navigator.hardwareConcurrency + 1, 6);
 const lanes: Lane[] = [];
 const homes = new WeakMap<Raster, { lane: Lane; id: number }>();
 
-const idlestLane = (): Lane => {
-  const idlest = lanes.toSorted((a, b) => a.load - b.load)[0];
-  if (idlest && (idlest.load === 0 || lanes.length === laneCount)) {
-    return idlest;
-  }
+const addLane = (): Lane => {
   const worker = new Worker(new URL('./codec.worker', window.location.href));
   const lane = { worker: wrap<CodecWorker>(worker), load: 0 };
   lanes.push(lane);
   return lane;
+};
+
+/** A worker takes a while to start, which it can do while photos are being chosen. */
+export const startLanes = (): void => {
+  while (lanes.length < laneCount) addLane();
+};
+
+const idlestLane = (): Lane => {
+  const [idlest] = [...lanes].sort((a, b) => a.load - b.load);
+  const isFull = lanes.length === laneCount;
+  return idlest && (idlest.load === 0 || isFull) ? idlest : addLane();
 };
 
 export const homeOf = (raster: Raster): { lane: Lane; id: number } => {

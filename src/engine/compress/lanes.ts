@@ -1,18 +1,16 @@
 import { limits } from '../limits';
 import { pixelCount } from '../picture';
 import { clamp } from '../units';
-import { guessAutoSize } from './autoSize';
+import { likelyNeeded } from './likelyNeeded';
 import type { CompressRequest } from './plan';
 
-const pixelsHeld = ({ item, plan, limit }: CompressRequest): number => {
+const pixelsHeld = (request: CompressRequest): number => {
+  const { item, plan } = request;
   // Only a JPEG can be decoded smaller than it is.
   if (item.facts.format !== 'jpeg' || plan.kind !== 'photo') {
     return pixelCount(item.facts);
   }
-  const needed =
-    limit && plan.sizing === 'auto'
-      ? guessAutoSize(plan.size, item.probe, plan.format, limit)
-      : plan.size;
+  const needed = likelyNeeded(request, plan.size);
   // What a crop leaves out is decoded too.
   return (pixelCount(needed) * pixelCount(item.facts)) / pixelCount(item);
 };

@@ -1,5 +1,6 @@
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
+import { probeSide } from '../compress/autoSize';
 import { qualities } from '../compress/qualities';
 import type { Picture, SourceImage } from '../model/sourceItem';
 import { keepOnlyPicture } from '../metadata';
@@ -7,7 +8,10 @@ import { boundSize, longestSide } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 
-const thumbnailSide = 400;
+// An eighth of most cameras' photos, which is not worth a resize.
+const longestAsDecoded = 640;
+
+type Thumbnail = Pick<SourceImage, 'thumbnail' | 'transparent' | 'probe'>;
 
 /** The thumbnail proves that the file decodes, and its weight is Auto's probe. */
 export const makeThumbnail = async (
@@ -15,28 +19,32 @@ export const makeThumbnail = async (
   picture: Picture & Size,
   pathFor: (extension: string) => string,
   examine?: (decoded: Raster) => Promise<void>,
-): Promise<Pick<SourceImage, 'thumbnail' | 'transparent' | 'probe'>> => {
+): Promise<Thumbnail> => {
   const { codec, files } = device;
-  const size = boundSize(picture, thumbnailSide);
-  const side = longestSide(size);
+  const size = boundSize(picture, probeSide);
   const decoded = await loadPicture(device, picture, {
-    scale: side / longestSide(picture),
+    scale: longestSide(size) / longestSide(picture),
     wideGamut: false,
   });
   const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
-  const small = await consume(decoded, async (raster) => {
-    await examine?.(raster);
-    return codec.resize(raster, size);
-  });
 
-  return consume(small, async (raster) => {
+  const store = async (raster: Raster): Promise<Thumbnail> => {
     const jpeg = await codec.encode(raster, 'jpeg', qualities.auto);
     const thumbnail = pathFor(transparent ? 'thumb.png' : 'thumb.jpg');
     await files.write(
       thumbnail,
       transparent ? await codec.encode(raster, 'png', 100) : jpeg,
     );
-    const probe = { side, bytes: keepOnlyPicture(jpeg).length };
+    const probe = {
+      side: longestSide(raster),
+      bytes: keepOnlyPicture(jpeg).length,
+    };
     return { thumbnail, transparent, probe };
+  };
+  return consume(decoded, async () => {
+    await examine?.(decoded);
+    return longestSide(decoded) <= longestAsDecoded
+      ? store(decoded)
+      : consume(await codec.resize(decoded, size), store);
   });
 };

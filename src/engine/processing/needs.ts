@@ -1,3 +1,4 @@
+import { bytesPerSideSlope, probeSide } from '../compress/autoSize';
 import { planPhoto } from '../compress/plan';
 import type { Need } from '../compress/shareBudget';
 import type { JobRecord } from '../model/record';
@@ -11,7 +12,9 @@ const weightPower = 0.8;
 /** The thumbnail's weight, had every picture the same short side. */
 const weightOf = (item: SourceImage): number => {
   const elongation = longestSide(item) / Math.min(item.width, item.height);
-  return (item.probe.bytes * elongation ** 2) ** weightPower;
+  const { side, bytes } = item.probe;
+  const oversize = Math.max(1, side / probeSide) ** bytesPerSideSlope;
+  return ((bytes / oversize) * elongation ** 2) ** weightPower;
 };
 
 /** What a picture needs of a limit on the whole, before it has been tried. */

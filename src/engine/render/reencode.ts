@@ -1,5 +1,4 @@
-import { affordableSide } from '../compress/autoSize';
-import { ampleSide, ampleSideToDecode } from '../compress/fitAmple';
+import { likelyNeeded } from '../compress/likelyNeeded';
 import { isFailure } from '../failure';
 import { limits } from '../limits';
 import { boundSize, longestSide, pixelCount, sameSize } from '../picture';
@@ -13,8 +12,6 @@ import { shrankText } from './smallText';
 import type { Encoded, RenderTask } from './task';
 
 const longestWritable = { jpeg: 65_500, webp: 16_383, png: Infinity };
-// Room for Auto's first guess to have been too small.
-const autoHeadroom = 1.1;
 
 const withNote = (
   encoded: Encoded,
@@ -23,23 +20,6 @@ const withNote = (
   ...encoded,
   notes: [...new Set([...encoded.notes, note])],
 });
-
-/** Auto seldom needs all of a photo's pixels, and fewer decode faster. */
-const likelyNeeded = ({ item, plan, limit }: RenderTask, size: Size): Size => {
-  const guessable =
-    limit &&
-    plan.sizing === 'auto' &&
-    plan.format !== 'png' &&
-    plan.kind !== 'graphic' &&
-    item.pictureBytes >= limit.min;
-  if (!guessable) return size;
-  const affordable = affordableSide(item.probe, plan.format, limit);
-  const ample = plan.kind === 'photo' && ampleSide(size, affordable);
-  return boundSize(
-    size,
-    ample ? ampleSideToDecode(size, ample) : affordable * autoHeadroom,
-  );
-};
 
 const encodeWithin = async (
   device: Device,
