@@ -1,5 +1,4 @@
-import { boundSize } from '../picture';
-import type { ImageFormat, Size } from '../picture';
+import type { ImageFormat } from '../picture';
 import type { ByteWindow } from './window';
 
 /** What the photo's thumbnail weighs as a JPEG at Auto's quality. */
@@ -25,9 +24,3 @@ export const affordableSide = (
   const growth = (min + max) / 2 / (probe.bytes * weightAgainstJpeg[format]);
   return probe.side * growth ** (1 / bytesPerSideSlope);
 };
-
-/** A first guess at the dimensions that land in the window. */
-export const guessAutoSize = (
-  picture: Size,
-  ...budget: Parameters<typeof affordableSide>
-): Size => boundSize(picture, affordableSide(...budget));

@@ -1,4 +1,5 @@
-import { fitByAuto, fitBySteps } from '../compress/fitTarget';
+import { fitByAuto } from '../compress/fitByAuto';
+import { fitBySteps } from '../compress/fitBySteps';
 import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
 import type { Encode, Pass } from '../compress/seek';

@@ -1,6 +1,7 @@
-import { affordableSide, guessAutoSize } from '../compress/autoSize';
+import { affordableSide } from '../compress/autoSize';
 import { ampleSide, fitAmple } from '../compress/fitAmple';
-import { fitByAuto, fitBySteps } from '../compress/fitTarget';
+import { fitByAuto } from '../compress/fitByAuto';
+import { fitBySteps } from '../compress/fitBySteps';
 import { passEncoder } from '../compress/passEncoder';
 import { qualities } from '../compress/qualities';
 import type { Encode, Pass } from '../compress/seek';
@@ -25,20 +26,21 @@ const fit = async (
   if ('quality' in goal) return encode(picture, goal.quality);
   const { window, sizing } = goal;
   const target = { window, encode, hasQuality: plan.format !== 'png' };
+  const affordable = affordableSide(item.probe, plan.format, window);
   if (sizing !== 'auto') {
-    return fitBySteps(target, picture, sizing === 'steps' ? maxSteps : 0);
+    const steps = sizing === 'steps' ? maxSteps : 0;
+    return fitBySteps(target, picture, steps, affordable);
   }
   if (plan.kind === 'photo' && target.hasQuality) {
-    const affordable = affordableSide(item.probe, plan.format, window);
     const side = ampleSide(picture, affordable);
     const pass =
       side && (await fitAmple(target, sizes.largest, { side, affordable }));
     if (pass) return pass;
   }
-  const guess =
-    plan.kind === 'bilevel'
-      ? boundSize(picture, firstBilevelSide)
-      : guessAutoSize(picture, item.probe, plan.format, window);
+  const guess = boundSize(
+    picture,
+    plan.kind === 'bilevel' ? firstBilevelSide : affordable,
+  );
   const autoQuality = plan.kind === 'page' ? qualities.autoForPages : undefined;
   return fitByAuto({ ...target, autoQuality }, { ...sizes, guess });
 };

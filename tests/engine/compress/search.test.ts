@@ -6,7 +6,8 @@ import {
   integer,
 } from 'fast-check';
 import { expect, test } from 'vitest';
-import { fitByAuto, fitBySteps } from '@/engine/compress/fitTarget';
+import { fitByAuto } from '@/engine/compress/fitByAuto';
+import { fitBySteps } from '@/engine/compress/fitBySteps';
 import { isWithin, limitOf } from '@/engine/compress/window';
 import { boundSize, scaleSize } from '@/engine/picture';
 
@@ -70,14 +71,15 @@ test('at one size, lands in the window within 8 passes whenever a quality does',
     { numRuns: 2000 },
   ));
 
-test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth', () =>
+test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth, whatever the guess', () =>
   assert(
     asyncProperty(
       anyCurve,
       between(0.1, 3),
       between(0.8, 1),
       integer({ min: 10, max: 2000 }),
-      async (curve, weight, power, targetKB) => {
+      integer({ min: 50, max: 5000 }),
+      async (curve, weight, power, targetKB, affordable) => {
         const window = limitOf({ targetKB });
         const target = { ...encoder(curve, weight, power), window };
         const steps = [0, 1, 2, 3, 4, 5].map((step) =>
@@ -86,13 +88,21 @@ test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth'
         const fitting = steps.find(
           (size) => target.bytesAt(size, 10) <= window.max,
         );
-        expect(await fitBySteps(target, picture, 5)).toMatchObject(
+        expect(await fitBySteps(target, picture, 5, affordable)).toMatchObject(
           fitting ? { size: fitting } : { size: steps[5], quality: 10 },
         );
       },
     ),
     { numRuns: 1000 },
   ));
+
+test('a limit far below the picture is met without a pass at full size', async () => {
+  const window = limitOf({ targetKB: 150 });
+  const target = { ...encoder(curves.libjpeg, 1), window };
+  const { size } = await fitBySteps(target, picture, 5, 1200);
+  expect(size).toEqual(scaleSize(picture, 0.85 ** 4));
+  expect(target.passes.map((pass) => pass.size)).not.toContainEqual(picture);
+});
 
 test('Auto lands in the window at quality 50 or more, from any first guess', () =>
   assert(
