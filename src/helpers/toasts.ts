@@ -13,6 +13,7 @@ export const undoMs = 8000;
 const visibleMs = { muted: undoMs, good: 2500, warning: 6000, danger: 6000 };
 
 let shown: ToastTone | null = null;
+let screensLeft = 0;
 
 export const toast = (
   tone: ToastTone,
@@ -30,7 +31,16 @@ export const toast = (
 
 /** "Saved" and "Undo" belong to their screen. Trouble stays until it can have been read. */
 export const hideScreenToast = (): void => {
+  screensLeft++;
   if (shown === 'good' || shown === 'muted') Toast.hide();
+};
+
+/** Call as work starts. What it gives says "done" only if the screen is still the same. */
+export const doneToast = (): ((message: string) => void) => {
+  const screen = screensLeft;
+  return (message) => {
+    if (screen === screensLeft) toast('good', message);
+  };
 };
 
 /** Starts work from a tap, and shows the reason if it fails. */

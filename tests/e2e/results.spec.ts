@@ -61,6 +61,20 @@ test('a result is saved under a typed name, and "Saved" stays behind on its scre
   await expect(app.text('Saved 1 file.')).toBeHidden({ timeout: 1000 });
 });
 
+test('a save that ends on another screen does not announce itself there', async ({
+  app,
+  page,
+}) => {
+  await app.setUp(await photosOnDisk(12));
+  await app.process();
+  const saving = app.download('Save', 12);
+  await page.waitForEvent('download');
+  await page.goBack();
+  await saving;
+  await page.waitForTimeout(1000);
+  expect(await app.text('Saved 12 files.').count()).toBe(0);
+});
+
 test('a long name keeps its extension, and leaves a sheet its Close', async ({
   app,
 }) => {

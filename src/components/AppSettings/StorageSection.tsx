@@ -5,15 +5,16 @@ import { draftAtom } from '@/atoms/draft';
 import { jobManager, jobsAtom } from '@/atoms/jobs';
 import { storageUse } from '@/engine/jobs/storageUse';
 import { formatBytes } from '@/engine/units';
-import { attempt, toast } from '@/helpers/toasts';
+import { attempt, doneToast } from '@/helpers/toasts';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Label } from '../Label';
 import { Section } from '../Section';
 
 const clear = async (): Promise<void> => {
+  const sayDone = doneToast();
   await jobManager.clear();
-  toast('good', 'Job history cleared.');
+  sayDone('Job history cleared.');
 };
 
 export const StorageSection = (): ReactNode => {

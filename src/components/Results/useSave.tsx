@@ -6,11 +6,12 @@ import { device } from '@/device';
 import type { SavePlace } from '@/engine/jobs/saving';
 import { outputsOf, presentBundle } from '@/engine/model/lookups';
 import type { JobRecord } from '@/engine/model/record';
-import { attempt, toast } from '@/helpers/toasts';
+import { attempt, doneToast, toast } from '@/helpers/toasts';
 import { countOf } from '@/helpers/words';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 const saveTo = async (jobId: string, place: SavePlace): Promise<void> => {
+  const sayDone = doneToast();
   const { saved = 0, shared = 0 } = (await jobManager.save(jobId, place)) ?? {};
   if (shared > 0) {
     toast(
@@ -19,7 +20,7 @@ const saveTo = async (jobId: string, place: SavePlace): Promise<void> => {
     );
   } else if (saved > 0) {
     void notificationAsync(NotificationFeedbackType.Success);
-    toast('good', `Saved ${countOf(saved, 'file')}.`);
+    sayDone(`Saved ${countOf(saved, 'file')}.`);
   }
 };
 
