@@ -78,6 +78,18 @@ test('presets, the preview and the size stand above the fold', async ({
   }
 });
 
+test("the preview gives a preset's size while the ink is still being looked for", async ({
+  app,
+  context,
+}) => {
+  await context.route(/opencv/, () => {});
+  await app.open();
+  await app.setUp(await photosOnDisk(1));
+  await expect(app.settings.preview).toContainText('Up to');
+  await app.settings.choosePreset('signature');
+  await expect(app.settings.preview).toContainText('140 × 60');
+});
+
 test('a new job has no exact size until Last used is tapped, and Reset takes it off', async ({
   app,
 }) => {
