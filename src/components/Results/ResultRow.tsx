@@ -53,7 +53,7 @@ export const ResultRow = ({
             <ResultThumbnail image={image} side={rowThumbnail} />
             <View style={styles.words}>
               <Label strong numberOfLines={1} ellipsizeMode="middle">
-                {shortName(name, 26)}
+                {shortName(name, 24)}
               </Label>
               <Label small>
                 {formatBytes(item.bytes)} → {formatBytes(image.bytes)}
