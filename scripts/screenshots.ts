@@ -1,65 +1,18 @@
-// Redraws docs/images/screens.png from the browser build, on pictures drawn here.
+// Redraws docs/images/ from the browser build.
 import sharp from 'sharp';
 import { openApp } from '../tests/e2e/browser';
-import { onDisk } from '../tests/e2e/files';
-import { photoLike } from '../tests/support/photos';
-import { invented, withTags } from '../tests/support/taggedImages';
+import type { App } from '../tests/e2e/pages/app';
+import { Editor } from '../tests/e2e/pages/editor';
+import { drawPortrait, drawScenes } from './drawnPictures';
 
-const scenes = {
-  'sunset.jpg': ['#f6b26b', '#c2456a', '#3b2450'],
-  'lake.jpg': ['#d9f0fb', '#4f9fd0', '#174a5c'],
-  'hills.jpg': ['#fdf3cf', '#8fbf5a', '#24502c'],
-};
-
-const ridge = (top: number, phase: number): string =>
-  Array.from({ length: 41 }, (_, step) => {
-    const wave = Math.sin(step / 4 + phase) * 3 + Math.sin(step / 1.7 + phase);
-    return `${step},${top + wave}`;
-  }).join(' ');
-
-const drawScene = async (
-  [name, colours]: [string, string[]],
-  seed: number,
-): Promise<string> => {
-  const [sky, far, near] = colours;
-  const svg = `<svg width="4000" height="3000" viewBox="0 0 40 30">
-    <rect width="40" height="30" fill="${sky}"/>
-    <circle cx="${14 + 6 * seed}" cy="8" r="3.5" fill="#fff"/>
-    <polygon fill="${far}" points="0,30 ${ridge(15, seed * 2)} 40,30"/>
-    <polygon fill="${near}" points="0,30 ${ridge(23, seed * 3 + 2)} 40,30"/></svg>`;
-  const grain = await photoLike({
-    width: 4000,
-    height: 3000,
-    seed,
-    grain: 0.6,
-  });
-  const input = await grain.greyscale().png({ compressionLevel: 0 }).toBuffer();
-  const jpeg = await sharp(Buffer.from(svg))
-    .composite([{ input, blend: 'soft-light' }])
-    .jpeg({ quality: 95 })
-    .toBuffer();
-  const tags = [
-    `-GPSLatitude=${-invented.latitude}`,
-    `-GPSLongitude=${invented.longitude}`,
-    `-Model=${invented.make} ${invented.model}`,
-    `-DateTimeOriginal=${invented.date}`,
-  ];
-  return onDisk(name, withTags(jpeg, ...tags));
-};
+type Tour = (app: App, shoot: () => Promise<void>) => Promise<void>;
 
 const viewport = { width: 390, height: 760 };
 const gap = 16;
 
-const main = async (): Promise<void> => {
-  const files = await Promise.all(Object.entries(scenes).map(drawScene));
-  const { app, close } = await openApp({ viewport });
-  const shots: Buffer[] = [];
-  const shoot = async (): Promise<void> => {
-    await app.page.waitForTimeout(800);
-    shots.push(await app.page.screenshot());
-  };
+const coreJob: Tour = async (app, shoot) => {
   await shoot();
-  await app.setUp(files, { mode: 'target' });
+  await app.setUp(await drawScenes());
   await app.pill('100 KB').click();
   await shoot();
   await app.process();
@@ -67,7 +20,26 @@ const main = async (): Promise<void> => {
   await shoot();
   await app.button('Details of sunset_small.jpg').click();
   await shoot();
-  await close();
+};
+
+const formPhoto: Tour = async (app, shoot) => {
+  await app.setUp([await drawPortrait()]);
+  await app.settings.choosePreset('formPhoto');
+  await shoot();
+  await app.tap(app.settings.preview);
+  await shoot();
+  await new Editor(app.page).done();
+  await app.process();
+  await shoot();
+};
+
+const drawStrip = async (name: string, tour: Tour): Promise<void> => {
+  const { app, close } = await openApp({ viewport });
+  const shots: Buffer[] = [];
+  await tour(app, async () => {
+    await app.page.waitForTimeout(1500);
+    shots.push(await app.page.screenshot());
+  }).finally(close);
 
   const width = shots.length * (viewport.width + gap) + gap;
   const height = viewport.height + 2 * gap;
@@ -79,8 +51,8 @@ const main = async (): Promise<void> => {
         left: gap + index * (viewport.width + gap),
       })),
     )
-    .png({ compressionLevel: 9 })
-    .toFile('docs/images/screens.png');
+    .png({ palette: true })
+    .toFile(`docs/images/${name}.png`);
 };
 
-void main();
+void drawStrip('screens', coreJob).then(() => drawStrip('forms', formPhoto));
