@@ -4,7 +4,7 @@ import { diskFull } from '@/engine/failure';
 import { outputsOf } from '@/engine/model/lookups';
 import { noEdit } from '@/engine/model/sourceItem';
 import { dyingAt } from '../../support/dyingDevice';
-import { format1, storeFormat1 } from '../../support/format1';
+import { format1, storeSample } from '../../support/storedSamples';
 import {
   openJobManager,
   processDraft,
@@ -104,7 +104,7 @@ test('killed at every write of a selection, each page that was counted is there'
 
 test('killed at every write after a migration, the jobs of format 1 stay whole', async () => {
   const kills = await killAtEveryWrite({
-    prepare: storeFormat1,
+    prepare: (device) => storeSample(device, format1),
     async work(doomed, records) {
       keepExports(doomed.device);
       for (const { job } of records) await doomed.save(job.id, 'files');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { loadPrefs, defaultPrefs } from '@/engine/model/prefs';
-import { format1, storeFormat1 } from '../../support/format1';
+import { format1, format2, storeSample } from '../../support/storedSamples';
 import { openJobManager, runOn } from '../../support/jobs';
 import { keepExports } from '../../support/keepingExporter';
 import { namedFiles } from '../../support/namedFiles';
@@ -32,7 +32,7 @@ const inFormat2 = ({ job, settings, items, images, bundle, texts }) => {
 
 test('what format 1 stored opens whole, and saves byte for byte', async () => {
   const device = testDevice();
-  const records = await storeFormat1(device);
+  const records = await storeSample(device, format1);
   const saved = keepExports(device);
   const jobManager = await openJobManager(device);
   const { version, lastMode, lastTargetKB, ...prefs } = format1.prefs;
@@ -53,7 +53,7 @@ test('what format 1 stored opens whole, and saves byte for byte', async () => {
 
 test('format 1 with privacy off and a stretched size keeps both', async () => {
   const device = testDevice();
-  const [sample] = await storeFormat1(device);
+  const [sample] = await storeSample(device, format1);
   const record = {
     ...sample,
     settings: { ...sample.settings, stripMeta: false, stretch: true },
@@ -64,6 +64,21 @@ test('format 1 with privacy off and a stretched size keeps both', async () => {
     settings: { privacy: 'off', fit: 'stretch' },
     images: [{ privacy: 'off', carried: ['other'] }],
   });
+});
+
+test('what format 2 stored opens whole, with its selection and presets', async () => {
+  const device = testDevice();
+  const records = await storeSample(device, format2);
+  const jobManager = await openJobManager(device);
+  const { version, ...draft } = Object.values(format2).find(
+    ({ status }) => status === 'draft',
+  );
+  expect(await loadPrefs(device.store)).toMatchObject(format2.prefs);
+  expect(jobManager.seen.jobs).toMatchObject(
+    records.map(({ version, ...record }) => record),
+  );
+  expect(jobManager.draft.current).toMatchObject(draft);
+  expect(device.storedFiles()).toEqual(namedFiles(format2));
 });
 
 test.each([
