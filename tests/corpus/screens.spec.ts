@@ -56,6 +56,15 @@ for (const [way, [action, settings]] of Object.entries(ways)) {
       expect(output.toString('latin1'), source).not.toMatch(invented);
       expect.soft(await lookDifference(output, source), source).toBeLessThan(3);
       if (!settings.keepPixels && way !== 'already optimal') continue;
+      const { format, orientation, autoOrient } =
+        await sharp(source).metadata();
+      // Browsers ignore a PNG's or a WebP's tag, so its pixels are turned.
+      if (!settings.keepPixels && format !== 'jpeg' && orientation > 1) {
+        const turned = await sharp(output).metadata();
+        expect(turned, source).toMatchObject(autoOrient);
+        expect(turned.orientation, source).toBeUndefined();
+        continue;
+      }
       const [before, after] = await Promise.all(
         [source, output].map((image) =>
           sharp(image, { ignoreIcc: true }).raw().toBuffer(),
