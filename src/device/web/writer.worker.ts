@@ -19,10 +19,18 @@ declare global {
 
 const opened = new Map<string, DirectAccess>();
 
+// Chromium never answers if the handle is garbage-collected while it opens.
+const opening = new Set<FileSystemFileHandle>();
+
+const openDirectly = (handle: FileSystemFileHandle): Promise<DirectAccess> => {
+  opening.add(handle);
+  return handle.createSyncAccessHandle().finally(() => opening.delete(handle));
+};
+
 const api = {
   async open(path: string): Promise<void> {
     const file = await handleAt(path, true)
-      .then((handle) => handle.createSyncAccessHandle())
+      .then(openDirectly)
       .catch(rethrowAsFailure);
     opened.set(path, file);
     file.truncate(0);
