@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DimensionValue } from 'react-native';
 import { radius } from '@/constants';
-import type { OutputFile } from '@/engine/model/outputFile';
 import type { SourceItem } from '@/engine/model/sourceItem';
 import { useFileLink } from '@/hooks/useFileLink';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,12 +12,9 @@ import { TransparencyBacking } from './TransparencyBacking';
 const StoredImage = ({
   path,
   transparent,
-  whole,
 }: {
   path: string;
   transparent: boolean;
-  /** A full-size file, which iOS would otherwise decode whole. */
-  whole?: boolean;
 }): ReactNode => {
   const uri = useFileLink(path);
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
@@ -30,7 +26,6 @@ const StoredImage = ({
         source={uri}
         recyclingKey={path}
         cachePolicy="memory"
-        enforceEarlyResizing={whole}
         draggable={false}
         style={StyleSheet.absoluteFill}
       />
@@ -61,35 +56,7 @@ export const Thumbnail = ({ item, width }: Props): ReactNode => {
   );
 };
 
-/** A result as it will be saved: uncut, with a border that shows where white ends. */
-export const ResultThumbnail = ({
-  image: { uri, mime, width, height },
-  side,
-}: {
-  image: OutputFile;
-  side: number;
-}): ReactNode => {
-  const palette = usePalette();
-  const ratio = (width ?? 1) / (height ?? 1);
-  const look = {
-    width: side * Math.min(1, ratio),
-    height: side / Math.max(1, ratio),
-    borderColor: palette.outline,
-  };
-  return (
-    <View aria-hidden style={[styles.frame, { width: side, height: side }]}>
-      <View
-        testID="result-picture"
-        style={[styles.frame, styles.outlined, look]}
-      >
-        <StoredImage whole path={uri} transparent={mime !== 'image/jpeg'} />
-      </View>
-    </View>
-  );
-};
-
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   square: { aspectRatio: 1, borderRadius: radius.md },
-  outlined: { minWidth: 4, minHeight: 4, borderWidth: 1, borderRadius: 2 },
 });

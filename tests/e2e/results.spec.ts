@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { scratchFolder } from '../support/diskFiles';
-import { photoLike, transparentPng } from '../support/photos';
+import { colourAt, photoLike, transparentPng } from '../support/photos';
 import { taggedImage } from '../support/taggedImages';
 import { onDisk, photosOnDisk, run, storedFiles } from './files';
 import { expect, test } from './fixtures';
@@ -73,6 +73,24 @@ test('a save that ends on another screen does not announce itself there', async 
   await saving;
   await page.waitForTimeout(1000);
   expect(await app.text('Saved 12 files.').count()).toBe(0);
+});
+
+test('a thumbnail shows the whole of a result that is stored turned, upright', async ({
+  app,
+}) => {
+  const halves = `<svg width="1200" height="600"><rect width="1200" height="600" fill="blue"/>
+    <rect width="600" height="600" fill="red"/></svg>`;
+  const turned = sharp(Buffer.from(halves)).withMetadata({ orientation: 6 });
+  const file = onDisk('turned.jpg', await turned.jpeg().toBuffer());
+  await run(app, 'clean', [file], { keepPixels: true });
+  const picture = app.page.getByTestId('result-picture');
+  expect(await picture.boundingBox()).toMatchObject({ width: 32, height: 64 });
+  const ends = async () => {
+    const shot = await picture.screenshot();
+    const colours = [await colourAt(shot, 5, 26), await colourAt(shot, 26, 38)];
+    return colours.map(([red, , blue]) => Math.round((red - blue) / 255));
+  };
+  await expect.poll(ends).toEqual([1, -1]);
 });
 
 test('a long name keeps its extension, and leaves a sheet its Close', async ({

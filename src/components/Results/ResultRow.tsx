@@ -14,8 +14,8 @@ import { Label } from '../Label';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { Tappable } from '../Tappable';
-import { ResultThumbnail } from '../Thumbnail';
 import { OutputChips } from './OutputChips';
+import { ResultThumbnail } from './ResultThumbnail';
 import { RowFrame, rowThumbnail } from './RowFrame';
 
 interface Props {
