@@ -1,5 +1,5 @@
 import { Failure } from '../../failure';
-import { isZero, textAt } from '../bytes';
+import { isZero, textAt, u8 } from '../bytes';
 
 export const leak = (found: string): Failure =>
   new Failure('leak', `The privacy check found ${found} in the saved file.`);
@@ -37,7 +37,12 @@ export class Cursor {
   }
 
   number(size: number): number {
-    return this.take(size).reduce((value, byte) => value * 256 + byte, 0);
+    this.demand(this.at + size <= this.bytes.length);
+    let value = 0;
+    for (let left = size; left > 0; left--) {
+      value = value * 256 + u8(this.bytes, this.at++);
+    }
+    return value;
   }
 
   littleNumber(size: number): number {

@@ -1,6 +1,6 @@
 import { walkInterval } from '../coding/jpegWalk';
 import type { SkipUnits } from '../coding/layer';
-import { unstuff } from '../coding/unstuff';
+import { unstuff, unstuffBuffer } from '../coding/unstuff';
 import type { Steps } from '../steps';
 import { Cursor } from './cursor';
 
@@ -18,10 +18,11 @@ export function* checkIntervals(
   interval: number,
 ): Steps {
   const coded = new Cursor(bytes, "hidden data after the picture's last block");
+  const buffer = unstuffBuffer(bytes);
   for (let index = 0; index * interval < units; index++) {
     if (index > 0) coded.demand(coded.number(2) === 0xffd0 + ((index - 1) % 8));
     const stuffed = coded.take((restarts[index] ?? bytes.length) - coded.at);
-    const { data, end } = yield* unstuff(stuffed);
+    const { data, end } = yield* unstuff(stuffed, buffer);
     const until = Math.min(units, (index + 1) * interval);
     const { bit, unit, emptyBlocks } = yield* walkInterval(
       skip,

@@ -38,13 +38,8 @@ export const lookupOf = (table: Uint8Array): Lookup => {
 
 let swapped: Uint16Array | undefined;
 
-/**
- * The data two bytes at a time, and a table that puts each pair in JPEG's order,
- * as every device is little-endian.
- */
-export const wordsOf = (data: Uint8Array): [Uint16Array, Uint16Array] => [
-  new Uint16Array(data.buffer),
+/** Puts a pair of bytes in JPEG's order, as every device is little-endian. */
+export const swapTable = (): Uint16Array =>
   (swapped ??= new Uint16Array(windows).map(
     (_, word) => (word << 8) | (word >> 8),
-  )),
-];
+  ));

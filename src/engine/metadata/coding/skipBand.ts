@@ -1,6 +1,6 @@
 import { u32 } from '../bytes';
 import type { Lookup } from './huffman';
-import { wordsOf } from './huffman';
+import { swapTable } from './huffman';
 import type { LayerCoding, SkipUnits } from './layer';
 
 /** How many blocks an end-of-band code declares empty, by the bits after it. */
@@ -20,7 +20,8 @@ export const bandSkipper =
   (data, position, until) => {
     const { first, last, refines } = coding;
     const { lengths, runs, sizes } = lookup;
-    const [words, swapped] = wordsOf(data);
+    const words = new Uint16Array(data.buffer);
+    const swapped = swapTable();
     const added = new Uint32Array(64);
     let { emptyBlocks, unit } = position;
     let at = position.bit >> 4;

@@ -1,18 +1,15 @@
-import { lookupOf, wordsOf } from './huffman';
+import { lookupOf, swapTable } from './huffman';
 import type { BlockTables, SkipUnits } from './layer';
-import type { Strides } from './strides';
 import { endsBlock, measureStride, stridesOf, unmeasured } from './strides';
 
 /** For a sequential layer, or a progressive one that begins the DC coefficients. */
 export const blockSkipper = (blocks: BlockTables[]): SkipUnits => {
-  const made = new Map<Uint8Array | undefined, Strides | undefined>();
-  for (const { ac } of blocks)
-    made.set(ac, made.get(ac) ?? (ac && stridesOf(ac)));
-  const acStrides = blocks.map(({ ac }) => made.get(ac));
+  const acStrides = blocks.map(({ ac }) => ac && stridesOf(ac));
   const dcLengths = blocks.map(({ dc }) => dc && lookupOf(dc).lengths);
 
   return (data, position, until) => {
-    const [words, swapped] = wordsOf(data);
+    const words = new Uint16Array(data.buffer);
+    const swapped = swapTable();
     const end = data.length * 8;
     let at = position.bit >> 4;
     let spare = -16 - (position.bit & 15);

@@ -12,11 +12,23 @@ export interface Strides {
   coefficients: Uint8Array;
 }
 
-export const stridesOf = (table: Uint8Array): Strides => ({
-  single: lookupOf(table),
-  lengths: new Uint8Array(windows),
-  coefficients: new Uint8Array(windows).fill(unmeasured),
-});
+// A file is walked to cut it and again to check it, and one camera's files share their tables.
+const recent = new Map<string, Strides>();
+const mostRecent = 8;
+
+export const stridesOf = (table: Uint8Array): Strides => {
+  const key = table.join();
+  const known = recent.get(key);
+  if (known) return known;
+  const strides = {
+    single: lookupOf(table),
+    lengths: new Uint8Array(windows),
+    coefficients: new Uint8Array(windows).fill(unmeasured),
+  };
+  if (recent.size === mostRecent) recent.clear();
+  recent.set(key, strides);
+  return strides;
+};
 
 /** Measured as windows are met, since a small picture meets few of them. */
 export const measureStride = (strides: Strides, window: number): void => {

@@ -2,7 +2,7 @@ import type { Piece } from '../bytes';
 import { u8 } from '../bytes';
 import { walkInterval } from '../coding/jpegWalk';
 import type { LayerCoding, SkipUnits } from '../coding/layer';
-import { unstuff } from '../coding/unstuff';
+import { unstuff, unstuffBuffer } from '../coding/unstuff';
 import { cutOff, damaged } from '../refusals';
 import type { Steps } from '../steps';
 import { tookZerosForBlocks, withoutLastZeros } from './blankStretch';
@@ -64,6 +64,7 @@ export function* trimLayer(
 ): Steps<TrimmedLayer> {
   const { units, interval, coded, restarts } = layer;
   const fill = blankFiller(coding, skip);
+  const buffer = unstuffBuffer(coded);
   const pieces: Piece[] = [];
   let copied = 0;
   let usedBytes = 0;
@@ -71,7 +72,7 @@ export function* trimLayer(
   for (let index = 0; index * interval < units; index++) {
     const until = Math.min(units, (index + 1) * interval);
     const { start, end } = intervalAt(layer, index);
-    const unstuffed = yield* unstuff(coded.subarray(start, end));
+    const unstuffed = yield* unstuff(coded.subarray(start, end), buffer);
     const runsOut = !closed && index >= restarts.length;
     const data = runsOut ? withoutLastZeros(unstuffed.data) : unstuffed.data;
     const position = yield* walkInterval(skip, data, index * interval, until);
