@@ -31,6 +31,11 @@ const append = (
     arriving: arriving - 1,
   }));
 
+// Half of a file's time goes to the storage, so a short pick is quicker in one
+// round than in two. A long one keeps to the lanes, which bound its memory.
+const filesAtOnce = (count: number, lanes: number): number =>
+  count <= 2 * lanes ? 2 * lanes : lanes;
+
 /** Adds files in the order given. Resolves with those of another type. */
 export const addFiles = (
   context: DraftContext,
@@ -38,7 +43,7 @@ export const addFiles = (
 ): Promise<PickedFile[]> =>
   importing(context, picked.length, async (jobId, signal) => {
     const { device } = context;
-    const inLane = pLimit(device.codec.lanes);
+    const inLane = pLimit(filesAtOnce(picked.length, device.codec.lanes));
     const read = async (file: Incoming): Promise<SourceItem | null> => {
       if (!signal.aborted) return importPhoto(device, jobId, file);
       await file.discard();
