@@ -97,29 +97,28 @@ export class Selection extends Screen {
     return (await this.watchItems())();
   }
 
-  /** A new tile lies off screen until the grid has measured it, so a drag can miss. */
   async drag(from: number, to: number) {
-    const centre = async (tile) => {
-      const box = await tile.boundingBox();
+    const centre = async (index) => {
+      const box = await this.tiles.nth(index).boundingBox();
       return [box.x + box.width / 2, box.y + box.width / 2];
     };
     const { mouse } = this.page;
-    const dragged = await this.tiles.nth(from).elementHandle();
-    const picture = await dragged.$('[data-testid=picture]');
-    for (let tries = 0; tries < 3; tries++) {
-      await dragged.hover();
-      await mouse.move(...(await centre(dragged)));
-      const end = await centre(this.tiles.nth(to));
-      await mouse.down();
-      await this.page.waitForTimeout(700);
-      await mouse.move(...end, { steps: 20 });
-      await this.page.waitForTimeout(400);
-      await mouse.up();
-      await this.page.waitForTimeout(1000);
-      const label = await picture.getAttribute('aria-label');
-      if (label.startsWith(`Edit ${to + 1}:`)) return;
-    }
-    throw new Error(`Tile ${from + 1} does not move to place ${to + 1}.`);
+    // The grid ignores a hold until it has placed its cells, just after it appears.
+    await this.page.waitForFunction(
+      (tile) =>
+        getComputedStyle(tile.parentElement.parentElement).position ===
+        'absolute',
+      await this.tiles.nth(from).elementHandle(),
+    );
+    await this.tiles.nth(from).hover();
+    const [start, end] = [await centre(from), await centre(to)];
+    await mouse.move(...start);
+    await mouse.down();
+    await this.page.waitForTimeout(700);
+    await mouse.move(...end, { steps: 20 });
+    await this.page.waitForTimeout(400);
+    await mouse.up();
+    await this.page.waitForTimeout(500);
   }
 
   async choose(action: string) {
