@@ -32,9 +32,14 @@ export const storedFiles = (page) =>
     const found = [];
     const folders = [['', await navigator.storage.getDirectory()]];
     for (const [prefix, folder] of folders) {
-      for await (const [name, entry] of folder.entries()) {
-        if (entry.kind === 'file') found.push(prefix + name);
-        else folders.push([`${prefix}${name}/`, entry]);
+      try {
+        for await (const [name, entry] of folder.entries()) {
+          if (entry.kind === 'file') found.push(prefix + name);
+          else folders.push([`${prefix}${name}/`, entry]);
+        }
+      } catch (error) {
+        // The app may have removed the folder since it was listed.
+        if (error.name !== 'NotFoundError') throw error;
       }
     }
     return found.sort();
