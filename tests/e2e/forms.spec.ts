@@ -133,6 +133,21 @@ test('a whole size typed into Width fills both fields, in its unit', async ({
   });
 });
 
+test('typing replaces a field’s number, although the page is too busy for its timers', async ({
+  app,
+  page,
+}) => {
+  await app.setUp(await photosOnDisk(1), {});
+  const limit = app.field('Each photo at most (KB)');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await limit.click();
+  await page.keyboard.type('1');
+  await page.clock.runFor(100);
+  await page.keyboard.type('50');
+  await expect(limit).toHaveValue('150');
+});
+
 test('a script’s edits reach their own files, past one that is skipped', async ({
   app,
 }) => {
