@@ -103,14 +103,16 @@ export class Selection extends Screen {
       return [box.x + box.width / 2, box.y + box.width / 2];
     };
     const { mouse } = this.page;
+    const dragged = await this.tiles.nth(from).elementHandle();
+    const picture = await dragged.$('[data-testid=picture]');
     // The grid ignores a hold until it has placed its cells, just after it appears.
     await this.page.waitForFunction(
       (tile) =>
         getComputedStyle(tile.parentElement.parentElement).position ===
         'absolute',
-      await this.tiles.nth(from).elementHandle(),
+      dragged,
     );
-    await this.tiles.nth(from).hover();
+    await dragged.hover();
     const [start, end] = [await centre(from), await centre(to)];
     await mouse.move(...start);
     await mouse.down();
@@ -118,7 +120,11 @@ export class Selection extends Screen {
     await mouse.move(...end, { steps: 20 });
     await this.page.waitForTimeout(400);
     await mouse.up();
-    await this.page.waitForTimeout(500);
+    await this.page.waitForTimeout(1000);
+    const label = await picture.getAttribute('aria-label');
+    if (!label.startsWith(`Edit ${to + 1}:`)) {
+      throw new Error(`Tile ${from + 1} does not move to place ${to + 1}.`);
+    }
   }
 
   async choose(action: string) {
