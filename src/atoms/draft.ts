@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import type { Draft } from '@/engine/model/draft';
 import { settingsFor } from '@/engine/model/settingsForm';
-import type { PictureEdit } from '@/engine/model/sourceItem';
+import { noEdit, type PictureEdit } from '@/engine/model/edit';
 import type { Corners, Rotation } from '@/engine/picture';
 import type { PickedFile } from '@/engine/ports';
 import { attempt, toast, undoMs } from '@/helpers/toasts';
@@ -32,7 +32,7 @@ export const addScan = async (
   rotation: Rotation,
 ): Promise<void> => {
   if (!selection.current) await selection.open('pdf');
-  await selection.addScan(shot, { corners, crop: null, rotation });
+  await selection.addScan(shot, { ...noEdit, corners, rotation });
 };
 
 let finalising: ReturnType<typeof setTimeout> | undefined;

@@ -10,7 +10,7 @@ import { draftAtom } from '@/atoms/draft';
 import { jobManager, jobsAtom } from '@/atoms/jobs';
 import { store } from '@/atoms/store';
 import { device } from '@/device';
-import { noEdit } from '@/engine/model/sourceItem';
+import { noEdit } from '@/engine/model/edit';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
@@ -154,7 +154,7 @@ test('a page in a gallery photo is straightened by its detected corners', async 
   await picture();
   await done();
 
-  expect(items()[0].corners.flatMap(({ x, y }) => [x, y])).toEqual(
+  expect(items()[0].edit.corners.flatMap(({ x, y }) => [x, y])).toEqual(
     near([0.2, 0.12, 0.8, 0.1, 0.8, 0.8, 0.2, 0.8]),
   );
 });
@@ -170,14 +170,14 @@ test('Back leaves Straighten, and then asks before it drops a change', async () 
   await act(async () => router.back());
   await press('Discard changes');
   await waitFor(() => expect(screen).toHavePathname('/selection'));
-  expect(items()[0].rotation).toBe(0);
+  expect(items()[0].edit.rotation).toBe(0);
 
   await openEditor();
   await press('Rotate 90°');
   await act(async () => router.back());
   await press('Keep changes');
   await waitFor(() => expect(screen).toHavePathname('/selection'));
-  expect(items()[0].rotation).toBe(90);
+  expect(items()[0].edit.rotation).toBe(90);
 });
 
 test('an edit that cannot be stored stays on screen, with the reason', async () => {
@@ -190,7 +190,7 @@ test('an edit that cannot be stored stays on screen, with the reason', async () 
 
   leaveFree(1e10);
   await done();
-  expect(items()[0].rotation).toBe(90);
+  expect(items()[0].edit.rotation).toBe(90);
 });
 
 test('the settings show an ordinary photo without a decode', async () => {

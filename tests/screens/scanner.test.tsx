@@ -86,7 +86,11 @@ test('a found page is outlined in silence, kept and handed to Selection', async 
 
   expect(screen).toHavePathname('/selection');
   expect(await keptPages()).toMatchObject([
-    { kind: 'scan', error: null, rotation: 0, corners: near(sheetCorners) },
+    {
+      kind: 'scan',
+      error: null,
+      edit: { rotation: 0, corners: near(sheetCorners) },
+    },
   ]);
 });
 
@@ -127,8 +131,8 @@ test('corners moved in the rotated view are kept in the picture’s own terms', 
   await sees('Done (1)');
 
   const [page] = await keptPages();
-  expect(page.rotation).toBe(90);
-  expect(page.corners).toEqual(near(sheetCorners.with(3, [0.2, 0.78])));
+  expect(page.edit.rotation).toBe(90);
+  expect(page.edit.corners).toEqual(near(sheetCorners.with(3, [0.2, 0.78])));
   expect(page.width).toBeGreaterThan(page.height);
 });
 
@@ -148,7 +152,7 @@ test('a kept page reopens with its corners, which can be corrected', async () =>
 
   await waitFor(() => expect(screen).toHavePathname('/selection'), patience);
   expect(await keptPages()).toMatchObject([
-    { corners: near(sheetCorners.with(0, [0.2, 0.12])) },
+    { edit: { corners: near(sheetCorners.with(0, [0.2, 0.12])) } },
   ]);
 });
 
@@ -166,7 +170,11 @@ test('without a page the corners start at the frame, and cannot cross', async ()
   await press('Keep');
   await sees('Done (1)');
 
-  const [{ corners }] = await keptPages();
+  const [
+    {
+      edit: { corners },
+    },
+  ] = await keptPages();
   expect(corners.slice(1)).toEqual(frameCorners.slice(1));
   expect(corners[0].x).toBeGreaterThan(0.4);
   expect(corners[0].x).toBeLessThan(0.5);
@@ -200,7 +208,9 @@ test('with storage full Keep says so, counts nothing and can be tried again', as
   leaveFree(1e10);
   await press('Keep');
   await press('Done (1)');
-  expect(await keptPages()).toMatchObject([{ corners: near(sheetCorners) }]);
+  expect(await keptPages()).toMatchObject([
+    { edit: { corners: near(sheetCorners) } },
+  ]);
 });
 
 test('a failed capture says why and can be repeated', async () => {

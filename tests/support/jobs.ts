@@ -1,4 +1,5 @@
 import { JobManager } from '@/engine/jobs/jobManager';
+import { noEdit } from '@/engine/model/edit';
 import { orderedImages } from '@/engine/model/lookups';
 import { defaultPrefs } from '@/engine/model/prefs';
 import { settingsFor } from '@/engine/model/settingsForm';
@@ -26,7 +27,11 @@ export const select = async (jobManager, sources, action = 'compress') => {
   await draft.add(
     sources.map(([name, bytes, extra]) => ({
       ...device.picked(name, bytes),
-      ...(extra && 'rotation' in extra ? { edit: extra } : extra),
+      kind: extra?.kind,
+      edit: {
+        ...noEdit,
+        ...(extra && 'rotation' in extra ? extra : extra?.edit),
+      },
     })),
   );
   return draft.current;

@@ -25,8 +25,8 @@ export const CornerPicker = ({
   onApply,
   onClose,
 }: Props): ReactNode => {
-  const start = item.corners ?? detected;
-  const edit = useCornerEdit(start ?? frameCorners, item.rotation);
+  const start = item.edit.corners ?? detected;
+  const edit = useCornerEdit(start ?? frameCorners, item.edit.rotation);
   const apply = () => {
     onApply(edit.read(), edit.rotation);
     onClose();

@@ -15,9 +15,9 @@ interface Props {
 }
 
 export const CropStep = ({ item, settings, onCrop }: Props): ReactNode => {
-  const { uri, error } = useUncropped(item, item.corners);
+  const { uri, error } = useUncropped(item, item.edit.corners);
   const framed = useFraming(item, settings);
-  if (!uri || framed?.item.corners !== item.corners) {
+  if (!uri || framed?.item.edit.corners !== item.edit.corners) {
     return <Waiting error={error} />;
   }
   // The frame of the step before stays until the new one is worked out.

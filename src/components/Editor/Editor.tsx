@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { ChosenSettings } from '@/engine/model/settings';
-import { isEdited, type SourceImage } from '@/engine/model/sourceItem';
+import { isEdited } from '@/engine/model/edit';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -72,7 +73,7 @@ export const Editor = ({ item, settings }: Props): ReactNode => {
         <ToolButton
           icon="arrow-undo-outline"
           label="Reset"
-          disabled={busy || !isEdited(edit)}
+          disabled={busy || !isEdited({ edit })}
           onPress={change.reset}
         />
       </Row>

@@ -75,7 +75,7 @@ export const MovablePicture = ({
             fullDetail
             uri={uri}
             label=""
-            rotation={item.rotation}
+            rotation={item.edit.rotation}
             size={{ width, height }}
           />
         </Animated.View>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import {
   cropRulesOf,
-  editOf,
   nextRotation,
   withCorners,
   withCrop,
@@ -9,11 +8,8 @@ import {
   withRotation,
 } from '@/engine/crop/editRules';
 import type { ChosenSettings } from '@/engine/model/settings';
-import {
-  noEdit,
-  type PictureEdit,
-  type SourceImage,
-} from '@/engine/model/sourceItem';
+import { noEdit, type PictureEdit } from '@/engine/model/edit';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import type { Corners, Rect, Rotation } from '@/engine/picture';
 
 export interface EditState {
@@ -31,7 +27,7 @@ export const useEdit = (
   settings: ChosenSettings,
 ): EditState => {
   const rules = cropRulesOf(settings);
-  const [edit, setEdit] = useState(editOf(item));
+  const [edit, setEdit] = useState(item.edit);
   const [staged, setStaged] = useState(item);
 
   const stage = (next: PictureEdit) => {

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { editDraftItem } from '@/atoms/draft';
-import { sameEdit } from '@/engine/crop/editRules';
+import { sameEdit } from '@/engine/model/edit';
 import { reasonOf } from '@/engine/failure';
-import type { PictureEdit, SourceImage } from '@/engine/model/sourceItem';
+import type { PictureEdit } from '@/engine/model/edit';
+import type { SourceImage } from '@/engine/model/sourceItem';
 
 type Phase = 'editing' | 'saving' | 'leaving';
 
@@ -19,7 +20,7 @@ export interface Leaving {
 export const useLeaving = (item: SourceImage, edit: PictureEdit): Leaving => {
   const [phase, setPhase] = useState<Phase>('editing');
   const [refusal, setRefusal] = useState<string | null>(null);
-  const unsaved = !sameEdit(item, edit);
+  const unsaved = !sameEdit(item.edit, edit);
 
   // After the render that lifts the guard on going back.
   useEffect(() => {

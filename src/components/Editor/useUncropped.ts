@@ -10,4 +10,7 @@ export const useUncropped = (
   item: SourceImage,
   corners: Corners | null,
 ): Preview =>
-  usePreview({ ...item, corners, crop: null, rotation: 0 }, previewSide);
+  usePreview(
+    { ...item, edit: { ...item.edit, corners, crop: null, rotation: 0 } },
+    previewSide,
+  );

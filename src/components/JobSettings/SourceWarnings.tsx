@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { plannedFormat } from '@/engine/compress/formats';
 import { isReadable, itemLabel } from '@/engine/model/lookups';
-import { isEdited } from '@/engine/model/sourceItem';
+import { isEdited } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { listOf } from '@/helpers/words';
 import { Notice } from '../Notice';

@@ -20,7 +20,7 @@ const open = async (request: PreviewRequest) => {
 
 /** A picture as edited, in a file that lasts for as long as it is shown. */
 export const usePreview = (
-  { uri, facts, transparent, corners, crop, rotation }: SourceImage,
+  { uri, facts, transparent, edit }: SourceImage,
   maxSide: number,
   paper: PreviewRequest['paper'] = 'original',
 ): Preview => {
@@ -30,9 +30,7 @@ export const usePreview = (
     uri,
     facts,
     transparent,
-    corners,
-    crop,
-    rotation,
+    edit,
     maxSide,
     paper,
   });

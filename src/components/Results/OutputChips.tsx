@@ -17,6 +17,9 @@ const noteChips: Record<OutputNote, ChipProps> = {
   reduced: { label: 'Reduced: too large to keep whole', tone: 'warning' },
   firstFrame: { label: 'First frame only', tone: 'warning' },
   whiteBackground: { label: 'White background added', tone: 'warning' },
+  nowLossy: { label: 'No longer lossless', tone: 'warning' },
+  pixelsNotKept: { label: 'Encoded again', tone: 'warning' },
+  fromWebp: { label: 'Converted from WebP' },
   textTooSmall: { label: 'Text too small', tone: 'warning' },
 };
 

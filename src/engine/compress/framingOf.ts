@@ -20,7 +20,7 @@ export const framingOf = async (
 ): Promise<Framing> => {
   const { subject, resize } = settings;
   const plain = frameFor(item, settings);
-  if (subject === 'any' || resize !== 'exact' || item.crop) return plain;
+  if (subject === 'any' || resize !== 'exact' || item.edit.crop) return plain;
 
   const search = async <Found>(
     find: (raster: Raster) => Promise<Found>,

@@ -1,6 +1,6 @@
 import { limits } from '../limits';
 import type { ChosenSettings } from '../model/settings';
-import { isEdited } from '../model/sourceItem';
+import { isEdited } from '../model/edit';
 import type { SourceImage } from '../model/sourceItem';
 import { pixelCount, sameSize } from '../picture';
 import type { Framing } from './frame';

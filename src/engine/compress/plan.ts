@@ -65,7 +65,7 @@ const kindOf = (
 ): Plan['kind'] => {
   if (paper === 'bw' && format === 'png') return 'bilevel';
   if (item.facts.lossless) return 'graphic';
-  if (paper !== 'original' || item.kind === 'scan' || item.corners)
+  if (paper !== 'original' || item.kind === 'scan' || item.edit.corners)
     return 'page';
   return targetKB && looksLikeScreenshot(item) ? 'graphic' : 'photo';
 };

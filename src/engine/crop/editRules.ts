@@ -1,5 +1,6 @@
 import { exactSize, type ChosenSettings } from '../model/settings';
-import type { PictureEdit, SourceImage } from '../model/sourceItem';
+import type { PictureEdit } from '../model/edit';
+import type { SourceImage } from '../model/sourceItem';
 import type { Corners, Rect, Rotation, Size } from '../picture';
 import { editedSize } from './editedSize';
 import { frameCorners } from '../scan';
@@ -29,31 +30,18 @@ export const nextRotation = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 export const turnSize = ({ width, height }: Size, rotation: Rotation): Size =>
   rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 
-export const editOf = ({
-  corners,
-  crop,
-  rotation,
-}: PictureEdit): PictureEdit => ({
-  corners,
-  crop,
-  rotation,
-});
-
-export const sameEdit = (a: PictureEdit, b: PictureEdit): boolean =>
-  JSON.stringify(editOf(a)) === JSON.stringify(editOf(b));
-
 export const withEdit = (
   item: SourceImage,
   edit: PictureEdit,
 ): SourceImage => ({
   ...item,
-  ...edit,
+  edit,
   ...editedSize(item.facts, edit),
 });
 
 /** The size of the picture that the crop is taken from, as it is turned on screen. */
 export const uncroppedSize = (item: SourceImage): Size =>
-  editedSize(item.facts, { ...item, crop: null });
+  editedSize(item.facts, { ...item.edit, crop: null });
 
 /** Takes a crop as it stands on the turned picture. */
 export const withCrop = (
@@ -73,9 +61,9 @@ export const withRotation = (
   rotation: Rotation,
   rules: CropRules,
 ): PictureEdit => {
-  const edit = { ...editOf(item), rotation };
+  const edit = { ...item.edit, rotation };
   if (!edit.crop || !rules.shape) return edit;
-  const ratio = ratioOn(uncroppedSize({ ...item, rotation }), rules.shape);
+  const ratio = ratioOn(uncroppedSize({ ...item, edit }), rules.shape);
   return withCrop(
     edit,
     reshapeCrop(rotateRect(edit.crop, rotation), ratio),

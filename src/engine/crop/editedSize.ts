@@ -1,4 +1,4 @@
-import type { PictureEdit } from '../model/sourceItem';
+import type { PictureEdit } from '../model/edit';
 import type { Size } from '../picture';
 import { straightenedSize } from '../scan';
 

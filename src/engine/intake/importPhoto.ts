@@ -2,8 +2,9 @@ import { isFailure, reasonOf } from '../failure';
 import { readCapture } from '../metadata';
 import { runPaced } from '../metadata/steps';
 import { jobFile } from '../model/paths';
-import { isEdited, noEdit } from '../model/sourceItem';
-import type { PictureEdit, SourceImage, SourceItem } from '../model/sourceItem';
+import { isEdited, noEdit } from '../model/edit';
+import type { PictureEdit } from '../model/edit';
+import type { SourceImage, SourceItem } from '../model/sourceItem';
 import { createPacer } from '../pacer';
 import type { Device, PickedFile, Raster } from '../ports';
 import { editedSize } from '../crop/editedSize';
@@ -36,12 +37,12 @@ const keptPicture = async (
     if (!blocks) return;
     const hasCause =
       blocks.inDoubt ||
-      (!isEdited(edit) &&
+      (!isEdited({ edit }) &&
         (await endsFlat(device.codec, decoded, facts.orientation)));
     if (hasCause) await runPaced(blocks.count(), yieldToUi);
   };
 
-  const picture = { uri, facts, ...edit, ...editedSize(facts, edit) };
+  const picture = { uri, facts, edit, ...editedSize(facts, edit) };
   const [thumbnail, capture] = await Promise.all([
     makeThumbnail(device, picture, pathFor, assertWhole),
     readCapture(bytes),
@@ -53,6 +54,8 @@ const keptPicture = async (
     mime: `image/${facts.format}`,
     bytes: bytes.length,
     pictureBytes: image.pictureBytes(),
+    own: {},
+    revised: {},
     gone: false,
     error: null,
   };

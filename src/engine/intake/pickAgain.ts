@@ -5,12 +5,12 @@ import type { Incoming } from './importPhoto';
 /** A job's source as a new pick. The job keeps its own copy. */
 export const pickAgain = (
   files: Files,
-  { name, bytes, uri, kind, corners, crop, rotation }: SourceImage,
+  { name, bytes, uri, kind, edit }: SourceImage,
 ): Incoming => ({
   name,
   bytes,
   kind,
-  edit: { corners, crop, rotation },
+  edit,
   keepAt: async (path) => files.write(path, await files.read(uri)),
   discard: () => Promise.resolve(),
 });

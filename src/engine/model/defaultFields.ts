@@ -81,5 +81,6 @@ export const defaultFields = (
     output: 'files',
     pageSize: 'a4',
     marginMm: '10',
+    perPage: 1,
   };
 };

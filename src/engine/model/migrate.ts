@@ -16,6 +16,12 @@ const settingsV1 = z
     targetScope: z.string(),
   })
   .transform(({ stripMeta, stretch, targetScope, ...settings }) => ({
+    minKB: null,
+    convertPng: null,
+    unit: 'px',
+    dpi: null,
+    subject: 'any',
+    paper: 'original',
     ...settings,
     privacy: stripMeta ? 'full' : 'off',
     fit: stretch ? 'stretch' : 'crop',
@@ -31,8 +37,24 @@ const recordV1 = z
   })
   .transform((record) => ({ ...record, version: 2 }));
 
-const versioned = z.object({ version: z.number() });
+const itemV2 = z
+  .looseObject({})
+  .transform(({ corners, crop = null, rotation, ...item }) => ({
+    ...item,
+    edit: { covers: [], corners, crop, rotation },
+  }));
+
+// A selection too, which has items but no job.
+const recordV2 = z
+  .looseObject({ version: z.literal(2), items: z.array(itemV2) })
+  .transform((record) => ({ ...record, version: 3 }));
+
+const steps = [recordV1, recordV2];
+
+const versioned = z.object({ version: z.int().positive() });
 
 /** A stored record in the current format. Throws if it is damaged. */
 export const migrateRecord = (stored: unknown): unknown =>
-  versioned.parse(stored).version === 1 ? recordV1.parse(stored) : stored;
+  steps
+    .slice(versioned.parse(stored).version - 1)
+    .reduce<unknown>((record, step) => step.parse(record), stored);

@@ -13,6 +13,9 @@ const noteSchema = z.enum([
   'pngToJpeg',
   'fewColours',
   'textTooSmall',
+  'nowLossy',
+  'pixelsNotKept',
+  'fromWebp',
 ]);
 
 export const outputFileSchema = z.object({
@@ -40,6 +43,8 @@ export const outputFileSchema = z.object({
   /** The level that it was made and checked at. */
   privacy: privacyLevelSchema,
   carried: z.array(carriedKindSchema),
+  /** How many covers the check found black in the stored file. */
+  covered: count.default(0),
   targetMet: z.boolean().nullable(),
   savedTo: z.enum(['none', 'gallery', 'files']),
   notes: z.array(noteSchema),

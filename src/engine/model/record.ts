@@ -5,7 +5,7 @@ import { sourceItemSchema } from './sourceItem';
 import { count, id, path } from './storedValues';
 
 /** A new field with a default needs no new version. */
-export const formatVersion = 2;
+export const formatVersion = 3;
 
 const jobSchema = z.object({
   id,

@@ -27,32 +27,34 @@ export const jobSettingsSchema = z.object({
   /** At 1,000 bytes a KB. Null in Quality mode. */
   targetKB: wholeNumberIn(numberRules.wholeKB).nullable(),
   /** At 1,024 bytes a KB, over the same scope as the target. */
-  minKB: z.int().positive().nullable().default(null),
+  minKB: z.int().positive().nullable(),
   /** `whole` is the ZIP, the PDF, or all separate files together. */
   targetScope: z.enum(['each', 'whole']),
   format: z.enum(['auto', 'keep', 'jpeg', 'webp']),
   /** Under Keep, what PNGs alone become where that makes them smaller. */
-  convertPng: z.enum(['jpeg', 'webp']).nullable().default(null),
+  convertPng: z.enum(['jpeg', 'webp']).nullable(),
   resize: z.enum(['auto', 'none', 'longest', 'exact']),
   longestPx: wholeNumberIn(numberRules.longestPx).nullable(),
   /** In `unit`; `exactSize` gives them in pixels. */
   width: z.number().positive().nullable(),
   height: z.number().positive().nullable(),
-  unit: z.enum(['px', 'mm']).default('px'),
+  unit: z.enum(['px', 'mm']),
   /** The density that is written into the file. */
-  dpi: z.int().positive().nullable().default(null),
+  dpi: z.int().positive().nullable(),
   lockRatio: z.boolean(),
   /** How a picture fills an exact size of another shape; `pad` adds white. */
   fit: z.enum(['crop', 'pad', 'stretch']),
   /** What a preset expects in the picture, which guides its framing. */
-  subject: z.enum(['any', 'portrait', 'signature']).default('any'),
-  paper: z.enum(['original', 'white', 'bw']).default('original'),
+  subject: z.enum(['any', 'portrait', 'signature']),
+  paper: z.enum(['original', 'white', 'bw']),
   enhance: z.boolean(),
   privacy: privacyLevelSchema,
   keepPixels: z.boolean(),
   output: z.enum(['files', 'zip', 'pdf']),
   pageSize: z.enum(['a4', 'letter', 'fit']),
   marginMm: wholeNumberIn(numberRules.marginMm),
+  /** Pictures on a page of A4 or Letter. */
+  perPage: z.literal([1, 2, 4]).default(1),
 });
 
 export type JobSettings = z.infer<typeof jobSettingsSchema>;
@@ -60,6 +62,20 @@ export type JobSettings = z.infer<typeof jobSettingsSchema>;
 export const chosenSettingsSchema = jobSettingsSchema.omit({ id: true });
 
 export type ChosenSettings = z.infer<typeof chosenSettingsSchema>;
+
+/** Any of the settings in which one picture can differ from its job. */
+export const ownSettingsSchema = chosenSettingsSchema
+  .omit({
+    privacy: true,
+    keepPixels: true,
+    output: true,
+    pageSize: true,
+    marginMm: true,
+    perPage: true,
+  })
+  .partial();
+
+export type OwnSettings = z.infer<typeof ownSettingsSchema>;
 
 export const mmPerInch = 25.4;
 

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { imageFormats } from '../picture';
-import { count, id, path, point, rect } from './storedValues';
+import { editSchema } from './edit';
+import { ownSettingsSchema } from './settings';
+import type { ChosenSettings } from './settings';
+import { count, id, path } from './storedValues';
 
 const picked = {
   id,
@@ -11,17 +14,13 @@ const picked = {
   order: count,
 };
 
-/** Applied to the upright source in this order: straighten, crop, rotate. */
-const editSchema = z.object({
-  corners: z.tuple([point, point, point, point]).nullable(),
-  /** In fractions of the straightened picture, before it is rotated. */
-  crop: rect.nullable().default(null),
-  rotation: z.literal([0, 90, 180, 270]),
-});
-
 const sourceImageSchema = z.object({
   ...picked,
-  ...editSchema.shape,
+  edit: editSchema,
+  /** What the user chose for this picture alone. */
+  own: ownSettingsSchema.default({}),
+  /** What a retry changed for it. Use again leaves this behind. */
+  revised: ownSettingsSchema.default({}),
   uri: path,
   /** The app's copy was freed, or the system removed it. */
   gone: z.boolean().default(false),
@@ -66,12 +65,12 @@ export const sourceItemSchema = z.union([
 
 export type SourceItem = z.infer<typeof sourceItemSchema>;
 export type SourceImage = z.infer<typeof sourceImageSchema>;
-export type PictureEdit = z.infer<typeof editSchema>;
 
 /** All that it takes to load a source's pixels. */
-export type Picture = Pick<SourceImage, 'uri' | 'facts'> & PictureEdit;
+export type Picture = Pick<SourceImage, 'uri' | 'facts' | 'edit'>;
 
-export const noEdit: PictureEdit = { corners: null, crop: null, rotation: 0 };
-
-export const isEdited = ({ corners, crop, rotation }: PictureEdit): boolean =>
-  corners !== null || crop !== null || rotation !== 0;
+/** The settings that this picture is made with. */
+export const settingsOf = (
+  settings: ChosenSettings,
+  { own, revised }: Pick<SourceImage, 'own' | 'revised'>,
+): ChosenSettings => ({ ...settings, ...own, ...revised });

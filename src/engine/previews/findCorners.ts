@@ -1,4 +1,5 @@
-import { noEdit, type Picture } from '../model/sourceItem';
+import { noEdit } from '../model/edit';
+import type { Picture } from '../model/sourceItem';
 import type { Corners } from '../picture';
 import type { Device } from '../ports';
 import { consume } from '../raster/consume';
@@ -12,6 +13,6 @@ export const findCorners = async (
   picture: Picture,
 ): Promise<Corners | null> =>
   consume(
-    await loadAtSide(device, { ...picture, ...noEdit }, searchSide),
+    await loadAtSide(device, { ...picture, edit: noEdit }, searchSide),
     (raster) => device.vision.detectPage(raster),
   );

@@ -21,7 +21,7 @@ export const loadAtSide = (
   side: number,
 ): Promise<Raster> =>
   loadPicture(device, picture, {
-    scale: side / longestSide(editedSize(picture.facts, picture)),
+    scale: side / longestSide(editedSize(picture.facts, picture.edit)),
     wideGamut: false,
   });
 

@@ -1,4 +1,5 @@
-import { isEdited, type Picture } from '../model/sourceItem';
+import { isEdited } from '../model/edit';
+import type { Picture } from '../model/sourceItem';
 
 /**
  * Whether every image view shows the file as the engine reads it. Browsers

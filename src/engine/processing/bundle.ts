@@ -94,6 +94,7 @@ export const makeBundle = async (
       carried: [
         ...new Set(presentImages(record).flatMap(({ carried }) => carried)),
       ],
+      covered: 0,
       targetMet: limit && bytes <= limit.max,
       savedTo: 'none',
       notes: padded ? ['padded'] : [],

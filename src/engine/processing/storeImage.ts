@@ -65,6 +65,7 @@ export const storeImage = async (
     region: sameSize(plan.region, wholePicture) ? null : plan.region,
     privacy: plan.privacy,
     carried,
+    covered: 0,
     targetMet: hasOwnTarget ? bytes.length <= limit.max : null,
     savedTo: 'none',
     notes,

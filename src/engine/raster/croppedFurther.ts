@@ -11,9 +11,9 @@ export const croppedFurther = <Item extends Picture & Size>(
 ): Item => {
   if (sameSize(part, wholePicture)) return picture;
   const crop = partOf(
-    picture.crop ?? wholePicture,
-    rotateRect(part, (360 - picture.rotation) % 360),
+    picture.edit.crop ?? wholePicture,
+    rotateRect(part, (360 - picture.edit.rotation) % 360),
   );
-  const cropped = { ...picture, crop };
-  return { ...cropped, ...editedSize(picture.facts, cropped) };
+  const edit = { ...picture.edit, crop };
+  return { ...picture, edit, ...editedSize(picture.facts, edit) };
 };

@@ -24,7 +24,8 @@ export const loadPicture = async (
   { scale, wideGamut, size }: LoadOptions,
 ): Promise<Raster> => {
   const { codec, vision } = device;
-  const { uri, facts, corners, crop, rotation, transparent = true } = picture;
+  const { uri, facts, edit, transparent = true } = picture;
+  const { corners, crop, rotation } = edit;
   let raster = await decodeUpright(device, uri, {
     facts: { ...facts, hasAlpha: facts.hasAlpha && transparent },
     atLeast: scaleSize(facts, Math.min(1, scale)),

@@ -8,7 +8,7 @@ import {
   withRotation,
 } from '@/engine/crop/editRules';
 import { wholePicture } from '@/engine/crop/rects';
-import { noEdit } from '@/engine/model/sourceItem';
+import { noEdit } from '@/engine/model/edit';
 import { frameCorners } from '@/engine/scan';
 
 const exact = {
@@ -20,7 +20,7 @@ const exact = {
   subject: 'any',
 };
 const free = cropRulesOf({ ...exact, resize: 'auto' });
-const photo = { facts: { width: 800, height: 400 }, ...noEdit };
+const photo = { facts: { width: 800, height: 400 }, edit: noEdit };
 const topLeft = { x: 0, y: 0, width: 0.5, height: 0.25 };
 
 test.each([
@@ -50,7 +50,7 @@ test('the whole picture is no crop, but for a signature, which would be cut to i
 test('a free crop turns with the picture, and a fixed frame keeps its shape', () => {
   const item = {
     ...photo,
-    crop: { x: 0.25, y: 0.25, width: 0.5, height: 0.5 },
+    edit: { ...noEdit, crop: { x: 0.25, y: 0.25, width: 0.5, height: 0.5 } },
   };
   const turnedUnder = (rules) => withEdit(item, withRotation(item, 90, rules));
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { canRetry } from '@/engine/jobs/retry';
 import { hasResult, isReadable } from '@/engine/model/lookups';
-import { noEdit } from '@/engine/model/sourceItem';
+import { noEdit } from '@/engine/model/edit';
 import { openJobManager, processDraft, select } from '../../support/jobs';
 import { keepExports } from '../../support/keepingExporter';
 import { namedFiles } from '../../support/namedFiles';

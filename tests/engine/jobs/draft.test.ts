@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { noEdit } from '@/engine/model/edit';
 import { diskFull } from '@/engine/failure';
-import { noEdit } from '@/engine/model/sourceItem';
+import { noEdit } from '@/engine/model/edit';
 import { openJobManager, processDraft, select } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
@@ -31,7 +32,7 @@ test('a selection outlives a restart with its order, edits, scans and changed se
   const crop = { x: 0, y: 0, width: 0.5, height: 1 };
   await draft.addScan(device.picked(null, photo), noEdit);
   await draft.reorder([ids[2], ids[0], ids[1]]);
-  await draft.edit(ids[0], { corners: null, crop, rotation: 90 });
+  await draft.edit(ids[0], { ...noEdit, crop, rotation: 90 });
   await draft.keepFields({ pageSize: 'letter' });
 
   const resumed = (await openJobManager(device)).draft.current;
@@ -41,7 +42,7 @@ test('a selection outlives a restart with its order, edits, scans and changed se
     changedFields: { pageSize: 'letter' },
     items: [
       { name: 'c' },
-      { name: 'a', crop, rotation: 90, width: 48, height: 32 },
+      { name: 'a', edit: { crop, rotation: 90 }, width: 48, height: 32 },
       { name: 'b' },
       { kind: 'scan' },
     ],

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { diskFull } from '@/engine/failure';
 import { outputsOf } from '@/engine/model/lookups';
-import { noEdit } from '@/engine/model/sourceItem';
+import { noEdit } from '@/engine/model/edit';
 import { dyingAt } from '../../support/dyingDevice';
 import { format1, storeSample } from '../../support/storedSamples';
 import {

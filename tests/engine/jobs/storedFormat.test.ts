@@ -9,6 +9,17 @@ import { testDevice } from '../../support/testDevice';
 
 const sources = [['a.jpg', await photoJpeg({ width: 64, height: 48 })]];
 
+const editAsOneValue = ({ corners, crop = null, rotation, ...item }) =>
+  item.facts
+    ? { ...item, edit: { covers: [], corners, crop, rotation } }
+    : item;
+
+const inFormat3 = (record) => ({
+  ...record,
+  version: 3,
+  items: record.items.map(editAsOneValue),
+});
+
 const inFormat2 = ({ job, settings, items, images, bundle, texts }) => {
   const { stripMeta, stretch, targetScope, ...kept } = settings;
   const output = ({ metaStripped, exifBytes, ...rest }) => ({
@@ -37,7 +48,9 @@ test('what format 1 stored opens whole, and saves byte for byte', async () => {
   const jobManager = await openJobManager(device);
   const { version, lastMode, lastTargetKB, ...prefs } = format1.prefs;
   expect(await loadPrefs(device.store)).toMatchObject(prefs);
-  expect(jobManager.seen.jobs).toMatchObject(records.map(inFormat2));
+  expect(jobManager.seen.jobs).toMatchObject(
+    records.map(inFormat2).map(inFormat3),
+  );
 
   for (const { job } of records) await jobManager.save(job.id, 'files');
   expect(saved).toEqual(
@@ -70,14 +83,10 @@ test('what format 2 stored opens whole, with its selection and presets', async (
   const device = testDevice();
   const records = await storeSample(device, format2);
   const jobManager = await openJobManager(device);
-  const { version, ...draft } = Object.values(format2).find(
-    ({ status }) => status === 'draft',
-  );
+  const draft = Object.values(format2).find(({ status }) => status === 'draft');
   expect(await loadPrefs(device.store)).toMatchObject(format2.prefs);
-  expect(jobManager.seen.jobs).toMatchObject(
-    records.map(({ version, ...record }) => record),
-  );
-  expect(jobManager.draft.current).toMatchObject(draft);
+  expect(jobManager.seen.jobs).toMatchObject(records.map(inFormat3));
+  expect(jobManager.draft.current).toMatchObject(inFormat3(draft));
   expect(device.storedFiles()).toEqual(namedFiles(format2));
 });
 
@@ -86,7 +95,7 @@ test.each([
   ['of another shape', () => '{"version":1}'],
   [
     'from a later release',
-    (text) => text.replace('"version":2', '"version":3'),
+    (text) => text.replace('"version":3', '"version":4'),
   ],
   [
     'pointing outside the cache',

@@ -3,7 +3,7 @@ import { orderedImages } from '@/engine/model/lookups';
 import type { OutputFile } from '@/engine/model/outputFile';
 import { builtInPresets } from '@/engine/model/presets';
 import type { ChangedFields } from '@/engine/model/settingsFields';
-import type { PictureEdit } from '@/engine/model/sourceItem';
+import { noEdit, type PictureEdit } from '@/engine/model/edit';
 import type { Raster } from '@/engine/ports';
 import { contract, type Check, type Workbench } from './contract';
 import { ensure, ensureEqual, ensureSize } from './ensure';
@@ -83,13 +83,13 @@ const presetCheck = (
 export const jobsContract = contract('Whole jobs', [
   editCheck(
     'The top half is cropped',
-    { corners: null, crop: { x: 0, y: 0, width: 1, height: 0.5 }, rotation: 0 },
+    { ...noEdit, crop: { x: 0, y: 0, width: 1, height: 0.5 } },
     [0, 1, 0, 1],
   ),
   editCheck(
     'The right half is cropped and turned',
     {
-      corners: null,
+      ...noEdit,
       crop: { x: 0.5, y: 0, width: 0.5, height: 1 },
       rotation: 90,
     },

@@ -1,8 +1,9 @@
 import { makeThumbnail } from '../../intake/thumbnail';
 import { isReadable } from '../../model/lookups';
 import { jobFile } from '../../model/paths';
-import type { PictureEdit, SourceImage } from '../../model/sourceItem';
-import { editedSize } from '../../crop/editedSize';
+import type { PictureEdit } from '../../model/edit';
+import type { SourceImage } from '../../model/sourceItem';
+import { withEdit } from '../../crop/editRules';
 import { removeFiles } from './storedDraft';
 import type { DraftContext } from './storedDraft';
 
@@ -19,7 +20,7 @@ export const editItem = async (
   if (!jobId || !item) return;
 
   await tasks.start({ jobId, kind: 'import' }, async () => {
-    const picture = { ...item, ...edit, ...editedSize(item.facts, edit) };
+    const picture = withEdit(item, edit);
     const thumbnailId = device.newId();
     const edited = {
       ...picture,
