@@ -44,7 +44,7 @@ export const CropStage = ({ uri, framed, onCrop }: Props): ReactNode => {
   const picture = uncroppedSize(item);
 
   const start = useMemo(
-    () => startingCrop(framed.item, framed.shown),
+    () => startingCrop(framed.item.edit, framed.shown),
     [framed],
   );
   const [moved, setMoved] = useState({ from: start, to: start });

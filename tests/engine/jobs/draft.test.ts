@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { noEdit } from '@/engine/model/edit';
 import { diskFull } from '@/engine/failure';
 import { noEdit } from '@/engine/model/edit';
 import { openJobManager, processDraft, select } from '../../support/jobs';
