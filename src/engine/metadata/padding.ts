@@ -26,14 +26,12 @@ type Padder = (image: Uint8Array, length: number) => Uint8Array;
 
 const padders: Record<ImageFormat, Padder> = {
   jpeg: (image, length) => {
-    // JFIF and Exif headers must stay first.
-    const tables = headerSegments(image).find(
-      ({ marker }) => marker < markers.jfif,
-    );
+    // Some readers look for the frame header only in the file's first part.
+    const headerEnd = headerSegments(image).at(-1)?.end;
     return join([
-      image.subarray(0, tables?.start),
+      image.subarray(0, headerEnd),
       ...blankSegments(length - image.length),
-      image.subarray(tables?.start),
+      image.subarray(headerEnd),
     ]);
   },
   png: (image, length) =>

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import {
@@ -27,6 +28,17 @@ test.each(['jpeg', 'png'])(
     expect(await c.foundIn(bare, { dpi: 300 })).toMatch(/density/);
   },
 );
+
+test("a padded JPEG's first kilobyte still tells its size", async () => {
+  const bare = await fresh('jpeg');
+  const { width, height } = await sharp(bare).metadata();
+  const input = padTo(bare, 600_000).subarray(0, 1000);
+  expect(
+    execFileSync('exiftool', ['-m', '-s3', '-ImageSize', '-'], {
+      input,
+    }).toString(),
+  ).toBe(`${width}x${height}\n`);
+});
 
 describe.each([
   ['jpeg', 3],
