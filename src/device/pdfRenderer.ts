@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import type { Size } from '@/engine/picture';
+import type { Rect, Size } from '@/engine/picture';
 import type { PdfPage, PdfRenderer } from '@/engine/ports';
 import { deleteIfPresent } from './cacheFolders';
 import { onDisk } from './onDisk';
@@ -25,10 +25,12 @@ const sheetFor = (batch: PdfPage[]): Size => {
   return { width: covering('width'), height: covering('height') + inch };
 };
 
+// A page's pictures share one grid cell, so each is measured from the top left.
 const style = `@page { margin: 0 } body { margin: 0 }
-  div + div { page-break-before: always } img { display: block; width: 100% }`;
+  section { display: grid; grid-template-columns: 100% } div { grid-area: 1 / 1 }
+  section + section { page-break-before: always } img { display: block; width: 100% }`;
 
-const pageHtml = ({ image }: PdfPage, sheet: Size): string => {
+const pictureHtml = (image: Rect, sheet: Size): string => {
   // iOS prints a CSS point at another size, so lengths are shares of the width.
   const share = (points: number): string =>
     `${((100 * points) / sheet.width).toFixed(4)}%`;
@@ -43,7 +45,10 @@ export const pdfRenderer: PdfRenderer = {
 
   async render(batch) {
     const sheet = sheetFor(batch);
-    const pages = batch.map((page) => pageHtml(page, sheet));
+    const pages = batch.map(
+      ({ images }) =>
+        `<section>${images.map((image) => pictureHtml(image, sheet)).join('')}</section>`,
+    );
     const html = `<!DOCTYPE html><style>${style}</style>${pages.join('')}`;
     const { uri } = await onDisk(() => printToFileAsync({ html, ...sheet }));
     const printed = new File(uri);

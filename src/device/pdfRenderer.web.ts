@@ -5,8 +5,7 @@ export const pdfRenderer: PdfRenderer = {
   pagesPerBatch: 25,
 
   async render(batch) {
-    const { PDFDocument, concatTransformationMatrix, drawObject } =
-      loadPdfLib();
+    const { PDFDocument, drawImage, degrees } = loadPdfLib();
     const pdf = await PDFDocument.create();
     const standIn = pdf.context.register(
       pdf.context.stream(new Uint8Array(1), {
@@ -17,14 +16,18 @@ export const pdfRenderer: PdfRenderer = {
         ColorSpace: 'DeviceGray',
       }),
     );
-    for (const { page, image } of batch) {
-      const { x, y, width, height } = image;
+    const upright = {
+      rotate: degrees(0),
+      xSkew: degrees(0),
+      ySkew: degrees(0),
+    };
+    for (const { page, images } of batch) {
       const sheet = pdf.addPage([page.width, page.height]);
-      const bottom = page.height - y - height;
-      sheet.pushOperators(
-        concatTransformationMatrix(width, 0, 0, height, x, bottom),
-        drawObject(sheet.node.newXObject('Image', standIn)),
-      );
+      const name = sheet.node.newXObject('Image', standIn);
+      for (const image of images) {
+        const y = page.height - image.y - image.height;
+        sheet.pushOperators(...drawImage(name, { ...image, y, ...upright }));
+      }
     }
     return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
   },

@@ -32,6 +32,35 @@ export const pdfPageSizes = (pdf: string) =>
 export const pdfPictures = (pdf: string) =>
   filesMadeBy('pdfimages', '-all', pdf);
 
+/** Where poppler draws each picture, in mm from the top left of its page. */
+export const pdfPicturePlaces = (pdf: string) => {
+  const into = path.join(scratchFolder(), 'page');
+  const zoom = 3;
+  run(
+    'pdftohtml',
+    '-xml',
+    '-nodrm',
+    '-noroundcoord',
+    '-zoom',
+    `${zoom}`,
+    pdf,
+    into,
+  );
+  const mm = (length: string) => ((+length / zoom) * 25.4) / 72;
+  const image = /<image top="(.+?)" left="(.+?)" width="(.+?)" height="(.+?)"/g;
+  return readFileSync(`${into}.xml`, 'utf8')
+    .split('<page ')
+    .flatMap((text, page) =>
+      [...text.matchAll(image)].map(([, top, left, width, height]) => ({
+        page,
+        x: mm(left),
+        y: mm(top),
+        width: mm(width),
+        height: mm(height),
+      })),
+    );
+};
+
 /** The names of the tags that exiftool finds in the document itself. */
 export const pdfTags = (pdf: string) =>
   Object.keys(

@@ -6,11 +6,11 @@ import { pngSignature, writeChunk } from '../metadata/png/chunks';
 import { loadPdfLib } from './loadPdfLib';
 import { failedCheck, readObjects } from './readObjects';
 import { isImage } from './syntax';
-import type { PdfWork } from './writePdf';
+import type { PdfPlan, PdfWork } from './writePdf';
 
 // Every date, name and ID in a PDF is a string or lies in one of these streams.
 const telling = /\(|<[^<\s]|\/(Metadata|XML|PieceInfo|EmbeddedFile|Thumb)\b/;
-const onePicture = /^(-?[\d.]+ ){6}cm \/I Do$/;
+const onlyPictures = /^(q (-?[\d.]+ ){6}cm \/I\d Do Q\n)+$/;
 
 const leak = (): Failure =>
   new Failure(
@@ -33,20 +33,17 @@ const pictureFile = (image: PDFRawStream): Uint8Array => {
   ]);
 };
 
-/** A colour profile, a page's drawing, or blank padding. */
-const isHarmless = (stream: PDFRawStream): boolean =>
-  entry(stream, 'N') !== undefined ||
-  isZero(stream.contents) ||
-  onePicture.test(bufferOf(stream.contents).toString('latin1'));
+const isProfileOrPadding = (stream: PDFRawStream): boolean =>
+  entry(stream, 'N') !== undefined || isZero(stream.contents);
 
 /** Reads the PDF back from storage: its pages, and that it tells nothing else. */
 export const checkPdf = async (
   { files, yieldToUi, advance }: PdfWork,
   path: string,
-  pageCount: number,
+  { pages, paths }: PdfPlan,
 ): Promise<void> => {
   const { PDFPageLeaf, PDFPageTree, PDFRawStream } = loadPdfLib();
-  const found = { listed: 0, counted: 0, pages: 0, pictures: 0 };
+  const found = { listed: 0, counted: 0, pages: 0, pictures: 0, drawn: 0 };
 
   await readObjects(files, path, async (object) => {
     await yieldToUi();
@@ -61,9 +58,16 @@ export const checkPdf = async (
       assertNothingPrivate(pictureFile(object));
       found.pictures++;
       advance('checked');
-    } else if (isStream && !isHarmless(object)) throw leak();
+    } else if (isStream && !isProfileOrPadding(object)) {
+      const drawing = bufferOf(object.contents).toString('latin1');
+      if (!onlyPictures.test(drawing)) throw leak();
+      found.drawn += drawing.split('Do').length - 1;
+    }
   });
 
-  if (Object.values(found).some((count) => count !== pageCount))
+  const { pictures, drawn, ...pageCounts } = found;
+  if (Object.values(pageCounts).some((count) => count !== pages.length))
     throw failedCheck('it has the wrong number of pages');
+  if (pictures !== paths.length || drawn !== paths.length)
+    throw failedCheck('it has the wrong number of pictures');
 };

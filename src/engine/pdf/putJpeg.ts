@@ -32,8 +32,11 @@ export const putJpeg = (
   const { width, height, components } = jpeg.frame;
   const channels = components.length;
   const profile = jpegProfile(jpeg);
+  // Browsers show a grey picture through an RGB profile, but a PDF may not.
+  const suits = channels > 1 || profile?.kind.includes('GRAY');
   const profileRef =
     profile &&
+    suits &&
     output.put(context.stream(writeProfile(profile), { N: channels }));
   return output.put(
     context.stream(profile ? withoutProfile(bytes) : bytes, {

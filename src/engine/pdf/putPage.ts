@@ -1,30 +1,28 @@
 import type { PDFContext, PDFRef } from 'pdf-lib';
-import { sniffFormat } from '../metadata';
 import type { PdfPage } from '../ports';
 import type { ObjectWriter } from './objectWriter';
-import { putBilevelPng } from './putBilevelPng';
-import { putJpeg } from './putJpeg';
 
 const rounded = (points: number): number => Math.round(points * 100) / 100;
 
+/** `pictures` are the objects that go in the page's places, in order. */
 export const putPage = (
   output: ObjectWriter,
   context: PDFContext,
   parent: PDFRef,
-  { page, image, file }: PdfPage & { file: Uint8Array },
+  { page, images, pictures }: PdfPage & { pictures: PDFRef[] },
 ): PDFRef => {
-  const putPicture = sniffFormat(file) === 'png' ? putBilevelPng : putJpeg;
-  const picture = putPicture(output, context, file);
-  const bottom = page.height - image.y - image.height;
-  const matrix = [image.width, 0, 0, image.height, image.x, bottom];
-  const drawing = `${matrix.map(rounded).join(' ')} cm /I Do`;
+  const drawing = images.map(({ x, y, width, height }, index) => {
+    const matrix = [width, 0, 0, height, x, page.height - y - height];
+    return `q ${matrix.map(rounded).join(' ')} cm /I${index} Do Q\n`;
+  });
+  const named = pictures.map((ref, index) => [`I${index}`, ref] as const);
   return output.put(
     context.obj({
       Type: 'Page',
       Parent: parent,
       MediaBox: [0, 0, rounded(page.width), rounded(page.height)],
-      Resources: { XObject: { I: picture } },
-      Contents: output.put(context.stream(drawing)),
+      Resources: { XObject: Object.fromEntries(named) },
+      Contents: output.put(context.stream(drawing.join(''))),
     }),
   );
 };

@@ -1,9 +1,35 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { Failure, reasonOf, throwIfCancelled } from '../failure';
+import { sameSize, type Rect } from '../picture';
 import type { PdfPage, PdfRenderer } from '../ports';
 import { placementsIn } from './placements';
 
 const patienceMs = 30_000;
+// Print engines move an edge to a whole CSS pixel, which is up to 0.35 mm.
+const snapPoints = 2;
+
+/** Groups neighbouring pages of one size, in order. */
+export const splitIntoBatches = (
+  pages: PdfPage[],
+  most: number,
+): PdfPage[][] => {
+  const batches: PdfPage[][] = [];
+  for (const page of pages) {
+    const batch = batches.at(-1);
+    if (batch?.[0] && batch.length < most && sameSize(batch[0].page, page.page))
+      batch.push(page);
+    else batches.push([page]);
+  }
+  return batches;
+};
+
+/** Undoes a print engine's rounding, so that a true size stays true. */
+const unsnapped = (placed: Rect, planned: Rect): Rect =>
+  (['x', 'y', 'width', 'height'] as const).every(
+    (side) => Math.abs(placed[side] - planned[side]) <= snapPoints,
+  )
+    ? planned
+    : placed;
 
 /** The pages as the renderer laid them out. `first` is the first one's number. */
 export const renderBatch = async (
@@ -25,12 +51,12 @@ export const renderBatch = async (
       error instanceof TimeoutError ? print() : Promise.reject(error),
     );
     const places = await placementsIn(rendered);
-    return batch.map(({ page }, index) => {
-      const image = places[index];
-      if (!image || places.length !== batch.length)
-        throw new Error('a picture is missing or split.');
-      return { page, image };
-    });
+    if (places.length !== batch.flatMap(({ images }) => images).length)
+      throw new Error('a picture is missing or split.');
+    return batch.map(({ page, images }) => ({
+      page,
+      images: images.map((image) => unsnapped(places.shift() as Rect, image)),
+    }));
   } catch (error) {
     throwIfCancelled(signal);
     if (error instanceof Failure) throw error;

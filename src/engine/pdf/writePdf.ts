@@ -1,24 +1,26 @@
 import type { PDFRef } from 'pdf-lib';
+import { sniffFormat } from '../metadata';
 import type { Files, FileWriter, PdfPage, PdfRenderer } from '../ports';
 import type { YieldToUi } from '../pacer';
-import { splitIntoBatches } from './layout';
 import { loadPdfLib } from './loadPdfLib';
 import { ObjectWriter } from './objectWriter';
+import { putBilevelPng } from './putBilevelPng';
+import { putJpeg } from './putJpeg';
 import { putPage } from './putPage';
-import { renderBatch } from './renderBatch';
+import { renderBatch, splitIntoBatches } from './renderBatch';
 
 export interface PdfWork {
   files: Files;
   pdfRenderer: PdfRenderer;
   signal: AbortSignal;
   yieldToUi: YieldToUi;
-  /** Told of each page that has been handled. */
+  /** Told of each picture that has been handled. */
   advance(step: 'written' | 'checked'): void;
 }
 
-interface PdfPlan {
+export interface PdfPlan {
   pages: PdfPage[];
-  /** Each page's picture. */
+  /** The pictures, in the order of their places. */
   paths: string[];
   minBytes: number;
 }
@@ -36,17 +38,27 @@ export const writePdf = async (
   const output = new ObjectWriter(writer);
   const [catalogue, tree] = [output.reserve(), output.reserve()];
   const kids: PDFRef[] = [];
+  const waiting = [...paths];
+
+  const putPicture = async (path: string): Promise<PDFRef> => {
+    const file = await files.read(path);
+    await yieldToUi();
+    const put = sniffFormat(file) === 'png' ? putBilevelPng : putJpeg;
+    const picture = put(output, context, file);
+    await yieldToUi();
+    await output.flush();
+    advance('written');
+    return picture;
+  };
 
   for (const batch of splitIntoBatches(pages, pdfRenderer.pagesPerBatch)) {
     await yieldToUi();
     const first = kids.length + 1;
     for (const page of await renderBatch(pdfRenderer, batch, first, signal)) {
-      const file = await files.read(paths[kids.length] ?? '');
-      await yieldToUi();
-      kids.push(putPage(output, context, tree, { ...page, file }));
-      await yieldToUi();
-      await output.flush();
-      advance('written');
+      const pictures: PDFRef[] = [];
+      for (const path of waiting.splice(0, page.images.length))
+        pictures.push(await putPicture(path));
+      kids.push(putPage(output, context, tree, { ...page, pictures }));
     }
   }
 

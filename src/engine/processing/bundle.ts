@@ -7,6 +7,7 @@ import { packZip } from '../zip';
 import { isReadable, presentImages } from '../model/lookups';
 import { jobFile } from '../model/paths';
 import type { JobRecord } from '../model/record';
+import { settingsOf } from '../model/sourceItem';
 import type { JobContext } from './context';
 
 const kinds = {
@@ -28,16 +29,20 @@ const pack = (
   kind: keyof typeof kinds,
   path: string,
 ): Promise<number> => {
-  const { privacy, pageSize, marginMm } = record.settings;
+  const { privacy, pageSize, marginMm, perPage } = record.settings;
   const sources = record.items.filter(isReadable);
   const parts = presentImages(record).map(
-    ({ uri, name, width, height, sourceId }) => ({
-      path: uri,
-      name,
-      takenAt: sources.find(({ id }) => id === sourceId)?.takenAt,
-      width: width ?? 0,
-      height: height ?? 0,
-    }),
+    ({ uri, name, width, height, sourceId }) => {
+      const source = sources.find(({ id }) => id === sourceId);
+      return {
+        path: uri,
+        name,
+        takenAt: source?.takenAt,
+        width: width ?? 0,
+        height: height ?? 0,
+        dpi: source && settingsOf(record.settings, source).dpi,
+      };
+    },
   );
   const options = {
     signal,
@@ -50,6 +55,7 @@ const pack = (
         ...options,
         pageSize,
         marginMm,
+        perPage,
         minBytes: wholeLimit(record)?.atLeast,
       });
 };

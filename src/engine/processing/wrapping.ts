@@ -1,4 +1,5 @@
 import type { ByteWindow } from '../compress/window';
+import { outputOf } from '../model/outputs';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import { pdfOverheadBytes } from '../pdf';
@@ -13,10 +14,10 @@ export const wrappingBytes = (
   record: JobRecord,
   items: SourceImage[],
 ): ByteWindow => {
-  const { output } = record.settings;
-  if (output === 'files') return { min: 0, max: 0 };
-  if (output === 'pdf') {
-    const max = pdfOverheadBytes(items.length);
+  const { bundle, paged } = outputOf(record.settings);
+  if (!bundle) return { min: 0, max: 0 };
+  if (paged) {
+    const max = pdfOverheadBytes(items.length, record.settings);
     return { min: Math.floor(max * leastOfPdfBound), max };
   }
   const names = currentNames(record, plannedNames(record));

@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { pdfRenderer } from '@/device/pdfRenderer.web';
 import { keepOnlyPicture } from '@/engine/metadata';
+import { join } from '@/engine/metadata/bytes';
+import { writeSegment } from '@/engine/metadata/jpeg/segments';
 import { pdfOverheadBytes } from '@/engine/pdf';
 import { diskFiles } from '../../support/diskFiles';
 import {
@@ -13,7 +15,13 @@ import {
   renderPdf,
 } from '../../support/pdfReaders';
 import { spoiling } from '../zip/packing';
-import { makePdf, markedPicture, pdfContract, storePages } from './pdfContract';
+import {
+  makePdf,
+  markedPicture,
+  pdfContract,
+  plainPages,
+  storePages,
+} from './pdfContract';
 
 const files = diskFiles();
 const device = { files, pdfRenderer };
@@ -74,6 +82,27 @@ describe('a PDF made in a browser', () => {
       expect(Math.abs(value - colour[channel])).toBeLessThanOrEqual(slack),
     );
   });
+
+  it('gives a grey JPEG no profile of three channels', async () => {
+    const picture = () => markedPicture(64, 64, [90, 90, 90]).jpeg();
+    const { icc } = await sharp(
+      await picture().withIccProfile('p3').toBuffer(),
+    ).metadata();
+    const grey = await picture().toColourspace('b-w').toBuffer();
+    const profile = writeSegment(0xe2, 'ICC_PROFILE\0', [1, 1], icc);
+    const jpeg = keepOnlyPicture(
+      join([grey.subarray(0, 2), ...profile, grey.subarray(2)]),
+    );
+    expect(await sharp(jpeg).metadata()).toMatchObject({
+      channels: 1,
+      hasProfile: true,
+    });
+    await makePdf(device, await storeOne(jpeg));
+    expect(execFileSync('pdfimages', ['-list', pdf]).toString()).toMatch(
+      / gray +1 /,
+    );
+    expect(readFileSync(pdf, 'latin1')).not.toMatch(/ICCBased|acsp/);
+  });
 });
 
 const bilevelPng = async (width, height) => {
@@ -117,13 +146,19 @@ describe('weight', () => {
   };
 
   describe.each(Object.keys(kinds))('around %s pages', (kind) => {
-    it.each([1, 5, 50])('is just within its bound for %d', async (count) => {
+    it.each([
+      [1, 1],
+      [5, 1],
+      [50, 1],
+      [5, 2],
+      [50, 4],
+    ])('is just within its bound for %d, %d a page', async (count, perPage) => {
+      const pages = { ...plainPages, marginMm: 7, perPage };
       const file = keepOnlyPicture(await kinds[kind]());
       const [image] = await storeOne(file);
-      const bytes = await makePdf(device, Array(count).fill(image), {
-        marginMm: 7,
-      });
-      const spare = count * file.length + pdfOverheadBytes(count) - bytes;
+      const bytes = await makePdf(device, Array(count).fill(image), pages);
+      const bound = pdfOverheadBytes(count, pages);
+      const spare = count * file.length + bound - bytes;
       expect(spare).toBeGreaterThanOrEqual(0);
       expect(spare).toBeLessThan(50 + 150 * count);
     });
@@ -265,11 +300,13 @@ describe('joining batches', () => {
   });
 
   it.each([
-    [0, 'empty'],
-    [201, 'overLimit'],
-  ])('refuses %d pages at once', async (count, code) => {
+    [0, {}, 'empty'],
+    [201, {}, 'overLimit'],
+    [801, { perPage: 4 }, 'overLimit'],
+    [201, { perPage: 4, pageSize: 'fit' }, 'overLimit'],
+  ])('refuses %d pictures at once, with %o', async (count, pages, code) => {
     const images = Array(count).fill({ path: 'none', width: 1, height: 1 });
-    await expect(makePdf({}, images)).rejects.toMatchObject({ code });
+    await expect(makePdf({}, images, pages)).rejects.toMatchObject({ code });
   });
 });
 
@@ -320,7 +357,13 @@ describe('the read-back', () => {
     [
       'words in a drawing',
       'leak',
-      (text) => text.replace('cm /I Do', '%Fictoph'),
+      (text) => text.replace('cm /I0 Do', '%Fictopho'),
+    ],
+    [
+      'a picture that is not drawn',
+      'badOutput',
+      (text) =>
+        text.replace(/q .* Do Q\n/, (drawing) => '\0'.repeat(drawing.length)),
     ],
     [
       'an Info entry',

@@ -5,6 +5,7 @@ import { buildPdf, pdfOverheadBytes } from '@/engine/pdf';
 import {
   assertSoundPdf,
   pdfPageSizes,
+  pdfPicturePlaces,
   pdfPictures,
   pdfTags,
   renderPdf,
@@ -40,10 +41,11 @@ export const storePages = (files, shapes) =>
     }),
   );
 
+export const plainPages = { pageSize: 'a4', marginMm: 0, perPage: 1 } as const;
+
 export const makePdf = (device, images, options = {}) =>
   buildPdf(device, images, 'out/all.pdf', {
-    pageSize: 'a4',
-    marginMm: 0,
+    ...plainPages,
     signal: new AbortController().signal,
     onProgress() {},
     ...options,
@@ -142,6 +144,40 @@ export const pdfContract = ({ it, expect }, device, at) => {
     });
   });
 
+  it('prints 35×45 mm at that size, alone and beside others', async () => {
+    const stored = await storePages(device.files, Array(4).fill([413, 531]));
+    const images = stored.map((image) => ({ ...image, dpi: 300 }));
+    for (const perPage of [1, 4]) {
+      await makePdf(device, images, { perPage, marginMm: 7 });
+      const places = pdfPicturePlaces(at('out/all.pdf'));
+      expectNear(
+        places.flatMap(({ width, height }) => [width, height]),
+        images.flatMap(() => [35, 45]),
+        0.1,
+      );
+      expect(places).toHaveLength(4);
+    }
+  });
+
+  it('puts both sides of a card on one sheet, in order', async () => {
+    const images = await storePages(device.files, Array(3).fill([856, 540]));
+    await makePdf(device, images, { perPage: 2, marginMm: 10 });
+    const pdf = at('out/all.pdf');
+    assertSoundPdf(pdf);
+    expectNear(
+      pdfPicturePlaces(pdf).flatMap(Object.values),
+      [
+        [1, 10, 18.1, 190, 119.9],
+        [1, 10, 159.1, 190, 119.9],
+        [2, 10, 18.1, 190, 119.9],
+      ].flat(),
+      0.2,
+    );
+    const [{ colourAt }] = await renderPdf(pdf);
+    expectNear(colourAt(500, 350), colourOf(0), 6);
+    expectNear(colourAt(500, 750), colourOf(1), 6);
+  });
+
   it.each(['a4', 'fit'])('loses no speck or sliver on %s', async (pageSize) => {
     const images = await storePages(device.files, [
       [1, 1],
@@ -170,7 +206,9 @@ export const pdfContract = ({ it, expect }, device, at) => {
       images.map(({ jpeg }) => Buffer.from(jpeg).toString('hex')),
     );
     const pictures = images.reduce((sum, { jpeg }) => sum + jpeg.length, 0);
-    expect(bytes - pictures).toBeLessThanOrEqual(pdfOverheadBytes(3));
+    expect(bytes - pictures).toBeLessThanOrEqual(
+      pdfOverheadBytes(3, plainPages),
+    );
     expect(pdfTags(pdf)).toEqual([]);
     expect(readFileSync(pdf, 'latin1')).not.toMatch(
       /Info|Metadata|Date|\/ID|Producer|Fictophone/,

@@ -25,6 +25,7 @@ export const samplePdf = async (
     {
       pageSize: 'a4',
       marginMm: 10,
+      perPage: 1,
       signal: new AbortController().signal,
       onProgress() {},
     },
@@ -39,16 +40,17 @@ export const pdfRendererContract = contract('PDF', [
       const page = { width: 595.28, height: 841.89 };
       const batch = [0, 30, 60].map((x) => ({
         page,
-        image: { x, y: 2 * x, width: 595 - 2 * x, height: 841 - 4 * x },
+        images: [{ x, y: 2 * x, width: 595 - 2 * x, height: 841 - 4 * x }],
       }));
-      const places = await placementsIn(await pdfRenderer.render(batch));
-      ensureEqual(places.length, batch.length);
-      const sides = ({ x, y, width, height }: Rect) => [x, y, width, height];
-      ensureNear(
-        places.flatMap(sides),
-        batch.flatMap(({ image }) => sides(image)),
-        2,
+      const fourUp = [40, 440].flatMap((y) =>
+        [30, 310].map((x) => ({ x, y, width: 99.2, height: 127.6 })),
       );
+      batch.splice(1, 0, { page, images: fourUp });
+      const places = await placementsIn(await pdfRenderer.render(batch));
+      const planned = batch.flatMap(({ images }) => images);
+      ensureEqual(places.length, planned.length);
+      const sides = ({ x, y, width, height }: Rect) => [x, y, width, height];
+      ensureNear(places.flatMap(sides), planned.flatMap(sides), 2);
     },
   },
   {
