@@ -1,11 +1,12 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { draftAtom } from '@/atoms/draft';
-import { jobManager, jobsAtom } from '@/atoms/jobs';
-import { storageUse } from '@/engine/jobs/storageUse';
+import { jobManager, jobsAtom, tasksAtom } from '@/atoms/jobs';
+import { device } from '@/device';
+import { bytesInUse, freeableBytes } from '@/engine/jobs/storageUse';
 import { formatBytes } from '@/engine/units';
 import { attempt, doneToast } from '@/helpers/toasts';
+import { useLoaded } from '@/hooks/useLoaded';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Label } from '../Label';
@@ -17,26 +18,35 @@ const clear = async (): Promise<void> => {
   sayDone('Job history cleared.');
 };
 
+const measure = (): Promise<number> => bytesInUse(device.files);
+
 export const StorageSection = (): ReactNode => {
   const [asking, setAsking] = useState(false);
-  const { inUse, freeable } = storageUse(
-    useAtomValue(jobsAtom),
-    useAtomValue(draftAtom),
-  );
+  const [removals, setRemovals] = useState(0);
+  const { length: tasks } = useAtomValue(tasksAtom);
+  // Measured again whenever work or a removal has ended.
+  const { value: inUse, failed } = useLoaded(measure, `${tasks} ${removals}`);
+  const freeable = freeableBytes(useAtomValue(jobsAtom));
+  const remove = (removal: Promise<void>): void =>
+    attempt(removal.finally(() => setRemovals((count) => count + 1)));
+  const unknown = failed ? 'The space in use is not known.' : 'Measuring…';
   return (
     <Section title="Storage">
       <Label testID="storage">
-        Jobs use {formatBytes(inUse)} on this device.
+        {inUse === undefined
+          ? unknown
+          : `Jobs use ${formatBytes(inUse)} on this device.`}
       </Label>
       {freeable > 0 && (
         <>
           <Label small tone="muted">
             Copies of picked photos serve Compare, Retry and Extract text.
-            Freeing them keeps every result and scan.
+            Freeing them keeps every result and scan, and the photos that still
+            wait for a result.
           </Label>
           <Button
             label={`Free the copies (${formatBytes(freeable)})`}
-            onPress={() => attempt(jobManager.freeCopies())}
+            onPress={() => remove(jobManager.freeCopies())}
           />
         </>
       )}
@@ -52,7 +62,7 @@ export const StorageSection = (): ReactNode => {
           title="Clear job history?"
           message="This deletes every job and any waiting selection, with their scans, unsaved results and recognised text. Your originals and the files that you saved stay."
           action="Clear"
-          onConfirm={() => attempt(clear())}
+          onConfirm={() => remove(clear())}
           onClose={() => setAsking(false)}
         />
       )}

@@ -2,28 +2,19 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import { hasUnsavedScans } from '@/engine/jobs/retention';
-import { illegibleImages } from '@/engine/jobs/verdict';
 import { isReadable, itemLabel, outputsOf } from '@/engine/model/lookups';
-import type { Job, JobRecord } from '@/engine/model/record';
+import type { JobRecord } from '@/engine/model/record';
 import { formatBytes } from '@/engine/units';
 import { actionWords } from '@/helpers/actions';
 import { openJob } from '@/helpers/openJob';
-import { overLimitWords } from '@/helpers/verdictWords';
 import { countOf, outputWords, shortName } from '@/helpers/words';
 import { Chip } from '../Chip';
-import type { ChipProps } from '../Chip';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { Row } from '../Row';
 import { Tappable } from '../Tappable';
 import { Thumbnail } from '../Thumbnail';
-
-const statusChips: Partial<Record<Job['status'], ChipProps>> = {
-  running: { label: 'Running', tone: 'accent' },
-  cancelled: { label: 'Cancelled', tone: 'warning' },
-  failed: { label: 'Failed', tone: 'danger' },
-};
+import { jobChips } from './jobChips';
 
 const nameOf = (record: JobRecord): string => {
   const outputs = outputsOf(record).map(({ name }) => name);
@@ -35,21 +26,19 @@ const nameOf = (record: JobRecord): string => {
 const contentsOf = (record: JobRecord): string => {
   const { job, items } = record;
   if (outputsOf(record).length === 0) return countOf(items.length, 'file');
-  const saved = job.totalInBytes - job.totalOutBytes;
+  const less = job.totalInBytes - job.totalOutBytes;
   return [
     outputWords(record),
     formatBytes(job.totalOutBytes),
-    ...(saved > 0 ? [`${formatBytes(saved)} saved`] : []),
+    ...(less > 0 ? [`${formatBytes(less)} smaller`] : []),
   ].join(' · ');
 };
 
 export const JobRow = ({ record }: { record: JobRecord }): ReactNode => {
   const { job, items } = record;
-  const status = statusChips[job.status];
-  const overLimit = overLimitWords(record);
   return (
     <Tappable testID="job" onPress={() => openJob(job.id)} style={styles.row}>
-      <Thumbnail item={items.find(isReadable)} width={56} />
+      <Thumbnail item={items.find(isReadable)} width={64} />
       <View style={styles.words}>
         <Label strong numberOfLines={1}>
           {nameOf(record)}
@@ -62,14 +51,9 @@ export const JobRow = ({ record }: { record: JobRecord }): ReactNode => {
           {dayjs(job.createdAt).format('D MMM YYYY, HH:mm')}
         </Label>
         <Row wrap style={styles.chips}>
-          {status && <Chip {...status} />}
-          {overLimit && <Chip tone="warning" label={overLimit} />}
-          {illegibleImages(record).length > 0 && (
-            <Chip tone="warning" label="Text too small" />
-          )}
-          {hasUnsavedScans(record) && job.status !== 'running' && (
-            <Chip tone="warning" icon="scan-outline" label="Scans not saved" />
-          )}
+          {jobChips(record).map((chip) => (
+            <Chip key={chip.label} {...chip} />
+          ))}
         </Row>
       </View>
       <Icon name="chevron-forward-outline" size={18} tone="outline" />

@@ -1,4 +1,5 @@
 import {
+  failedItems,
   hasResult,
   imageOf,
   itemLabel,
@@ -23,9 +24,7 @@ export const statusWords = (record: JobRecord): string => {
   const { job, items, images, settings } = record;
   const lacking = items.filter((item) => !hasResult(record, item));
   const removed = lacking.filter((item) => imageOf(record, item));
-  const failed = lacking.filter(
-    (item) => item.error && !removed.includes(item),
-  );
+  const failed = failedItems(record);
   const where = presentBundle(record)
     ? ` and did not go into the ${settings.output.toUpperCase()}`
     : '';

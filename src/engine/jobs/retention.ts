@@ -1,5 +1,11 @@
 import { limits } from '../limits';
-import { hasResult, imageOf, isReadable, totalBytes } from '../model/lookups';
+import {
+  hasResult,
+  imageOf,
+  isFinished,
+  isReadable,
+  totalBytes,
+} from '../model/lookups';
 import type { JobRecord } from '../model/record';
 import type { SourceImage, SourceItem } from '../model/sourceItem';
 import type { StoredJob } from '../model/storedJob';
@@ -27,11 +33,14 @@ export const hasUnsavedScans = (record: JobRecord): boolean =>
       !isExported(record, item),
   );
 
-const isSaved = (record: JobRecord): boolean =>
-  record.job.status === 'done' &&
-  record.items.every(
-    (item) => !hasResult(record, item) || isExported(record, item),
+/** The pictures whose results exist only in the app. */
+export const unsavedItems = (record: JobRecord): SourceItem[] =>
+  record.items.filter(
+    (item) => hasResult(record, item) && !isExported(record, item),
   );
+
+const isSaved = (record: JobRecord): boolean =>
+  record.job.status === 'done' && unsavedItems(record).length === 0;
 
 export const expiredJobs = (newestFirst: JobRecord[]): JobRecord[] =>
   newestFirst
@@ -43,7 +52,10 @@ const copiesIn = ({ items }: JobRecord): SourceImage[] =>
     .filter(isReadable)
     .filter(({ kind, gone }) => kind === 'photo' && !gone);
 
-/** The copies of picked photos to free, oldest first, so that the rest fit. */
+/**
+ * The copies of picked photos to free, oldest first, so that the rest fit. One that
+ * still waits for its result stays, or Retry could not make it.
+ */
 export const copiesToFree = (
   newestFirst: JobRecord[],
   isBusy: (record: JobRecord) => boolean,
@@ -55,7 +67,9 @@ export const copiesToFree = (
     .filter((record) => record !== newestFirst[0] || isSaved(record))
     .filter((record) => !isBusy(record))
     .reverse()
-    .flatMap(copiesIn)
+    .flatMap((record) =>
+      copiesIn(record).filter((item) => isFinished(record, item)),
+    )
     .filter(({ bytes }) => (excess -= bytes) + bytes > 0);
 };
 

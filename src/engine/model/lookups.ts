@@ -1,5 +1,7 @@
+import type { Size } from '../picture';
 import { sum } from '../units';
 import type { OutputFile } from './outputFile';
+import { outputOf } from './outputs';
 import type { JobRecord, OcrResult } from './record';
 import type { SourceImage, SourceItem } from './sourceItem';
 
@@ -17,6 +19,12 @@ export const imageOf = (
   item: SourceItem,
 ): OutputFile | undefined =>
   images.find(({ sourceId }) => sourceId === item.id);
+
+/** Only a ZIP or a PDF lacks dimensions. */
+export const sizeOf = ({ width, height }: OutputFile): Size => ({
+  width: width ?? 1,
+  height: height ?? 1,
+});
 
 export const textOf = (
   { texts }: JobRecord,
@@ -59,8 +67,14 @@ export const isFinished = (record: JobRecord, item: SourceItem): boolean =>
 export const unfinishedItems = (record: JobRecord): SourceImage[] =>
   record.items.filter(isReadable).filter((item) => !isFinished(record, item));
 
+/** It has an error in place of a result. */
+export const failedItems = (record: JobRecord): SourceItem[] =>
+  record.items.filter(
+    (item) => item.error && !hasResult(record, item) && !imageOf(record, item),
+  );
+
 export const needsBundle = (record: JobRecord): boolean =>
-  record.settings.output !== 'files' &&
+  outputOf(record.settings).bundle !== null &&
   presentImages(record).length > 0 &&
   !isCurrent(record.bundle);
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { copiesToFree, hasUnsavedScans } from '@/engine/jobs/retention';
-import { storageUse } from '@/engine/jobs/storageUse';
+import { freeableBytes } from '@/engine/jobs/storageUse';
 import {
   openJobManager,
   processDraft,
@@ -115,7 +115,7 @@ test('copies past 200 MB are freed oldest first, never a scan or those of the ne
   const gone = () =>
     ids.flatMap((id) => jobManager.recordOf(id).items.map((item) => item.gone));
   expect(gone()).toEqual([false, true, false, false]);
-  expect(storageUse(jobManager.seen.jobs, null).freeable).toBe(90_000_000);
+  expect(freeableBytes(jobManager.seen.jobs)).toBe(90_000_000);
 
   await jobManager.freeCopies();
   expect(gone()).toEqual([false, true, true, false]);
