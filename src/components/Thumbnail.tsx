@@ -3,33 +3,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DimensionValue } from 'react-native';
 import { radius } from '@/constants';
-import type { SourceItem } from '@/engine/model/sourceItem';
+import type { SourceImage, SourceItem } from '@/engine/model/sourceItem';
+import { longestSide } from '@/engine/picture';
 import { useFileLink } from '@/hooks/useFileLink';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
 import { TransparencyBacking } from './TransparencyBacking';
 
-const StoredImage = ({
-  path,
-  transparent,
-}: {
-  path: string;
-  transparent: boolean;
-}): ReactNode => {
-  const uri = useFileLink(path);
+const WholePicture = ({ item }: { item: SourceImage }): ReactNode => {
+  const uri = useFileLink(item.thumbnail);
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
+  const share = (side: number): DimensionValue =>
+    `${(100 * side) / longestSide(item)}%`;
   return (
-    <>
-      {transparent && <TransparencyBacking />}
+    <View style={{ width: share(item.width), height: share(item.height) }}>
+      {item.transparent && <TransparencyBacking />}
       <Image
         accessibilityLabel=""
         source={uri}
-        recyclingKey={path}
+        recyclingKey={item.thumbnail}
         cachePolicy="memory"
         draggable={false}
         style={StyleSheet.absoluteFill}
       />
-    </>
+    </View>
   );
 };
 
@@ -38,25 +35,24 @@ interface Props {
   width: DimensionValue;
 }
 
-/** A source, cut to a square. */
+/** A source as edited, whole, on a square tile. */
 export const Thumbnail = ({ item, width }: Props): ReactNode => {
   const palette = usePalette();
   const backgroundColor = item?.facts ? palette.mutedTint : palette.dangerTint;
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, styles.square, { width, backgroundColor }]}
-    >
-      {item?.facts ? (
-        <StoredImage path={item.thumbnail} transparent={item.transparent} />
-      ) : (
-        <Icon name="alert-circle-outline" size={28} tone="danger" />
-      )}
+    <View aria-hidden style={[styles.square, { width, backgroundColor }]}>
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        {item?.facts ? (
+          <WholePicture item={item} />
+        ) : (
+          <Icon name="alert-circle-outline" size={28} tone="danger" />
+        )}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  square: { aspectRatio: 1, borderRadius: radius.md },
+  square: { aspectRatio: 1, borderRadius: radius.md, overflow: 'hidden' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
 });
