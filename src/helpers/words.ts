@@ -1,6 +1,8 @@
 import { presentBundle, presentImages } from '@/engine/model/lookups';
+import { outputOf } from '@/engine/model/outputs';
 import type { JobRecord } from '@/engine/model/record';
 import type { SourceItem } from '@/engine/model/sourceItem';
+import { pageCount } from '@/engine/pdf/layout';
 import type { Size } from '@/engine/picture';
 
 export const countOf = (count: number, noun: string): string =>
@@ -41,20 +43,20 @@ export const shortName = (name: string, most = 40): string => {
   return `${letters.slice(0, most - 12).join('')}…${letters.slice(-11).join('')}`;
 };
 
-const formatNames: Record<string, string | undefined> = {
-  'image/jpeg': 'JPEG',
-  'image/png': 'PNG',
-  'image/webp': 'WebP',
-};
+/** "JPEG", "WebP". */
+export const formatWords = ({ mime }: { mime: string }): string =>
+  mime.replace('image/', '').toUpperCase().replace('WEBP', 'WebP');
 
 /** "PDF of 3 pages", "2 JPEGs", or "4 pictures" of mixed formats. */
 export const outputWords = (record: JobRecord): string => {
   const { output } = record.settings;
   if (presentBundle(record)) {
-    const noun = output === 'pdf' ? 'page' : 'photo';
-    return `${output.toUpperCase()} of ${countOf(record.images.length, noun)}`;
+    const { noun, paged } = outputOf(record.settings);
+    const { length } = record.images;
+    const count = paged ? pageCount(length, record.settings) : length;
+    return `${output.toUpperCase()} of ${countOf(count, noun)}`;
   }
   const images = presentImages(record);
-  const [format, other] = new Set(images.map(({ mime }) => formatNames[mime]));
+  const [format, other] = new Set(images.map(formatWords));
   return countOf(images.length, format && !other ? format : 'picture');
 };

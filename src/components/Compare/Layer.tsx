@@ -5,6 +5,7 @@ import { PicturePart } from '../Preview/PicturePart';
 import type { Preview } from '../Preview/usePreview';
 import { Waiting } from '../Preview/Waiting';
 import { TransparencyBacking } from '../TransparencyBacking';
+import type { Detail } from './fullDetail';
 
 export interface LayerProps {
   name: string;
@@ -16,7 +17,7 @@ export interface LayerProps {
 }
 
 interface Props extends LayerProps, Preview {
-  allowDownscaling?: boolean;
+  detail?: Detail;
 }
 
 export const Layer = ({
@@ -27,7 +28,7 @@ export const Layer = ({
   transparent,
   uri,
   error,
-  allowDownscaling = false,
+  detail = { allowDownscaling: false },
 }: Props): ReactNode => (
   <View
     aria-hidden={!shown}
@@ -41,7 +42,8 @@ export const Layer = ({
             accessibilityLabel={name}
             source={uri}
             cachePolicy="none"
-            {...{ region, allowDownscaling }}
+            region={region}
+            {...detail}
           />
         </View>
       </View>

@@ -1,19 +1,19 @@
-import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { wholePicture } from '@/engine/crop/rects';
 import type { OutputFile } from '@/engine/model/outputFile';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { longestSide, type Size } from '@/engine/picture';
 import { showsAsStored } from '@/engine/previews/showsAsStored';
-import { usePalette } from '@/hooks/usePalette';
+import { Fitted } from '../Fitted';
+import { isTooLargeToDraw } from './fullDetail';
 import { RenderedLayer } from './RenderedLayer';
 import { StoredLayer } from './StoredLayer';
+import { ZoomStage } from './ZoomStage';
 
-interface Props {
+export interface Compared {
   item: SourceImage;
-  image: OutputFile;
-  after: boolean;
+  result: Size &
+    Pick<OutputFile, 'uri' | 'bytes' | 'region' | 'mime'> & { gone?: boolean };
 }
 
 const goneWords = {
@@ -23,47 +23,46 @@ const goneWords = {
   result: 'The system removed this result to free space.',
 };
 
-/** Both pictures share one box and one zoom, so switching shows the same spot in each. */
-export const Versions = ({ item, image, after }: Props): ReactNode => {
-  const palette = usePalette();
-  const [area, setArea] = useState<Size>({ width: 0, height: 0 });
-  const result = { width: image.width ?? 1, height: image.height ?? 1 };
-  const scale = Math.min(
-    area.width / result.width,
-    area.height / result.height,
-  );
-  const box = { width: result.width * scale, height: result.height * scale };
-  const region = image.region ?? wholePicture;
+/**
+ * Both pictures share one box and one zoom, so switching shows the same spot in each.
+ * Before is the picture as edited: what a cover or a crop took out is in neither.
+ */
+export const Versions = ({
+  item,
+  result,
+  after,
+}: Compared & { after: boolean }): ReactNode => {
+  const region = result.region ?? wholePicture;
   // A result that reaches past its source was laid on white.
   const transparent = item.transparent && longestSide(region) <= 1;
-  const before = { name: 'Before', shown: !after, box, region, transparent };
+  const before = { name: 'Before', shown: !after, region, transparent };
+  const asStored = showsAsStored(item) && !isTooLargeToDraw(item);
 
-  return (
-    <View
-      style={[styles.stage, { backgroundColor: palette.surface }]}
-      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-    >
-      <Zoomable isDoubleTapEnabled doubleTapScale={4} maxScale={12}>
-        {showsAsStored(item) || item.gone ? (
-          <StoredLayer
-            {...before}
-            file={item}
-            whenGone={goneWords[item.kind]}
-          />
-        ) : (
-          <RenderedLayer {...before} item={item} />
-        )}
+  const layers = (box: Size): ReactNode => (
+    <>
+      {asStored || item.gone ? (
         <StoredLayer
-          name="After"
-          shown={after}
-          {...{ box, transparent }}
-          region={wholePicture}
-          file={{ ...image, ...result }}
-          whenGone={goneWords.result}
+          {...before}
+          box={box}
+          file={item}
+          whenGone={goneWords[item.kind]}
         />
-      </Zoomable>
-    </View>
+      ) : (
+        <RenderedLayer {...before} box={box} item={item} />
+      )}
+      <StoredLayer
+        name="After"
+        shown={after}
+        {...{ box, transparent }}
+        region={wholePicture}
+        file={result}
+        whenGone={goneWords.result}
+      />
+    </>
+  );
+  return (
+    <ZoomStage>
+      <Fitted shape={result}>{layers}</Fitted>
+    </ZoomStage>
   );
 };
-
-const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });
