@@ -17,6 +17,10 @@ const worker = () =>
 export const vision: Vision = createVision(
   {
     async applyEdit(raster, edit) {
+      if (edit.kind === 'cover') {
+        const { lane, id } = homeOf(raster);
+        return makeRaster((home) => home.cover(id, edit.boxes), lane);
+      }
       if (edit.kind === 'sharpen' && !raster.mayBeTransparent) {
         const { lane, id } = homeOf(raster);
         return makeRaster((home) => home.sharpenOpaque(id), lane);

@@ -30,6 +30,7 @@ const creators = {
   mat: () => new cv.Mat(),
   mat_vector: () => new cv.MatVector(),
   point_vector: () => new cv.Mat(),
+  point: (x, y) => new cv.Point(Math.trunc(x), Math.trunc(y)),
   point2f: (x, y) => [x, y],
   point2f_vector: (points) =>
     cv.matFromArray(4, 1, cv.CV_32FC2, points.flatMap(stored)),

@@ -8,6 +8,7 @@ import type { OpenCv } from '@/engine/vision/openCv';
 const kinds = {
   mat: 'mat' as ObjectType.Mat,
   mats: 'mat_vector' as ObjectType.MatVector,
+  pixel: 'point' as ObjectType.Point,
   point: 'point2f' as ObjectType.Point2f,
   quad: 'point2f_vector' as ObjectType.Point2fVector,
   polygon: 'point_vector' as ObjectType.PointVector,
@@ -25,6 +26,8 @@ const DECOMP_LU = 0;
 const INTER_LINEAR = 1;
 const INTER_AREA = 3;
 const CMP_GT = 1;
+const FILLED = -1;
+const LINE_8 = 8;
 const BORDER_CONSTANT = 0;
 const BORDER_REPLICATE = 1;
 
@@ -104,6 +107,16 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
     threshold: (image, bar) => cv.invoke('compare', image, bar, image, CMP_GT),
     shrink: resize(INTER_AREA),
     enlarge: resize(INTER_LINEAR),
+    blacken: (image, { x, y, width, height }) =>
+      cv.invoke(
+        'rectangle',
+        image,
+        cv.createObject(kinds.pixel, x, y),
+        cv.createObject(kinds.pixel, x + width - 1, y + height - 1),
+        cv.createObject(kinds.scalar, 0, 0, 0, 255),
+        FILLED,
+        LINE_8,
+      ),
     border: (image, { top, bottom, left, right }) =>
       made((result) =>
         cv.invoke(

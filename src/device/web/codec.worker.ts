@@ -9,6 +9,7 @@ import type {
 } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { sharpenOpaque } from '@/engine/vision/sharpen';
+import { covered } from './covered';
 import { decodeBitmap } from './decode';
 import {
   discard,
@@ -73,6 +74,9 @@ const api = {
 
   orient: (id: number, orientation: Orientation): SurfaceHandle =>
     hold(oriented(held(id), orientation)),
+
+  cover: (id: number, boxes: Rect[]): SurfaceHandle =>
+    hold(covered(held(id), boxes)),
 
   resize: (id: number, size: Size, crop?: Rect): Promise<SurfaceHandle> =>
     resized(held(id), size, crop).then(hold),

@@ -65,6 +65,14 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
     threshold: (image, bar) => cv.compare(image, bar, image, cv.CMP_GT),
     shrink: resize(cv.INTER_AREA),
     enlarge: resize(cv.INTER_LINEAR),
+    blacken: (image, { x, y, width, height }) =>
+      cv.rectangle(
+        image,
+        new cv.Point(x, y),
+        new cv.Point(x + width - 1, y + height - 1),
+        new cv.Scalar(0, 0, 0, 255),
+        cv.FILLED,
+      ),
     border: (image, { top, bottom, left, right }) =>
       made((result) =>
         cv.copyMakeBorder(

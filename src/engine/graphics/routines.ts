@@ -1,5 +1,6 @@
 'worklet';
 
+import { judgeCover } from '../cover/judgeCover';
 import { indexColours } from './palette/indexColours';
 import { surveyPalettes } from './palette/surveyPalettes';
 import type { Pixels } from './pixels';
@@ -7,6 +8,7 @@ import { measureText } from './text/measureText';
 
 interface Routines {
   indexColours: typeof indexColours;
+  judgeCover: typeof judgeCover;
   surveyPalettes: typeof surveyPalettes;
   measureText: typeof measureText;
 }
@@ -24,7 +26,7 @@ const byName: {
     pixels: Pixels,
     request: RoutineRequest<Name>,
   ) => RoutineResult<Name>;
-} = { indexColours, surveyPalettes, measureText };
+} = { indexColours, judgeCover, surveyPalettes, measureText };
 
 export const applyRoutine = <Name extends RoutineName>(
   pixels: Pixels,

@@ -6,6 +6,11 @@ import type { Raster } from './codec';
  * OpenCV on first use. No call changes or releases the raster that it is given.
  */
 export interface Vision {
+  /**
+   * Paints boxes, given in whole pixels, opaque black. If `lossless`, no pixel
+   * outside them changes; otherwise a device may carry the picture as a JPEG.
+   */
+  cover(raster: Raster, boxes: Rect[], lossless: boolean): Promise<Raster>;
   /** Lays the picture over white. */
   flatten(raster: Raster): Promise<Raster>;
   /** A light unsharp mask; transparency is kept. */

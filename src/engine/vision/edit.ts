@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Corners, Size } from '../picture';
+import type { Corners, Rect, Size } from '../picture';
 import { flatten } from './flatten';
 import type { OpenCv, Picture } from './openCv';
 import { pad } from './pad';
@@ -11,6 +11,7 @@ import { sharpen } from './sharpen';
 /** Plain data, so that it can be sent to another thread. */
 export type Edit =
   | { kind: 'flatten' | 'sharpen' | 'whitePaper' | 'blackAndWhite' }
+  | { kind: 'cover'; boxes: Rect[]; lossless: boolean }
   | { kind: 'pad'; size: Size }
   | { kind: 'warp'; from: Corners; to: Corners; size: Size };
 
@@ -21,6 +22,9 @@ export const applyEdit = <Image>(
   edit: Edit,
 ): Picture<Image> => {
   switch (edit.kind) {
+    case 'cover':
+      for (const box of edit.boxes) cv.blacken(picture.image, box);
+      return picture;
     case 'flatten':
       return flatten(cv, picture);
     case 'sharpen':

@@ -50,6 +50,8 @@ export const createVision = (
     return thread.find(small, kind).finally(() => small.release());
   };
   return {
+    cover: (raster, boxes, lossless) =>
+      apply(raster, { kind: 'cover', boxes, lossless }),
     flatten: (raster) => apply(raster, { kind: 'flatten' }),
     sharpen: (raster) => apply(raster, { kind: 'sharpen' }),
     straighten(raster, corners, rotation) {

@@ -1,4 +1,4 @@
-import type { Corners, Point, Size } from '../picture';
+import type { Corners, Point, Rect, Size } from '../picture';
 
 export type Borders = Record<'top' | 'bottom' | 'left' | 'right', number>;
 
@@ -44,6 +44,8 @@ export interface OpenCv<Image> {
   shrink(image: Image, size: Size): Image;
   /** Bilinear. */
   enlarge(image: Image, size: Size): Image;
+  /** Fills a box of whole pixels with opaque black. */
+  blacken(image: Image, box: Rect): void;
   /** Adds white on each side. */
   border(image: Image, widths: Borders): Image;
   /** Canny's edges, from whichever plane changes most. */
