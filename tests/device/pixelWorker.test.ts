@@ -14,9 +14,7 @@ const asPng = async (image) => {
   const raster = await device.codec.decode('source', request);
   const { bytes } = await compressGraphic(device, raster, {
     formats: ['png'],
-    window: { min: 9000, max: 10_000 },
-    quality: 75,
-    sizing: 'auto',
+    goal: { window: { min: 9000, max: 10_000 }, sizing: 'auto' },
     enhance: true,
     onPass() {},
   });

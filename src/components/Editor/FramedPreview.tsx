@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants';
-import { frameFor } from '@/engine/compress/frame';
+import { frameFor, frameOf } from '@/engine/compress/frame';
 import { itemLabel } from '@/engine/model/lookups';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -26,7 +26,7 @@ export const FramedPreview = ({ item, settings }: Props): ReactNode => {
   const mayShrink = settings.resize === 'auto';
   // The search for a subject takes a moment, and the numbers must not lag behind it.
   const current =
-    framed?.settings === settings ? framed : frameFor(item, settings);
+    framed?.settings === settings ? framed : frameFor(item, frameOf(settings));
   const size = `${mayShrink ? 'Up to ' : ''}${dimensionsOf(current.size)} px`;
   const hint =
     settings.resize === 'exact' ? 'Adjust the framing' : 'Crop or rotate';

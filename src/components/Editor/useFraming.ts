@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { device } from '@/device';
-import { frameFor, type Framing } from '@/engine/compress/frame';
+import { frameFor, frameOf, type Framing } from '@/engine/compress/frame';
 import { framingOf } from '@/engine/compress/framingOf';
 import type { ChosenSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -15,8 +15,8 @@ export type Framed = Request & Framing;
 
 const frame = async ({ item, settings }: Request): Promise<Framed> => ({
   // If the search for the subject fails, it can still be framed by hand.
-  ...(await framingOf(device, item, settings).catch(() =>
-    frameFor(item, settings),
+  ...(await framingOf(device, item, frameOf(settings)).catch(() =>
+    frameFor(item, frameOf(settings)),
   )),
   item,
   settings,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { plannedFormat } from '@/engine/compress/formats';
+import { plannedFormat } from '@/engine/recipe/formats';
 import { isReadable, itemLabel } from '@/engine/model/lookups';
 import { isEdited } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';

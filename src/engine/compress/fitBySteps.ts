@@ -4,15 +4,15 @@ import { fitQuality } from './fitQuality';
 import type { Target } from './fitQuality';
 import { qualities } from './qualities';
 import type { Pass } from './seek';
+import { shrinking } from './sizing';
 
-const stepFactor = 0.85;
 // Bytes against the side, on log scales; 2 is in step with the pixel count.
 const steepestSlope = 2.2;
 // The lowest quality seldom affords a side more than this many times Auto's.
 const sideAtLowestQuality = 2.2;
 
 const stepSize = (size: Size, step: number): Size =>
-  scaleSize(size, stepFactor ** step);
+  scaleSize(size, shrinking.factor ** step);
 
 /**
  * The first step from `start` on that could fit. Sharpening only adds bytes, and bytes
@@ -33,7 +33,8 @@ const firstHopefulStep = async (
     );
     const excess = plain.bytes.length / window.max;
     if (excess <= 1) break;
-    const needed = Math.log(excess) / -Math.log(stepFactor ** steepestSlope);
+    const needed =
+      Math.log(excess) / -Math.log(shrinking.factor ** steepestSlope);
     step += Math.ceil(needed);
   }
   return Math.min(step, steps);
@@ -47,7 +48,7 @@ const stepsRuledOut = async (
   affordable: number,
 ): Promise<number> => {
   const scale = (affordable * sideAtLowestQuality) / longestSide(size);
-  const guess = Math.floor(Math.log(scale) / Math.log(stepFactor));
+  const guess = Math.floor(Math.log(scale) / Math.log(shrinking.factor));
   const start = Math.min(guess, steps - 1);
   if (!target.hasQuality || start < 0) return 0;
   const first = await firstHopefulStep(target, size, steps, start);
@@ -55,7 +56,7 @@ const stepsRuledOut = async (
 };
 
 /**
- * Spends quality first, then shrinks by 0.85 at most `steps` times. The side that
+ * Spends quality first, then shrinks at most `steps` times. The side that
  * Auto could afford only saves passes; it never changes the result.
  */
 export const fitBySteps = async (

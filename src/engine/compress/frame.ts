@@ -6,9 +6,31 @@ import type { Rect, Size } from '../picture';
 import { rectInPixels } from '../raster/rectInPixels';
 import { clamp } from '../units';
 
+/** The dimensions that are asked for, and how a picture is to fill them. */
+export interface Frame {
+  /** An exact size, in pixels. */
+  box: Size | null;
+  /** Without a box: the most that the longest side may be. */
+  longestSide: number | null;
+  /** `inside` keeps the picture's shape, and `pad` adds white. */
+  fit: 'inside' | 'crop' | 'pad' | 'stretch';
+  subject: ChosenSettings['subject'];
+}
+
+export const frameOf = (settings: ChosenSettings): Frame => {
+  const { resize, longestPx, lockRatio, fit, subject } = settings;
+  const box = exactSize(settings);
+  return {
+    box,
+    longestSide: resize === 'longest' ? longestPx : null,
+    fit: box && !lockRatio ? fit : 'inside',
+    subject: box ? subject : 'any',
+  };
+};
+
 /** Rects are in fractions of the edited picture. */
 export interface Framing {
-  /** The dimensions that the settings ask for, before any target has its say. */
+  /** The dimensions that the frame asks for, before any limit has its say. */
   size: Size;
   /** What the output spans; white added around the picture lies outside 0 to 1. */
   region: Rect;
@@ -39,27 +61,25 @@ const keptInside = (rect: Rect, above: number): Rect => {
   };
 };
 
-/** Frames `subject`, a part of the picture, as the settings ask. */
+/** Frames `subject`, a part of the picture. */
 export const frameFor = (
   picture: Size,
-  settings: ChosenSettings,
+  frame: Frame,
   subject: Rect = wholePicture,
 ): Framing => {
-  const { resize, longestPx, lockRatio, fit } = settings;
+  const { box: size, fit } = frame;
   const own = scaleSize(rectInPixels(subject, picture), 1);
   const asItIs = { region: subject, shown: subject };
-  const size = exactSize(settings);
   if (!size) {
-    const side = resize === 'longest' ? longestPx : null;
-    return { ...asItIs, size: boundSize(own, side ?? Infinity) };
+    return { ...asItIs, size: boundSize(own, frame.longestSide ?? Infinity) };
   }
   const inside = scaledToFit(own, size);
-  if (lockRatio) return { ...asItIs, size: inside };
+  if (fit === 'inside') return { ...asItIs, size: inside };
   if (fit === 'stretch' || sameSize(inside, size)) return { ...asItIs, size };
 
   const region = growToRatio(subject, ratioOn(picture, size));
   if (fit === 'pad') return { size, region, shown: subject };
-  const shown = keptInside(region, cutAbove[settings.subject]);
+  const shown = keptInside(region, cutAbove[frame.subject]);
   return { size, region: shown, shown };
 };
 
@@ -68,3 +88,6 @@ export const shownSize = ({ region, shown }: Framing, size: Size): Size => ({
   width: Math.max(1, Math.round((size.width * shown.width) / region.width)),
   height: Math.max(1, Math.round((size.height * shown.height) / region.height)),
 });
+
+export const isPadded = (framing: Framing): boolean =>
+  !sameSize(shownSize(framing, framing.size), framing.size);

@@ -1,4 +1,3 @@
-import type { ChosenSettings } from '../model/settings';
 import type { Picture } from '../model/sourceItem';
 import { longestSide } from '../picture';
 import type { Size } from '../picture';
@@ -8,19 +7,19 @@ import { loadPicture } from '../raster/loadPicture';
 import { clamp } from '../units';
 import { aroundInk, personAcross } from './findSubject';
 import { frameFor } from './frame';
-import type { Framing } from './frame';
+import type { Frame, Framing } from './frame';
 
 const searchSides = { signature: 1000, portrait: 400 };
 
-/** How a picture will be framed. Processing and the preview both ask here. */
+/** How a picture will be framed. Rendering and the editor both ask here. */
 export const framingOf = async (
   device: Device,
   item: Picture & Size,
-  settings: ChosenSettings,
+  frame: Frame,
 ): Promise<Framing> => {
-  const { subject, resize } = settings;
-  const plain = frameFor(item, settings);
-  if (subject === 'any' || resize !== 'exact' || item.edit.crop) return plain;
+  const { subject } = frame;
+  const plain = frameFor(item, frame);
+  if (subject === 'any' || item.edit.crop) return plain;
 
   const search = async <Found>(
     find: (raster: Raster) => Promise<Found>,
@@ -31,7 +30,7 @@ export const framingOf = async (
   };
   if (subject === 'signature') {
     const ink = await search((raster) => aroundInk(device.vision, raster));
-    return frameFor(item, settings, ink);
+    return frameFor(item, frame, ink);
   }
   const { width } = plain.shown;
   if (width > 0.99) return plain;

@@ -1,8 +1,7 @@
 import { keepOnlyPicture } from '../metadata';
 import { sameSize } from '../picture';
-import type { Size } from '../picture';
+import type { ImageFormat, Size } from '../picture';
 import type { Device, Raster } from '../ports';
-import type { Plan } from './plan';
 import { qualities } from './qualities';
 import type { Encode } from './seek';
 
@@ -18,9 +17,8 @@ export interface PassEncoder {
 export const passEncoder = (
   { codec, vision }: Pick<Device, 'codec' | 'vision'>,
   decoded: Raster,
-  plan: Pick<Plan, 'format' | 'enhance'>,
+  { format, enhance }: { format: ImageFormat; enhance: boolean },
 ): PassEncoder => {
-  const { format } = plan;
   let sized: Raster | undefined;
   let sharpened: Raster | undefined;
 
@@ -47,7 +45,7 @@ export const passEncoder = (
   const encode: Encode = async (size, quality, maySharpen = true) => {
     let raster = await sizedTo(size);
     const heavy = format !== 'png' && quality < qualities.enhanceBelow;
-    if (heavy && plan.enhance && maySharpen) {
+    if (heavy && enhance && maySharpen) {
       raster = sharpened ??= await vision.sharpen(raster);
     }
     const bytes = keepOnlyPicture(await codec.encode(raster, format, quality));

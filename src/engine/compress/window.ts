@@ -29,10 +29,13 @@ export const limitBetween = (atLeast: number, max: number): SizeLimit => ({
 
 /** Null in Quality mode. */
 export const limitOf = ({
+  mode,
   targetKB,
   minKB,
-}: Pick<ChosenSettings, 'targetKB' | 'minKB'>): SizeLimit | null =>
-  targetKB ? limitBetween((minKB ?? 0) * 1024, targetKB * kilobyte) : null;
+}: Pick<ChosenSettings, 'mode' | 'targetKB' | 'minKB'>): SizeLimit | null =>
+  mode === 'target' && targetKB
+    ? limitBetween((minKB ?? 0) * 1024, targetKB * kilobyte)
+    : null;
 
 export const isWithin = (bytes: number, { min, max }: ByteWindow): boolean =>
   bytes >= min && bytes <= max;

@@ -1,11 +1,13 @@
+import type { Encoded } from '../compress/encoded';
 import { seek } from '../compress/seek';
 import type { Pass } from '../compress/seek';
-import type { ByteWindow } from '../compress/window';
+import type { WindowGoal } from '../compress/search';
+import { leastScales } from '../compress/sizing';
 import { boundSize, longestSide, scaleSize } from '../picture';
 import type { Size } from '../picture';
 import { bytesPerSide, fittingScale, type PalettePlan } from './planPalette';
 import { encodeIndexed } from './pngEncoders';
-import { leastScales, type CompressedGraphic, type Graphic } from './task';
+import type { Graphic } from './task';
 
 const smallestSide = 16;
 // Shrinking makes greys, even of pure black and white, and thin strokes need them.
@@ -21,11 +23,11 @@ const logScale = { toAxis: Math.log, fromAxis: Math.exp };
 export const fitPalette = async (
   graphic: Graphic,
   plan: PalettePlan,
-  window: ByteWindow,
-): Promise<CompressedGraphic> => {
+  { window, sizing }: WindowGoal,
+): Promise<Encoded> => {
   const whole = scaleSize(graphic.raster, 1);
   const side = longestSide(whole);
-  const allowed = Math.round(side * leastScales[graphic.task.sizing]);
+  const allowed = Math.round(side * leastScales[sizing]);
   const leastSide = Math.min(side, Math.max(smallestSide, allowed));
   const exact = new Set<Uint8Array>();
 

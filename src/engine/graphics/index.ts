@@ -1,4 +1,3 @@
 export { compressGraphic } from './compressGraphic';
 export { encodeBilevelPng } from './indexedPng';
 export { isTextTooSmall } from './legibility';
-export type { CompressedGraphic, GraphicTask } from './task';

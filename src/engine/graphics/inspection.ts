@@ -1,53 +1,51 @@
 import { pixelCount, scaleSize } from '../picture';
+import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
+import { consume } from '../raster/consume';
 import type { PaletteSurvey } from './palette/surveyPalettes';
 import type { TextMeasure } from './text/measureText';
-
-/** What the pixels tell, each found at most once, and only when asked for. */
-export interface Inspection {
-  /** The size of the copy that is inspected, against the raster's. */
-  scale: number;
-  /** In the raster's own pixels. */
-  text(): Promise<TextMeasure>;
-  palettes(): Promise<PaletteSurvey>;
-}
 
 // A phone's screenshot is inspected as it is, and anything larger as a copy.
 const inspected = { shortSide: 1200, pixels: 8e6, wholeFrom: 0.8 };
 
-export const withInspection = async <Result>(
-  { codec, pixelWorker }: Device,
-  raster: Raster,
-  work: (inspection: Inspection) => Promise<Result>,
-): Promise<Result> => {
+/** The size at which a picture is inspected, against its own. */
+export const inspectionScale = (size: Size): number => {
   const fitting = Math.min(
-    inspected.shortSide / Math.min(raster.width, raster.height),
-    Math.sqrt(inspected.pixels / pixelCount(raster)),
+    inspected.shortSide / Math.min(size.width, size.height),
+    Math.sqrt(inspected.pixels / pixelCount(size)),
   );
-  const scale = fitting < inspected.wholeFrom ? fitting : 1;
-  let copy: Raster | undefined;
-  let text: TextMeasure | undefined;
-  let palettes: PaletteSurvey | undefined;
-  const pixels = async (): Promise<Raster> =>
-    scale === 1
-      ? raster
-      : (copy ??= await codec.resize(raster, scaleSize(raster, scale)));
-
-  return work({
-    scale,
-    async text() {
-      text ??= await pixelWorker.apply(
-        await pixels(),
-        'measureText',
-        undefined,
-      );
-      return { ...text, lineHeight: text.lineHeight / scale };
-    },
-    palettes: async () =>
-      (palettes ??= await pixelWorker.apply(
-        await pixels(),
-        'surveyPalettes',
-        undefined,
-      )),
-  }).finally(() => copy?.release());
+  return fitting < inspected.wholeFrom ? fitting : 1;
 };
+
+type Inspection<Finding> = (device: Device, raster: Raster) => Promise<Finding>;
+
+/** Looks at each raster at most once. */
+const inspection = <Finding>(
+  look: (device: Device, pixels: Raster, scale: number) => Promise<Finding>,
+): Inspection<Finding> => {
+  const findings = new WeakMap<Raster, Promise<Finding>>();
+  const find: Inspection<Finding> = async (device, raster) => {
+    const scale = inspectionScale(raster);
+    if (scale === 1) return look(device, raster, scale);
+    const copy = await device.codec.resize(raster, scaleSize(raster, scale));
+    return consume(copy, () => look(device, copy, scale));
+  };
+  return (device, raster) => {
+    const finding = findings.get(raster) ?? find(device, raster);
+    findings.set(raster, finding);
+    return finding;
+  };
+};
+
+/** In the raster's own pixels. */
+export const textIn = inspection<TextMeasure>(
+  async ({ pixelWorker }, pixels, scale) => {
+    const text = await pixelWorker.apply(pixels, 'measureText', undefined);
+    return { ...text, lineHeight: text.lineHeight / scale };
+  },
+);
+
+/** Of the picture at its inspection scale. */
+export const palettesIn = inspection<PaletteSurvey>(({ pixelWorker }, pixels) =>
+  pixelWorker.apply(pixels, 'surveyPalettes', undefined),
+);

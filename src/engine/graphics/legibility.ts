@@ -1,6 +1,6 @@
 import type { ImageFormat, Size } from '../picture';
 import type { Device, Raster } from '../ports';
-import { withInspection, type Inspection } from './inspection';
+import { textIn } from './inspection';
 
 /** `bilevel` is pure black and white, which has no greys to hint at thin strokes. */
 type Coding = ImageFormat | 'bilevel';
@@ -9,28 +9,20 @@ type Coding = ImageFormat | 'bilevel';
 const leastLineHeights = { jpeg: 6.5, png: 6.5, webp: 6, bilevel: 8.3 };
 // Text that has barely shrunk is as readable as it came.
 const harmlessScale = 0.8;
-// A photo's fences and windows can pass for a few lines of text.
-const leastTextShare = 0.25;
-
-export const hasText = async (inspection: Inspection): Promise<boolean> =>
-  (await inspection.text()).share >= leastTextShare;
-
-export const isTooSmallAt = async (
-  inspection: Inspection,
-  scale: number,
-  coding: Coding,
-): Promise<boolean> =>
-  scale < harmlessScale &&
-  (await hasText(inspection)) &&
-  (await inspection.text()).lineHeight * scale < leastLineHeights[coding];
+/** A photo's fences and windows can pass for a few lines of text. */
+export const leastTextShare = 0.25;
 
 /** Whether the raster holds text that cannot be read at this size. */
-export const isTextTooSmall = (
+export const isTextTooSmall = async (
   device: Device,
   raster: Raster,
   size: Size,
   coding: Coding,
-): Promise<boolean> =>
-  withInspection(device, raster, (inspection) =>
-    isTooSmallAt(inspection, size.height / raster.height, coding),
+): Promise<boolean> => {
+  const scale = size.height / raster.height;
+  if (scale >= harmlessScale) return false;
+  const { share, lineHeight } = await textIn(device, raster);
+  return (
+    share >= leastTextShare && lineHeight * scale < leastLineHeights[coding]
   );
+};

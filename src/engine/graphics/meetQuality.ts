@@ -1,8 +1,10 @@
+import type { Encoded } from '../compress/encoded';
 import { scaleSize } from '../picture';
 import { lossyDistortion, paletteDistortion } from './distortion';
 import { fitLossy } from './fitLossy';
+import { palettesIn } from './inspection';
 import { encodeAllColours, encodeIndexed } from './pngEncoders';
-import type { CompressedGraphic, Graphic, LossyFormat } from './task';
+import type { Graphic, LossyFormat } from './task';
 
 /**
  * The smallest palette that looks as good as a JPEG of the chosen quality, or
@@ -10,12 +12,12 @@ import type { CompressedGraphic, Graphic, LossyFormat } from './task';
  */
 export const meetQuality = async (
   graphic: Graphic,
+  quality: number,
   lossy: LossyFormat | undefined,
-): Promise<CompressedGraphic> => {
-  const { raster, task, inspection } = graphic;
-  const bearable =
-    lossyDistortion(task.quality) * (1 - (task.quality / 100) ** 4);
-  const { forecasts } = await inspection.palettes();
+): Promise<Encoded> => {
+  const { device, raster } = graphic;
+  const bearable = lossyDistortion(quality) * (1 - (quality / 100) ** 4);
+  const { forecasts } = await palettesIn(device, raster);
   const enough = forecasts.find(
     ({ error }) => paletteDistortion(error) <= bearable,
   );

@@ -1,18 +1,19 @@
+import type { Encoded } from '../compress/encoded';
 import { keepOnlyPicture } from '../metadata';
 import { sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Raster } from '../ports';
 import { consume } from '../raster/consume';
 import { indexedPng } from './indexedPng';
-import type { CompressedGraphic, Graphic } from './task';
+import type { Graphic } from './task';
 
 export const encodeIndexed = async (
   { device: { codec, pixelWorker }, raster, task }: Graphic,
   size: Size,
   colours: number,
-): Promise<CompressedGraphic> => {
+): Promise<Encoded> => {
   task.onPass();
-  const encode = async (sized: Raster): Promise<CompressedGraphic> => {
+  const encode = async (sized: Raster): Promise<Encoded> => {
     const picture = await pixelWorker.apply(sized, 'indexColours', colours);
     return {
       bytes: indexedPng(picture, await pixelWorker.profileChunks(sized)),
@@ -30,7 +31,7 @@ export const encodeAllColours = async ({
   device,
   raster,
   task,
-}: Graphic): Promise<CompressedGraphic> => {
+}: Graphic): Promise<Encoded> => {
   task.onPass();
   const bytes = keepOnlyPicture(await device.codec.encode(raster, 'png', 100));
   const { width, height } = raster;

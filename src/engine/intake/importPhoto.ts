@@ -54,6 +54,7 @@ const keptPicture = async (
     mime: `image/${facts.format}`,
     bytes: bytes.length,
     pictureBytes: image.pictureBytes(),
+    asKept: null,
     own: {},
     revised: {},
     gone: false,

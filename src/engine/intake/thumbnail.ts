@@ -22,10 +22,14 @@ export const makeThumbnail = async (
 ): Promise<Thumbnail> => {
   const { codec, files } = device;
   const size = boundSize(picture, probeSide);
-  const decoded = await loadPicture(device, picture, {
-    scale: longestSide(size) / longestSide(picture),
-    wideGamut: false,
-  });
+  const decoded = await loadPicture(
+    device,
+    { ...picture, transparent: true },
+    {
+      scale: longestSide(size) / longestSide(picture),
+      wideGamut: false,
+    },
+  );
   const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
 
   const store = async (raster: Raster): Promise<Thumbnail> => {

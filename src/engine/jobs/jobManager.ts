@@ -1,3 +1,4 @@
+import type { Draft } from '../model/draft';
 import { previewsFolder } from '../model/paths';
 import type { JobRecord } from '../model/record';
 import { RecordStore } from '../model/recordStore';
@@ -5,10 +6,13 @@ import type { ChosenSettings } from '../model/settings';
 import type { SourceImage } from '../model/sourceItem';
 import { changeJob } from '../model/storedJob';
 import type { Device } from '../ports';
+import { ResultPreviews } from '../previews/resultPreviews';
 import { assertJobFits } from '../processing/assertJobFits';
 import type { JobContext } from '../processing/context';
+import { firstRecipe } from '../processing/firstRecipe';
 import { processJob } from '../processing/processJob';
 import { readMissingTexts } from '../processing/readText';
+import type { Recipe } from '../recipe/recipe';
 import { DraftManager } from './draft/draftManager';
 import { StoredDraft } from './draft/storedDraft';
 import type { OpenDraft } from './draft/storedDraft';
@@ -36,6 +40,7 @@ export interface Listener {
 /** Owns every operation on a job, from its selection on, so Clear can cancel them all. */
 export class JobManager {
   readonly draft: DraftManager;
+  readonly previews: ResultPreviews;
   private readonly records: RecordStore;
   private readonly tasks: Tasks;
   private readonly history: JobHistory;
@@ -53,6 +58,7 @@ export class JobManager {
       tasks,
       listener.onJobs,
     );
+    this.previews = new ResultPreviews(device);
     const draft = new StoredDraft(records, listener.onDraft);
     this.draft = new DraftManager({ device, draft, tasks });
   }
@@ -68,6 +74,17 @@ export class JobManager {
     const swept = sweepStorage(this.device.files, { ...stored, drafts });
     this.tasks.startAfter(swept);
     this.trimAfter(swept);
+  }
+
+  /** The recipe that Process would start a picture of this selection with. */
+  recipeOf(
+    selection: Pick<Draft, 'action' | 'items'>,
+    item: SourceImage,
+    settings: ChosenSettings,
+    namePattern: string,
+  ): Recipe {
+    const record = newRecord({ ...selection, id: '' }, settings, namePattern);
+    return firstRecipe(record, item, this.device.codec.encodesWebp);
   }
 
   /** Turns the selection into a job. Null if it already was; rejects if refused. */
@@ -184,6 +201,7 @@ export class JobManager {
     await Promise.all([
       ...known.map((id) => this.history.delete(id)),
       stored,
+      this.previews.clear(),
       this.draft.discard(),
       this.draft.finaliseRemoval(),
     ]);
@@ -205,7 +223,11 @@ export class JobManager {
     }));
     started.catch(() => undefined);
     const task = { jobId, kind: 'process' } as const;
-    this.trimAfter(this.start(task, (job) => processJob(job, started)));
+    const processed = this.start(task, async (job) => {
+      await processJob(job, started);
+      if (!this.draft.current) await this.previews.clear();
+    });
+    this.trimAfter(processed);
   }
 
   private async export<Result>(
@@ -223,12 +245,12 @@ export class JobManager {
     task: Task,
     work: (job: JobContext) => Promise<Result>,
   ): Promise<Result> {
-    const { device, listener } = this;
+    const { device, previews, listener } = this;
     const storedJob = this.history.get(task.jobId);
     const report: JobContext['report'] = (id, fraction) =>
       listener.onProgress(task.jobId, id, fraction);
     return this.tasks.start(task, (signal) =>
-      work({ device, storedJob, signal, report }),
+      work({ device, storedJob, previews, signal, report }),
     );
   }
 

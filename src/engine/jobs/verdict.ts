@@ -1,4 +1,4 @@
-import { planPhoto } from '../compress/plan';
+import { recipeFor } from '../recipe/recipeFor';
 import {
   imageOf,
   isReadable,
@@ -78,7 +78,7 @@ const forSmallText = (
   if (mode !== 'target') return [];
   const isPdf = output === 'pdf';
   const arePages = items.every(
-    (item) => planPhoto(item, job.action, settings).kind !== 'graphic',
+    (item) => recipeFor(item, job.action, settings).kind.coder !== 'graphic',
   );
   const mayBecomePng =
     !isPdf &&

@@ -17,6 +17,8 @@ const picked = {
 const sourceImageSchema = z.object({
   ...picked,
   edit: editSchema,
+  /** A scan's edit when its page was kept, which Reset returns to. */
+  asKept: editSchema.nullable().default(null),
   /** What the user chose for this picture alone. */
   own: ownSettingsSchema.default({}),
   /** What a retry changed for it. Use again leaves this behind. */

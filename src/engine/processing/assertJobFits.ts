@@ -1,36 +1,39 @@
-import { planPhoto } from '../compress/plan';
+import { frameFor } from '../compress/frame';
 import { Failure } from '../failure';
 import { limits } from '../limits';
+import { outputOf } from '../model/outputs';
+import { assertPagesFit } from '../pdf';
 import { pixelCount } from '../picture';
 import type { Files } from '../ports';
-import { formatBytes, kilobyte, sum } from '../units';
+import { recipeFor } from '../recipe/recipeFor';
+import { formatBytes, sum } from '../units';
 import { unfinishedItems } from '../model/lookups';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
+import { wholeLimitOf } from './budget';
 
 const estimateImage = (
   item: SourceImage,
   { job, settings }: JobRecord,
 ): number => {
-  const plan = planPhoto(item, job.action, settings);
-  if (plan.original === 'always') return item.pictureBytes;
-  const quality = settings.targetKB ? 95 : plan.quality;
-  const perPixel = plan.format === 'png' ? 2 : 0.05 + (quality / 100) ** 4 / 2;
+  const recipe = recipeFor(item, job.action, settings);
+  const { original, format, frame, limit, sharesLimit } = recipe;
+  if (original === 'always') return item.pictureBytes;
+  const quality = limit || sharesLimit ? 95 : recipe.quality;
+  const perPixel = format === 'png' ? 2 : 0.05 + (quality / 100) ** 4 / 2;
   return Math.min(
-    pixelCount(plan.size) * perPixel,
-    plan.original === 'never' ? Infinity : item.pictureBytes,
-    (settings.targetKB ?? Infinity) * kilobyte,
+    pixelCount(frameFor(item, frame).size) * perPixel,
+    original === 'never' ? Infinity : item.pictureBytes,
+    limit?.max ?? Infinity,
   );
 };
 
 const estimateOutput = (record: JobRecord): number => {
-  const { targetKB, targetScope } = record.settings;
   if (record.job.action === 'ocr') return 0;
   const images = sum(
     unfinishedItems(record).map((item) => estimateImage(item, record)),
   );
-  const cap = targetScope === 'whole' && targetKB ? targetKB : Infinity;
-  return Math.ceil(Math.min(images, cap * kilobyte));
+  return Math.ceil(Math.min(images, wholeLimitOf(record)?.max ?? Infinity));
 };
 
 /** Refuses a job that is past a limit, or that the storage cannot hold twice. */
@@ -39,12 +42,7 @@ export const assertJobFits = async (
   record: JobRecord,
 ): Promise<void> => {
   const { settings, items } = record;
-  if (settings.output === 'pdf' && items.length > limits.pdfPages) {
-    throw new Failure(
-      'overLimit',
-      `A PDF holds at most ${limits.pdfPages} pages. Remove ${items.length - limits.pdfPages} and try again.`,
-    );
-  }
+  if (outputOf(settings).paged) assertPagesFit(items.length, settings);
   const estimate = estimateOutput(record);
   if (settings.output === 'zip' && estimate > limits.zipBytes) {
     throw new Failure(

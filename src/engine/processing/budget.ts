@@ -1,3 +1,4 @@
+import { limitOf } from '../compress/window';
 import type { SizeLimit } from '../compress/window';
 import {
   imageOf,
@@ -7,7 +8,11 @@ import {
 } from '../model/lookups';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
+import { sharesLimit } from '../recipe/recipeFor';
 import { wrappingBytes } from './wrapping';
+
+export const wholeLimitOf = ({ settings }: JobRecord): SizeLimit | null =>
+  settings.targetScope === 'whole' ? limitOf(settings) : null;
 
 export const bytesOf = (record: JobRecord, item: SourceImage): number => {
   const image = imageOf(record, item);
@@ -15,8 +20,11 @@ export const bytesOf = (record: JobRecord, item: SourceImage): number => {
 };
 
 /** It has not failed, and its source is still there. */
-export const canMake = ({ gone, error }: SourceImage): boolean =>
-  !gone && !error;
+const canMake = ({ gone, error }: SourceImage): boolean => !gone && !error;
+
+/** It can be made to a share of the limit. Any other picture weighs what it weighs. */
+export const takesShare = (record: JobRecord, item: SourceImage): boolean =>
+  canMake(item) && sharesLimit(item, record.settings);
 
 /** The items that the output will hold, and the limit on their images together. */
 export const budgetOf = (

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { copyIsGone, isFailure, reasonOf, throwIfCancelled } from '../failure';
 import type { Device } from '../ports';
+import type { ResultPreviews } from '../previews/resultPreviews';
 import type { StoredJob } from '../model/storedJob';
 import type { SourceImage } from '../model/sourceItem';
 
@@ -8,6 +9,7 @@ import type { SourceImage } from '../model/sourceItem';
 export interface JobContext {
   device: Device;
   storedJob: StoredJob;
+  previews: ResultPreviews;
   signal: AbortSignal;
   /** Reports on an item by its id, or on the ZIP or PDF as `bundle`. */
   report(id: string, fraction: number | null): void;

@@ -3,9 +3,10 @@ import type { Need } from '../compress/shareBudget';
 import { isWithin, limitBetween } from '../compress/window';
 import type { SizeLimit } from '../compress/window';
 import { isFinished, unfinishedItems } from '../model/lookups';
+import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import { sum } from '../units';
-import { budgetOf, bytesOf, canMake } from './budget';
+import { budgetOf, bytesOf, takesShare } from './budget';
 import type { JobContext } from './context';
 import { makeImages } from './makeImages';
 import { firstNeed, fixedNeed } from './needs';
@@ -13,6 +14,25 @@ import { firstNeed, fixedNeed } from './needs';
 const maxRounds = 4;
 // A search needs some width to land in.
 const narrowestWindow = 0.96;
+
+/** Each picture's share of a limit on the whole, given what is known of its need. */
+export const sharesOf = (
+  record: JobRecord,
+  limit: SizeLimit,
+  learnt = new Map<string, Need>(),
+): ((item: SourceImage) => SizeLimit) => {
+  const budget = budgetOf(record, limit);
+  const needOf = (item: SourceImage): Need =>
+    takesShare(record, item)
+      ? (learnt.get(item.id) ?? firstNeed(item, record))
+      : fixedNeed(bytesOf(record, item));
+  const shareOf = shareBudget(budget.max, budget.items.map(needOf));
+  const fullness = Math.min(budget.min / budget.max, narrowestWindow);
+  return (item) => {
+    const max = shareOf(needOf(item));
+    return { min: Math.ceil(max * fullness), max, atLeast: 0 };
+  };
+};
 
 /**
  * Usually one round does it. If a file could not use or keep to its share, the
@@ -27,22 +47,13 @@ const shareOut = async (
   for (let round = 0; round < maxRounds; round++) {
     const { record } = storedJob;
     const budget = budgetOf(record, limit);
-    const open = budget.items.filter(canMake);
+    const open = budget.items.filter((item) => takesShare(record, item));
     const allMade = open.every((item) => isFinished(record, item));
     // A retry that has nothing to make leaves results that fit as they are.
     const enough = round === 0 ? 0 : budget.min;
     if (allMade && isWithin(budget.total, { ...budget, min: enough })) return;
 
-    const needOf = (item: SourceImage): Need =>
-      canMake(item)
-        ? (learnt.get(item.id) ?? firstNeed(item, record))
-        : fixedNeed(bytesOf(record, item));
-    const shareOf = shareBudget(budget.max, budget.items.map(needOf));
-    const fullness = Math.min(budget.min / budget.max, narrowestWindow);
-    const limitFor = (item: SourceImage): SizeLimit => {
-      const max = shareOf(needOf(item));
-      return { min: Math.ceil(max * fullness), max, atLeast: 0 };
-    };
+    const limitFor = sharesOf(record, limit, learnt);
     const off = open.filter(
       (item) =>
         !isFinished(record, item) ||
@@ -54,7 +65,8 @@ const shareOut = async (
     for (const item of off) {
       const bytes = bytesOf(storedJob.record, item);
       const { min, max } = limitFor(item);
-      if (bytes < min) learnt.set(item.id, { ...needOf(item), most: bytes });
+      const need = learnt.get(item.id) ?? firstNeed(item, record);
+      if (bytes < min) learnt.set(item.id, { ...need, most: bytes });
       if (bytes > max) learnt.set(item.id, fixedNeed(bytes));
     }
   }
@@ -68,7 +80,7 @@ const reachMinimum = async (
   const { record } = context.storedJob;
   const { items, total, atLeast, max } = budgetOf(record, limit);
   if (total >= atLeast) return;
-  const open = items.filter(canMake);
+  const open = items.filter((item) => takesShare(record, item));
   const openTotal = sum(open.map((item) => bytesOf(record, item)));
   await makeImages(context, open, (item) => {
     const upTo = (whole: number): number =>
@@ -83,11 +95,12 @@ export const fitWhole = async (
   context: JobContext,
   limit: SizeLimit,
 ): Promise<void> => {
-  // These only get their reason.
-  const lost = unfinishedItems(context.storedJob.record).filter(
-    ({ gone }) => gone,
+  // Pictures with a limit of their own come first, and a lost one gets its reason.
+  const { record } = context.storedJob;
+  const apart = unfinishedItems(record).filter(
+    (item) => !takesShare(record, item),
   );
-  await makeImages(context, lost, () => null);
+  await makeImages(context, apart);
   await shareOut(context, limit);
   await reachMinimum(context, limit);
 };

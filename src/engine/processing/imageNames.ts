@@ -1,4 +1,3 @@
-import { plannedFormat } from '../compress/formats';
 import { imageOf, isReadable } from '../model/lookups';
 import type { OutputFile } from '../model/outputFile';
 import { extensionOf } from '../model/paths';
@@ -6,6 +5,7 @@ import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import { avoidTakenNames, nameOutputs } from '../names';
 import type { ImageFormat } from '../picture';
+import { recipeFor } from '../recipe/recipeFor';
 
 type ImageName = Pick<OutputFile, 'name' | 'renamed'>;
 
@@ -21,7 +21,7 @@ export const plannedNames = ({
   const names = nameOutputs(
     readable.map((item) => ({
       name: item.name ?? (item.kind === 'scan' ? 'scan' : null),
-      extension: extensionOf(plannedFormat(item, settings) ?? 'png'),
+      extension: extensionOf(recipeFor(item, job.action, settings).format),
       position: item.order + 1,
       takenAt: item.takenAt,
     })),

@@ -1,51 +1,51 @@
 import pLimit from 'p-limit';
-import { framingOf } from '../compress/framingOf';
-import { lanesFor } from '../compress/lanes';
-import { planPhoto } from '../compress/plan';
 import type { SizeLimit } from '../compress/window';
 import { throwIfCancelled } from '../failure';
 import type { SourceImage } from '../model/sourceItem';
 import { createPacer } from '../pacer';
+import type { Recipe } from '../recipe/recipe';
+import { recipeFor } from '../recipe/recipeFor';
+import { lanesFor } from '../render/lanes';
 import { renderImage } from '../render/renderImage';
 import { forEachItem } from './context';
 import type { JobContext } from './context';
 import { plannedNames } from './imageNames';
 import { storeImage } from './storeImage';
 
-/** Compresses, writes, checks and records each of these items. */
+/** Makes, writes, checks and records each of these items. A preview spares the making. */
 export const makeImages = (
   context: JobContext,
   items: SourceImage[],
-  limitFor: (item: SourceImage) => SizeLimit | null,
+  shareFor?: (item: SourceImage) => SizeLimit,
 ): Promise<void> => {
-  const { device, storedJob, signal } = context;
+  const { device, storedJob, previews, signal } = context;
   const { job, settings } = storedJob.record;
-  const lanes = lanesFor(
-    items.map((item) => ({
-      item,
-      plan: planPhoto(item, job.action, settings),
-      limit: limitFor(item),
-    })),
-    device.codec.lanes,
-  );
+  const { lanes: deviceLanes, encodesWebp } = device.codec;
+  const recipeOf = (item: SourceImage): Recipe =>
+    recipeFor(item, job.action, settings, {
+      share: shareFor?.(item),
+      encodesWebp,
+    });
+  const recipes = items.map(recipeOf);
+  const lanes = lanesFor(recipes, deviceLanes);
   const names = plannedNames(storedJob.record);
   const yieldToUi = createPacer(signal);
   const inLane = pLimit(lanes);
+  if (recipes.length > 0) previews.stopUnlessAmong(recipes);
 
   // Twice as many are in hand, so the codec works on while a result is stored.
   return forEachItem(context, items, 2 * lanes, async (item) => {
+    const recipe = recipes[items.indexOf(item)] as Recipe;
     let steps = 0;
     const onPass = (): void => {
       throwIfCancelled(signal);
       context.report(item.id, 1 - 0.7 ** ++steps);
     };
-    const { task, rendered } = await inLane(async () => {
+    const rendered = await inLane(async () => {
       onPass();
-      const framing = await framingOf(device, item, settings);
-      const plan = planPhoto(item, job.action, settings, framing);
-      const task = { item, plan, limit: limitFor(item), onPass, yieldToUi };
-      return { task, rendered: await renderImage(device, task) };
+      const previewed = await previews.take(recipe);
+      return previewed ?? renderImage(device, recipe, { onPass, yieldToUi });
     });
-    await storeImage(context, task, rendered, names);
+    await storeImage(context, { item, recipe, rendered }, names, yieldToUi);
   });
 };

@@ -1,9 +1,9 @@
 import { bytesPerSideSlope, probeSide } from '../compress/autoSize';
-import { planPhoto } from '../compress/plan';
 import type { Need } from '../compress/shareBudget';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import { longestSide } from '../picture';
+import { recipeFor } from '../recipe/recipeFor';
 
 const smallestShare = 1000;
 // Short of 1, as detail is least missed where there is most of it.
@@ -22,7 +22,7 @@ export const firstNeed = (
   item: SourceImage,
   { job, settings }: JobRecord,
 ): Need => {
-  const { original, privacy } = planPhoto(item, job.action, settings);
+  const { original, privacy } = recipeFor(item, job.action, settings);
   const asItIs = privacy === 'off' ? item.bytes : item.pictureBytes;
   return {
     weight: weightOf(item),

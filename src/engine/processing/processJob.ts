@@ -1,4 +1,3 @@
-import { limitOf } from '../compress/window';
 import { Failure, reasonOf, throwIfCancelled } from '../failure';
 import {
   hasResult,
@@ -6,7 +5,9 @@ import {
   presentBundle,
   unfinishedItems,
 } from '../model/lookups';
+import { outputOf } from '../model/outputs';
 import { changeJob } from '../model/storedJob';
+import { wholeLimitOf } from './budget';
 import { makeBundle } from './bundle';
 import { forEachItem } from './context';
 import type { JobContext } from './context';
@@ -38,10 +39,8 @@ const doWhatIsLeft = async (context: JobContext): Promise<void> => {
       return readText(context, item);
     });
   }
-  const limit = limitOf(record.settings);
-  const together = record.settings.targetScope === 'whole';
-  if (limit && together) await fitWhole(context, limit);
-  else await makeImages(context, left, () => limit);
+  const limit = wholeLimitOf(record);
+  await (limit ? fitWhole(context, limit) : makeImages(context, left));
   await pack(context);
 };
 

@@ -1,59 +1,50 @@
-import { wholePicture } from '../crop/rects';
-import { Failure, throwIfCancelled } from '../failure';
-import { checkStored } from '../metadata';
+import { throwIfCancelled } from '../failure';
 import { imageOf } from '../model/lookups';
 import type { OutputFile } from '../model/outputFile';
 import { extensionOf, jobFile } from '../model/paths';
-import { sameSize } from '../picture';
-import type { Files } from '../ports';
+import type { SourceImage } from '../model/sourceItem';
+import type { YieldToUi } from '../pacer';
+import type { Recipe } from '../recipe/recipe';
 import type { RenderedImage } from '../render/renderImage';
-import type { RenderTask } from '../render/task';
+import { checkImage } from './checkImage';
 import { withItemError } from './context';
 import type { JobContext } from './context';
 import { nameFor } from './imageNames';
 import type { PlannedNames } from './imageNames';
 
-/** Writes a result, then judges what the storage really holds. */
-const writeImage = async (
-  files: Files,
-  path: string,
-  { plan: { privacy, dpi }, yieldToUi }: RenderTask,
-  { bytes, notes, original }: RenderedImage,
-): Promise<void> => {
-  await files.write(path, bytes);
-  const stored = await files.read(path);
-  const padded = notes.includes('padded');
-  await checkStored(stored, { privacy, dpi, padded, original, yieldToUi });
-  if (stored.length !== bytes.length) {
-    throw new Failure('badOutput', 'The saved file came back changed.');
-  }
-};
+export interface MadeImage {
+  item: SourceImage;
+  recipe: Recipe;
+  rendered: RenderedImage;
+}
 
 /** Records a result only once its file has passed; otherwise the file is deleted. */
 export const storeImage = async (
   { device, storedJob, signal }: JobContext,
-  task: RenderTask,
-  rendered: RenderedImage,
+  { item, recipe, rendered }: MadeImage,
   names: PlannedNames,
+  yieldToUi: YieldToUi,
 ): Promise<void> => {
-  const { item, plan, limit } = task;
-  const { bytes, format, size, notes, carried } = rendered;
-  const { job, settings } = storedJob.record;
+  const { limit, sharesLimit, privacy } = recipe;
+  const { bytes, format, size, notes, carried, region } = rendered;
+  const jobId = storedJob.record.job.id;
   const id = device.newId();
-  const uri = jobFile(job.id, id, extensionOf(format));
+  const uri = jobFile(jobId, id, extensionOf(format));
+  let confirmed: Pick<OutputFile, 'covered'>;
   try {
-    await writeImage(device.files, uri, task, rendered);
+    await device.files.write(uri, bytes);
+    confirmed = await checkImage(device, uri, recipe, rendered, yieldToUi);
     throwIfCancelled(signal);
   } catch (error) {
     await device.files.remove(uri);
     throw error;
   }
 
-  const hasOwnTarget = limit && settings.targetScope === 'each';
   const image: OutputFile = {
     ...nameFor(storedJob.record, names, item, format),
+    ...confirmed,
     id,
-    jobId: job.id,
+    jobId,
     sourceId: item.id,
     uri,
     mime: `image/${format}`,
@@ -62,11 +53,10 @@ export const storeImage = async (
     height: size.height,
     gone: false,
     outdated: false,
-    region: sameSize(plan.region, wholePicture) ? null : plan.region,
-    privacy: plan.privacy,
+    region,
+    privacy,
     carried,
-    covered: 0,
-    targetMet: hasOwnTarget ? bytes.length <= limit.max : null,
+    targetMet: limit && !sharesLimit ? bytes.length <= limit.max : null,
     savedTo: 'none',
     notes,
   };

@@ -1,23 +1,23 @@
 import { shownSize } from '../compress/frame';
-import type { CompressRequest } from '../compress/plan';
+import type { Framing } from '../compress/frame';
 import { longestSide, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
 import { croppedFurther } from '../raster/croppedFurther';
 import { loadPicture } from '../raster/loadPicture';
-import { isPageAtRisk } from './smallText';
+import type { Recipe } from '../recipe/recipe';
+import { scaleToJudge } from './advice';
 
-export interface Pixels {
-  /** The output size that they have to fill. */
+export interface Wanted {
+  framing: Framing;
+  /** The output size that the pixels have to fill. */
   size: Size;
-  /** False where a search resizes them anyway, so more will do. */
-  exact: boolean;
   /** The most of the source's resolution that memory allows. */
   maxScale: number;
 }
 
-// Paper is cleaned, and its text measured, where strokes are a few pixels wide.
+// Paper is cleaned where strokes are a few pixels wide.
 const pageSide = 2200;
 
 /** The slack keeps a rounded short side from enlarging a panorama's long one. */
@@ -28,36 +28,50 @@ const scaleToFill = (picture: Size, size: Size): number => {
   return Math.max(along('width'), along('height'));
 };
 
-/** The picture edited, framed and with its paper cleaned, from one decode. */
-export const loadFramed = async (
-  device: Device,
-  request: CompressRequest,
-  { size, exact, maxScale }: Pixels,
-): Promise<Raster> => {
-  const { codec, vision } = device;
-  const { item, plan } = request;
-  const picture = croppedFurther(item, plan.shown);
-  const inner = shownSize(plan, size);
-  const padded = !sameSize(inner, size);
-  const resized = exact || padded;
-  // One-bit pages are cleaned in each pass, at their final size.
-  const look = plan.kind === 'bilevel' ? 'original' : plan.paper;
-  const isPage = look !== 'original' || isPageAtRisk(request);
+/** Where a search resizes the pixels anyway, more of them will do. */
+const needsExactSize = ({ limit, sizing, kind }: Recipe): boolean =>
+  !limit || sizing === 'fixed' || kind.coder === 'graphic';
 
-  const needed = Math.max(
-    scaleToFill(picture, inner),
-    isPage ? pageSide / longestSide(picture) : 0,
+/** The part of the picture that is shown, edited and with its paper cleaned, from one decode. */
+export const loadShown = async (
+  device: Device,
+  recipe: Recipe,
+  { framing, size, maxScale }: Wanted,
+): Promise<Raster> => {
+  const picture = croppedFurther(recipe.picture, framing.shown);
+  const inner = shownSize(framing, size);
+  // One-bit pages are cleaned in each pass, at their final size.
+  const look = recipe.kind.coder === 'bilevel' ? 'original' : recipe.paper;
+  const forLaterSteps = Math.max(
+    scaleToJudge(recipe, size),
+    recipe.paper === 'original' ? 0 : pageSide / longestSide(picture),
   );
-  let raster = await loadPicture(device, picture, {
-    scale: Math.min(needed, maxScale),
-    wideGamut: plan.wideGamut,
-    size: resized && look === 'original' ? inner : undefined,
+  const raster = await loadPicture(device, picture, {
+    scale: Math.min(
+      Math.max(scaleToFill(picture, inner), forLaterSteps),
+      maxScale,
+    ),
+    wideGamut: recipe.wideGamut,
+    size: needsExactSize(recipe) && forLaterSteps === 0 ? inner : undefined,
   });
-  if (look !== 'original') {
-    raster = await consume(raster, (page) => vision.cleanPaper(page, look));
+  return look === 'original'
+    ? raster
+    : consume(raster, (page) => device.vision.cleanPaper(page, look));
+};
+
+/** The shown part at the output's size, on white where it does not fill it. May be `shown` itself. */
+export const fillFrame = async (
+  { codec, vision }: Device,
+  recipe: Recipe,
+  shown: Raster,
+  { framing, size }: Wanted,
+): Promise<Raster> => {
+  if (!needsExactSize(recipe)) return shown;
+  const inner = shownSize(framing, size);
+  const padded = (part: Raster): Promise<Raster> => vision.pad(part, size);
+  if (sameSize(shown, inner)) {
+    return sameSize(inner, size) ? shown : padded(shown);
   }
-  if (resized && !sameSize(raster, inner)) {
-    raster = await consume(raster, (page) => codec.resize(page, inner));
-  }
-  return padded ? consume(raster, (part) => vision.pad(part, size)) : raster;
+  const resized = await codec.resize(shown, inner);
+  return sameSize(inner, size) ? resized : consume(resized, padded);
 };

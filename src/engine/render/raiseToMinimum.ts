@@ -1,6 +1,7 @@
+import type { Encoded } from '../compress/encoded';
 import { qualities } from '../compress/qualities';
 import type { SizeLimit } from '../compress/window';
-import type { Encoded, Search } from './task';
+import type { Search } from './task';
 
 const steps = [85, 90, qualities.search.max, 97, 99, qualities.highest];
 

@@ -1,15 +1,20 @@
+import type { Encoded } from '../compress/encoded';
+import { framingOf } from '../compress/framingOf';
 import type { SizeLimit } from '../compress/window';
+import { wholePicture } from '../crop/rects';
 import { carriedMetadata, padTo, withDensity, withExif } from '../metadata';
-import type { CarriedKind } from '../model/privacy';
-import { orientSize } from '../picture';
+import type { OutputFile } from '../model/outputFile';
+import { orientSize, sameSize } from '../picture';
 import type { Device } from '../ports';
-import { choosePixels } from './choosePixels';
-import type { Encoded, RenderTask } from './task';
+import type { Recipe } from '../recipe/recipe';
+import { encodeAgain } from './encodeAgain';
+import { keptOriginal } from './keptOriginal';
+import type { RenderHooks } from './task';
 
-export interface RenderedImage extends Encoded {
+export interface RenderedImage
+  extends Encoded, Pick<OutputFile, 'carried' | 'region'> {
   /** Its coded pixels are the source's. */
   original: boolean;
-  carried: CarriedKind[];
 }
 
 // The most that a container spends on wrapping an Exif block, and on a density.
@@ -35,34 +40,49 @@ const lessExtras = (
 /** The finished bytes of one picture: pixels, then density, Exif and padding. */
 export const renderImage = async (
   device: Device,
-  task: RenderTask,
+  recipe: Recipe,
+  hooks: RenderHooks,
 ): Promise<RenderedImage> => {
-  const { item, plan, limit } = task;
-  const { privacy, dpi } = plan;
+  const { picture, limit, privacy, dpi } = recipe;
   const metadata =
     privacy === 'full'
       ? null
-      : await carriedMetadata(await device.files.read(item.uri), privacy);
+      : await carriedMetadata(await device.files.read(picture.uri), privacy);
   const wrapping = (metadata ? exifWrapping : 0) + (dpi ? densityBytes : 0);
-  const image = await choosePixels(device, {
-    ...task,
-    limit: limit && lessExtras(limit, metadata?.exif.length ?? 0, wrapping),
-  });
+  const room = limit && lessExtras(limit, metadata?.exif.length ?? 0, wrapping);
+  const framing = await framingOf(device, picture, recipe.frame);
+
+  const originalUnder = keptOriginal(device, recipe, hooks);
+  const fitting = recipe.original === 'ifFits' ? (room?.max ?? 0) : 0;
+  let kept = await originalUnder(
+    recipe.original === 'always' ? Infinity : fitting,
+  );
+  const tried =
+    kept ??
+    (await encodeAgain(device, { ...recipe, limit: room }, framing, hooks));
+  kept ??= await originalUnder(tried.bytes.length);
+  const image = kept ?? tried;
 
   let { bytes, notes } = image;
   if (dpi) bytes = withDensity(bytes, dpi);
   if (metadata) {
-    const orientation = image.original ? item.facts.orientation : 1;
+    const orientation = kept ? picture.facts.orientation : 1;
     bytes = withExif(bytes, metadata.exif, {
       ...orientSize(image.size, orientation),
       orientation,
       ...(dpi && { dpi }),
     });
   }
-  // A PDF is padded as a whole.
-  if (limit && bytes.length < limit.atLeast && !plan.forPdf) {
+  if (limit && bytes.length < limit.atLeast && !recipe.paged) {
     bytes = padTo(bytes, limit.atLeast);
     notes = [...notes, 'padded'];
   }
-  return { ...image, bytes, notes, carried: metadata?.kinds ?? [] };
+  return {
+    ...image,
+    bytes,
+    notes,
+    original: kept !== null,
+    carried: metadata?.kinds ?? [],
+    region: sameSize(framing.region, wholePicture) ? null : framing.region,
+  };
 };

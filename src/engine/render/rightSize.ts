@@ -1,28 +1,24 @@
-import type { CompressRequest } from '../compress/plan';
+import type { Encoded } from '../compress/encoded';
 import { qualities } from '../compress/qualities';
 import { windowUnder } from '../compress/window';
 import type { SizeLimit } from '../compress/window';
-import { pixelCount, sameSize } from '../picture';
+import { sameSize } from '../picture';
+import type { Size } from '../picture';
+import type { Recipe } from '../recipe/recipe';
 import { raiseToMinimum } from './raiseToMinimum';
-import type { Encoded, Search } from './task';
+import type { Search } from './task';
 
 const underSource = (search: Search, bytes: number): Promise<Encoded> =>
   search({ window: windowUnder(bytes), sizing: 'fixed' });
 
-/** Where neither its format nor its size asks for it, a file does not outgrow its source. */
 const withoutGrowth = async (
   search: Search,
-  { item, plan }: CompressRequest,
+  { picture, staysUnderSource }: Recipe,
   first: Encoded,
 ): Promise<Encoded> => {
-  const grewUnasked =
-    first.bytes.length > item.pictureBytes &&
-    plan.original === 'never' &&
-    !plan.cleaning &&
-    plan.format === item.facts.format &&
-    pixelCount(plan.size) <= pixelCount(item);
-  if (!grewUnasked) return first;
-  const lighter = await underSource(search, item.pictureBytes);
+  const grew = first.bytes.length > picture.pictureBytes;
+  if (!grew || !staysUnderSource) return first;
+  const lighter = await underSource(search, picture.pictureBytes);
   const looksRight = (lighter.quality ?? Infinity) >= qualities.auto;
   return looksRight && lighter.bytes.length < first.bytes.length
     ? lighter
@@ -32,36 +28,36 @@ const withoutGrowth = async (
 /** A target is a limit: bytes beyond the source's own add nothing. */
 const withinLimit = async (
   search: Search,
-  request: CompressRequest,
+  recipe: Recipe,
   limit: SizeLimit,
 ): Promise<Encoded> => {
-  const { item, plan } = request;
-  if (item.pictureBytes < limit.min && item.pictureBytes >= limit.atLeast) {
+  const { picture, sizing } = recipe;
+  if (
+    picture.pictureBytes < limit.min &&
+    picture.pictureBytes >= limit.atLeast
+  ) {
     const modest = await search({ quality: qualities.modest });
     const { length } = modest.bytes;
-    if (length < item.pictureBytes)
-      return underSource(search, item.pictureBytes);
-    if (length <= limit.max) return withoutGrowth(search, request, modest);
+    if (length < picture.pictureBytes)
+      return underSource(search, picture.pictureBytes);
+    if (length <= limit.max) return withoutGrowth(search, recipe, modest);
   }
-  return search({ window: limit, sizing: plan.sizing });
+  return search({ window: limit, sizing });
 };
 
-/** The best file that the request allows, and no heavier than it has to be. */
+/** The best file that the recipe allows, and no heavier than it has to be. */
 export const rightSize = async (
   search: Search,
-  request: CompressRequest,
+  recipe: Recipe,
+  asked: Size,
 ): Promise<Encoded> => {
-  const { plan, limit } = request;
+  const { quality, limit } = recipe;
   if (!limit) {
-    return withoutGrowth(
-      search,
-      request,
-      await search({ quality: plan.quality }),
-    );
+    return withoutGrowth(search, recipe, await search({ quality }));
   }
-  const found = await withinLimit(search, request, limit);
+  const found = await withinLimit(search, recipe, limit);
   // One that had to shrink is already as heavy as the limit lets it be.
-  return sameSize(found.size, plan.size)
+  return sameSize(found.size, asked)
     ? raiseToMinimum(search, limit, found)
     : found;
 };

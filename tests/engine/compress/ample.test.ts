@@ -22,7 +22,7 @@ test('lands in the window at quality 50 or more, though the thumbnail misleads',
       double({ min: 2800, max: 5000, noNaN: true }),
       double({ min: 0.6, max: 1.25, noNaN: true }),
       async (affordable, error) => {
-        const window = limitOf({ targetKB: 500 });
+        const window = limitOf({ mode: 'target', targetKB: 500 });
         const encode = async (size, quality) => {
           const share =
             (size.width / affordable) ** 1.7 * (50 / (100 - quality)) ** 0.65;
@@ -48,7 +48,9 @@ test('a smooth photo fills an ample target from one decode, at one size', async 
     quality: 98,
   });
   const { device, output, image } = await runOne(photo, { targetKB: 300 });
-  expect(isWithin(output.length, limitOf({ targetKB: 300 }))).toBe(true);
+  expect(
+    isWithin(output.length, limitOf({ mode: 'target', targetKB: 300 })),
+  ).toBe(true);
   expect(image.width).toBeGreaterThan(1700);
   expect(device.calls.decode).toHaveLength(1);
   expect(new Set(device.calls.encode.map(({ width }) => width)).size).toBe(1);

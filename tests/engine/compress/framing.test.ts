@@ -1,7 +1,7 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { frameFor, shownSize } from '@/engine/compress/frame';
+import { frameFor, frameOf, shownSize } from '@/engine/compress/frame';
 import { runOn, runOne } from '../../support/jobs';
 import { colourAt, lookDifference, photoJpeg } from '../../support/photos';
 import { withTags } from '../../support/taggedImages';
@@ -36,11 +36,14 @@ test('any frame has the exact size, and shows only what the picture has', () => 
       constantFrom('crop', 'pad', 'stretch'),
       constantFrom('any', 'portrait'),
       (picture, box, fit, subject) => {
-        const framing = frameFor(picture, {
-          ...exact(box.width, box.height),
-          fit,
-          subject,
-        });
+        const framing = frameFor(
+          picture,
+          frameOf({
+            ...exact(box.width, box.height),
+            fit,
+            subject,
+          }),
+        );
         const { x, y, width, height } = framing.shown;
         const inner = shownSize(framing, box);
         expect(framing.size).toEqual(box);

@@ -37,7 +37,7 @@ const anyCurve = constantFrom(...Object.values(curves));
 const between = (min, max) => double({ min, max, noNaN: true });
 
 test('the window passes however a portal counts a KB', () => {
-  expect(limitOf({ targetKB: 100, minKB: 20 })).toEqual({
+  expect(limitOf({ mode: 'target', targetKB: 100, minKB: 20 })).toEqual({
     atLeast: 20_480,
     min: 92_160,
     max: 100_000,
@@ -53,7 +53,7 @@ test('at one size, lands in the window within 8 passes whenever a quality does',
       async (curve, weight, targetKB) => {
         const target = {
           ...encoder(curve, weight),
-          window: limitOf({ targetKB }),
+          window: limitOf({ mode: 'target', targetKB }),
         };
         const { bytes } = await fitBySteps(target, picture, 0);
         const sizes = Array.from({ length: 86 }, (_, step) =>
@@ -80,7 +80,7 @@ test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth,
       integer({ min: 10, max: 2000 }),
       integer({ min: 50, max: 5000 }),
       async (curve, weight, power, targetKB, affordable) => {
-        const window = limitOf({ targetKB });
+        const window = limitOf({ mode: 'target', targetKB });
         const target = { ...encoder(curve, weight, power), window };
         const steps = [0, 1, 2, 3, 4, 5].map((step) =>
           scaleSize(picture, 0.85 ** step),
@@ -97,7 +97,7 @@ test('stops at the first step of 0.85 where quality 10 fits, or keeps the fifth,
   ));
 
 test('a limit far below the picture is met without a pass at full size', async () => {
-  const window = limitOf({ targetKB: 150 });
+  const window = limitOf({ mode: 'target', targetKB: 150 });
   const target = { ...encoder(curves.libjpeg, 1), window };
   const { size } = await fitBySteps(target, picture, 5, 1200);
   expect(size).toEqual(scaleSize(picture, 0.85 ** 4));
@@ -113,7 +113,7 @@ test('Auto lands in the window at quality 50 or more, from any first guess', () 
       integer({ min: 10, max: 200 }),
       integer({ min: 100, max: 4000 }),
       async (curve, weight, power, targetKB, guessed) => {
-        const window = limitOf({ targetKB });
+        const window = limitOf({ mode: 'target', targetKB });
         const target = { ...encoder(curve, weight, power), window };
         const guess = boundSize(picture, guessed);
         const best = await fitByAuto(target, {
@@ -138,7 +138,10 @@ test('Auto finishes with the dimensions where a step of quality jumps over the w
         const curve = (quality) => (quality < jumpAt ? 1 : 1.8) + quality / 1e4;
         const target = encoder(curve, 1);
         const below = target.bytesAt(picture, jumpAt - 1);
-        const window = limitOf({ targetKB: below / fullness / 1000 });
+        const window = limitOf({
+          mode: 'target',
+          targetKB: below / fullness / 1000,
+        });
         const best = await fitByAuto(
           { ...target, window },
           { guess: picture, largest: picture, picture },

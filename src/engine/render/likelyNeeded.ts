@@ -1,8 +1,8 @@
+import { affordableSide } from '../compress/autoSize';
+import { ampleSide, ampleSideToDecode } from '../compress/fitAmple';
 import { boundSize } from '../picture';
 import type { Size } from '../picture';
-import { affordableSide } from './autoSize';
-import { ampleSide, ampleSideToDecode } from './fitAmple';
-import type { CompressRequest } from './plan';
+import type { Recipe } from '../recipe/recipe';
 
 // A small result is seen enlarged, so it is filtered down from more pixels than it
 // needs. For a larger one, a decoder's own reduction is as sharp and spares a resize.
@@ -11,18 +11,17 @@ const headroom = { small: 1.1, large: 0.9 };
 
 /** Auto seldom needs all of a photo's pixels, and fewer decode faster. */
 export const likelyNeeded = (
-  { item, plan, limit }: CompressRequest,
+  { picture, kind, format, sizing, limit }: Recipe,
   size: Size,
 ): Size => {
   const guessable =
     limit &&
-    plan.sizing === 'auto' &&
-    plan.format !== 'png' &&
-    plan.kind !== 'graphic' &&
-    item.pictureBytes >= limit.min;
+    sizing === 'auto' &&
+    kind.coder === 'codec' &&
+    picture.pictureBytes >= limit.min;
   if (!guessable) return size;
-  const affordable = affordableSide(item.probe, plan.format, limit);
-  const ample = plan.kind === 'photo' && ampleSide(size, affordable);
+  const affordable = affordableSide(picture.probe, format, limit);
+  const ample = kind.splitsAmple && ampleSide(size, affordable);
   return boundSize(
     size,
     ample
