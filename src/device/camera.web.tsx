@@ -7,7 +7,7 @@ import type {
   ViewfinderProps,
 } from '@/engine/scan/camera';
 import { detectionSide } from '@/engine/vision';
-import { penFor } from './web/drawing';
+import { penFor } from './web/canvas';
 import { pickedBlob } from './web/pickedBlob';
 import { rasterFromPixels } from './web/rasters';
 

@@ -1,5 +1,11 @@
+import { limits } from '@/engine/limits';
 import type { Codec } from '@/engine/ports';
+import { phonePixels, pixelBudget } from './pixelBudget';
+import { decodedSize, hasImageFrames } from './web/decodedSize';
 import { homeOf, laneCount, makeRaster } from './web/rasters';
+
+// A browser without image frames is most likely an iPhone's.
+const inBudget = pixelBudget(hasImageFrames ? limits.hugePixels : phonePixels);
 
 export const codec: Codec = {
   lanes: laneCount,
@@ -13,7 +19,9 @@ export const codec: Codec = {
     .startsWith('data:image/webp'),
 
   decode: (path, request) =>
-    makeRaster((worker) => worker.decode(path, request)),
+    inBudget(decodedSize(request), () =>
+      makeRaster((worker) => worker.decode(path, request)),
+    ),
 
   async orient(raster, orientation) {
     const { lane, id } = homeOf(raster);

@@ -70,7 +70,9 @@ export const files: Files = {
   list: (path) => inFolder(path, false, namesIn).catch(whenMissing([])),
 
   async freeBytes() {
-    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    // iOS 16 gives no estimate. A write that does not fit still fails as it should.
+    const storage: Partial<StorageManager> = navigator.storage;
+    const { quota = Infinity, usage = 0 } = (await storage.estimate?.()) ?? {};
     return quota - usage;
   },
 

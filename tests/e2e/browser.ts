@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { serve } from '../../scripts/staticServer.mjs';
 import { scratchFolder } from '../support/diskFiles';
+import { likeSafari } from './likeSafari';
 import { App } from './pages/app';
 
 export const launchOptions = {
@@ -33,7 +34,11 @@ export const fakeCameraArgs = (jpeg: Uint8Array) => {
 };
 
 /** The app in a new browser profile on disk, as on a first visit. */
-export const openApp = async ({ camera = undefined, ...options } = {}) => {
+export const openApp = async ({
+  camera = undefined,
+  lacking = undefined,
+  ...options
+} = {}) => {
   const server = await serve();
   const context = await chromium.launchPersistentContext(scratchFolder(), {
     ...launchOptions,
@@ -44,6 +49,7 @@ export const openApp = async ({ camera = undefined, ...options } = {}) => {
     ...options,
   });
   context.setDefaultTimeout(120_000);
+  if (lacking) await likeSafari(context, lacking);
   const app = new App(context.pages()[0]);
   await app.open();
   const close = () => context.close().finally(server.close);

@@ -1,16 +1,10 @@
 import { expose, transfer } from 'comlink';
 import { Failure, isFailure, outOfMemory, undecodable } from '@/engine/failure';
-import type {
-  ImageFacts,
-  ImageFormat,
-  Orientation,
-  Rect,
-  Size,
-} from '@/engine/picture';
+import type { ImageFormat, Orientation, Rect, Size } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { sharpenOpaque } from '@/engine/vision/sharpen';
 import { covered } from './covered';
-import { decodeBitmap } from './decode';
+import { decodeBitmap, settled } from './decode';
 import {
   discard,
   encoded,
@@ -46,16 +40,6 @@ const held = (id: number): Surface => {
   return surface;
 };
 
-const settled = (decoded: Surface, facts: ImageFacts): Surface => {
-  const isJpeg = facts.format === 'jpeg';
-  if (isJpeg && facts.orientation === 1) return decoded;
-  // A bitmap holds its orientation as a flag, which only drawing honours.
-  // Reading the pixels also applies a PNG's gamma, and tells if its alpha is used.
-  const drawn = isJpeg ? oriented(decoded, 1) : surfaceOf(pixelsIn(decoded));
-  discard(decoded);
-  return drawn;
-};
-
 const api = {
   async decode(path: string, request: DecodeRequest): Promise<SurfaceHandle> {
     const image = await fileAt(path)
@@ -64,12 +48,7 @@ const api = {
         if (isFailure(error, 'missing')) throw error;
         throw error instanceof RangeError ? outOfMemory() : undecodable();
       });
-    const surface: Surface = {
-      image,
-      colorSpace: request.wideGamut ? 'display-p3' : 'srgb',
-      alpha: request.facts.hasAlpha,
-    };
-    return hold(settled(surface, request.facts));
+    return hold(await settled(image, request));
   },
 
   orient: (id: number, orientation: Orientation): SurfaceHandle =>

@@ -1,5 +1,6 @@
 import type { Rect } from '@/engine/picture';
-import { discard, penFor, pixelsIn, surfaceOf } from './drawing';
+import { penFor } from './canvas';
+import { discard, pixelsIn, surfaceOf } from './drawing';
 import type { Surface } from './drawing';
 
 /** A copy with these boxes of whole pixels painted opaque black. */

@@ -1,20 +1,31 @@
-import { orientSize } from '@/engine/picture';
+import { orientSize, pixelCount, sameSize } from '@/engine/picture';
+import type { ImageFacts, Size } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
+import { colorSpaceFor } from './canvas';
+import { keptSize, shareDecoded, shareOf } from './decodedSize';
+import { pixelsIn, redrawn, replaced, surfaceOf } from './drawing';
+import type { Surface } from './drawing';
+import { halfwayTo, resized } from './resize';
 
-/** libjpeg can decode at n/8 of the size, which skips most of the work. */
-const decodeEighths = async (
+// Up to a screenshot's size, a second resampling costs more than the memory.
+const fewPixels = 4_000_000;
+
+const decodeShare = async (
   file: File,
-  { facts }: DecodeRequest,
-  eighths: number,
+  facts: ImageFacts,
+  share: number,
 ): Promise<ImageBitmap> => {
-  const stored = orientSize(facts, facts.orientation);
+  const { width, height } = shareOf(
+    orientSize(facts, facts.orientation),
+    share,
+  );
   const data = await file.arrayBuffer();
   const decoder = new ImageDecoder({
     data,
     transfer: [data],
     type: 'image/jpeg',
-    desiredWidth: Math.ceil((stored.width * eighths) / 8),
-    desiredHeight: Math.ceil((stored.height * eighths) / 8),
+    desiredWidth: width,
+    desiredHeight: height,
   });
   try {
     const { image } = await decoder.decode();
@@ -24,24 +35,48 @@ const decodeEighths = async (
   }
 };
 
-// Older frames lack a JPEG's orientation, and cannot be copied out as RGBA.
-export const hasImageFrames =
-  typeof ImageDecoder !== 'undefined' && 'rotation' in VideoFrame.prototype;
-
 export const decodeBitmap = async (
   file: File,
   request: DecodeRequest,
 ): Promise<ImageBitmap> => {
   const { facts, atLeast } = request;
-  const eighths = Math.ceil(
-    8 * Math.max(atLeast.width / facts.width, atLeast.height / facts.height),
-  );
-  if (hasImageFrames && facts.format === 'jpeg' && eighths < 8) {
-    const bitmap = await decodeEighths(file, request, eighths);
+  const share = shareDecoded(request);
+  if (share < 1) {
+    const bitmap = await decodeShare(file, facts, share);
     if (bitmap.width >= atLeast.width && bitmap.height >= atLeast.height) {
       return bitmap;
     }
     bitmap.close();
   }
   return createImageBitmap(file);
+};
+
+/** A decoded bitmap upright, and no larger than its caller counts on. */
+export const settled = async (
+  image: ImageBitmap,
+  request: DecodeRequest,
+): Promise<Surface> => {
+  const { facts, wideGamut } = request;
+  const { width, height } = image;
+  const isLargeWhole = sameSize(image, facts) && pixelCount(image) > fewPixels;
+  const size: Size = isLargeWhole ? keptSize(request) : { width, height };
+
+  let surface: Surface = {
+    image,
+    colorSpace: colorSpaceFor(wideGamut),
+    alpha: facts.hasAlpha,
+  };
+  // A bitmap holds its orientation as a flag, which only drawing honours.
+  if (facts.orientation !== 1) {
+    surface = await replaced(surface, (flagged) =>
+      redrawn(flagged, halfwayTo(image, size)),
+    );
+  }
+  if (!sameSize(surface.image, size)) {
+    surface = await replaced(surface, (whole) => resized(whole, size));
+  }
+  // Reading the pixels applies a PNG's gamma, and tells if its alpha is used.
+  return facts.format === 'jpeg'
+    ? surface
+    : replaced(surface, (unread) => surfaceOf(pixelsIn(unread)));
 };

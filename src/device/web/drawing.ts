@@ -1,6 +1,7 @@
 import { outOfMemory } from '@/engine/failure';
 import { orientSize } from '@/engine/picture';
 import type { Orientation, Size } from '@/engine/picture';
+import { penFor } from './canvas';
 
 export interface Surface {
   image: ImageBitmap | OffscreenCanvas;
@@ -8,25 +9,27 @@ export interface Surface {
   alpha: boolean;
 }
 
-type Pen = OffscreenCanvasRenderingContext2D;
-
-export const penFor = (
-  { width, height }: Size,
-  { colorSpace, alpha }: Omit<Surface, 'image'>,
-): Pen => {
-  // Pixels go straight to an encoder, so a trip through the GPU only costs.
-  const pen = new OffscreenCanvas(width, height).getContext('2d', {
-    colorSpace,
-    alpha,
-    willReadFrequently: true,
-  });
-  if (!pen) throw outOfMemory();
-  return pen;
-};
-
 export const discard = ({ image }: Surface): void => {
   if (image instanceof ImageBitmap) image.close();
   else image.width = 0;
+};
+
+/** Runs one step on a surface and discards it, whatever happens. */
+export const replaced = async (
+  surface: Surface,
+  step: (surface: Surface) => Surface | Promise<Surface>,
+): Promise<Surface> => {
+  try {
+    return await step(surface);
+  } finally {
+    discard(surface);
+  }
+};
+
+export const redrawn = (surface: Surface, size: Size): Surface => {
+  const pen = penFor(size, surface);
+  pen.drawImage(surface.image, 0, 0, size.width, size.height);
+  return { ...surface, image: pen.canvas };
 };
 
 let presenter: ImageBitmapRenderingContext | null = null;

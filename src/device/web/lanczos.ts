@@ -1,8 +1,8 @@
 import pica from 'pica/pica_main';
 import { pixelCount } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
-import { hasImageFrames } from './decode';
-import { penFor } from './drawing';
+import { penFor } from './canvas';
+import { hasImageFrames } from './decodedSize';
 import type { Surface } from './drawing';
 
 // A small result is seen enlarged, where the browser's bilinear filter shows.

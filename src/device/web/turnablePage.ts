@@ -1,6 +1,6 @@
 import { boundSize } from '@/engine/picture';
 import { tiltSide } from '@/engine/scan/textTurns';
-import { penFor } from './drawing';
+import { penFor } from './canvas';
 import type { TurnablePage } from './textRecognition';
 
 const opaque = { colorSpace: 'srgb', alpha: false } as const;
