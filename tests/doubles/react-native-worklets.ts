@@ -1,7 +1,15 @@
 import { runInNewContext } from 'node:vm';
+import { scheduleOnUI as onNextFrame } from 'react-native-worklets/lib/module';
+import { queueOnUiThread } from '../phone/uiThread';
 import { workletSource } from '../support/workletSource';
 
 export * from 'react-native-worklets/lib/module';
+
+/** The app's worklets keep their order with its queued writes. */
+export const scheduleOnUI = (worklet, ...args) =>
+  worklet.__initData?.location?.includes('node_modules') === false
+    ? queueOnUiThread(() => worklet(...args))
+    : onNextFrame(worklet, ...args);
 
 export const createWorkletRuntime = ({ name }) => ({ name });
 

@@ -5,12 +5,21 @@ import { Buffer } from 'buffer/';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { stopTimers, watchTimers } from './clock';
 import { isAndroid, phone, resetPhone, wipePhone } from './phone';
+import { watchGestures } from './uiThread';
 import { strayWorkletCalls, watchWorklets } from './worklets';
 
 // The router's testing library would swap in a mock that is too thin for the grid.
 jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual('react-native-reanimated'),
 );
+jest.mock('react-native-reanimated/src/mutables', () => {
+  const actual = jest.requireActual('react-native-reanimated/src/mutables');
+  const { withQueuedWrites } = jest.requireActual('./uiThread');
+  return {
+    ...actual,
+    makeMutable: (value) => withQueuedWrites(actual.makeMutable(value)),
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -45,6 +54,7 @@ Buffer.prototype.subarray = function (start, end) {
 
 watchTimers();
 watchWorklets();
+watchGestures();
 resetPhone();
 beforeEach(() => {
   resetPhone();

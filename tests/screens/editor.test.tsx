@@ -140,7 +140,7 @@ test('an edit reopens as it was left, and Reset takes it off', async () => {
   await press('Reset');
   await sees('600 × 400 px');
   await done();
-  expect(items()[0]).toMatchObject({ ...noEdit, width: 600, height: 400 });
+  expect(items()[0]).toMatchObject({ edit: noEdit, width: 600, height: 400 });
 });
 
 test('a page in a gallery photo is straightened by its detected corners', async () => {

@@ -14,6 +14,12 @@ const stored = {
   8: [90, false],
 };
 
+/** An upright picture as a file with this orientation holds it. */
+export const asStoredIn = (upright, orientation: number) => {
+  const [degrees, mirrored] = stored[orientation];
+  return upright.flop(mirrored).rotate(degrees).withMetadata({ orientation });
+};
+
 /**
  * A picture whose red rises across it and whose green rises down it once it is
  * upright, so that any pixel of a result tells where it came from.
@@ -27,11 +33,10 @@ export const rulerPicture = async (format = 'jpeg', orientation = 1) => {
       (255 * (Math.floor(at / width) + 0.5)) / height,
     );
   }
-  const [degrees, mirrored] = stored[orientation];
-  return sharp(pixels, { raw: { ...size, channels: 3 } })
-    .flop(mirrored)
-    .rotate(degrees)
-    .withMetadata({ orientation })
+  return asStoredIn(
+    sharp(pixels, { raw: { ...size, channels: 3 } }),
+    orientation,
+  )
     .toFormat(format, format === 'png' ? {} : { quality: 98 })
     .toBuffer();
 };

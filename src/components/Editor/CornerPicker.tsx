@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { withCorners } from '@/engine/crop/editRules';
+import type { PictureEdit } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import type { Corners, Rotation } from '@/engine/picture';
 import { frameCorners } from '@/engine/scan';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { ConfirmSheet } from '../ConfirmSheet';
 import { Row } from '../Row';
 import { CornerEditor } from '../Scanner/CornerEditor';
 import { useCornerEdit } from '../Scanner/useCornerEdit';
@@ -14,7 +17,7 @@ interface Props {
   item: SourceImage;
   uri: string;
   detected: Corners | null;
-  onApply(corners: Corners, rotation: Rotation): void;
+  onApply(straightened: PictureEdit, rotation: Rotation): void;
   onClose(): void;
 }
 
@@ -27,8 +30,11 @@ export const CornerPicker = ({
 }: Props): ReactNode => {
   const start = item.edit.corners ?? detected;
   const edit = useCornerEdit(start ?? frameCorners, item.edit.rotation);
-  const apply = () => {
-    onApply(edit.read(), edit.rotation);
+  const [asking, setAsking] = useState(false);
+  const applyTo = (from: PictureEdit) => {
+    const straightened = withCorners(from, edit.read());
+    if (!straightened) return setAsking(true);
+    onApply(straightened, edit.rotation);
     onClose();
   };
 
@@ -55,7 +61,11 @@ export const CornerPicker = ({
       </Row>
       <ButtonRow>
         <Button label="Cancel" onPress={onClose} />
-        <Button kind="primary" label="Apply" onPress={apply} />
+        <Button
+          kind="primary"
+          label="Apply"
+          onPress={() => applyTo(item.edit)}
+        />
       </ButtonRow>
     </>
   );
@@ -67,6 +77,15 @@ export const CornerPicker = ({
         edit={edit}
         found={start !== null}
       />
+      {asking && (
+        <ConfirmSheet
+          title="Undo your crop?"
+          message="This page lies in the part that you cropped off. Straightening it brings that part back."
+          action="Undo the crop"
+          onConfirm={() => applyTo({ ...item.edit, crop: null })}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Screen>
   );
 };

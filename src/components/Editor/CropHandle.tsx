@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +9,6 @@ import { radius, touchTarget } from '@/constants';
 import { resizeCrop, type Grip } from '@/engine/crop/adjustCrop';
 import type { Rect } from '@/engine/picture';
 import { moveSteps, stepProps } from '../Scanner/steps';
-import { cropWords } from './cropWords';
 import type { CropFrame } from './useCropFrame';
 
 interface Props {
@@ -24,7 +23,7 @@ const stepLength = 0.02;
 export const CropHandle = ({
   name,
   grip,
-  frame: { crop, placement, hold, wake, settle },
+  frame: { crop, placement, hold, wake, settle, step },
 }: Props): ReactNode => {
   const grabbed = useSharedValue<{ crop: Rect; picture: Rect } | null>(null);
 
@@ -46,12 +45,12 @@ export const CropHandle = ({
     })
     .onEnd(settle);
 
-  const steps = moveSteps(stepLength, (by) => {
-    const next = resizeCrop(crop.get(), grip, by);
-    crop.set(next);
-    settle();
-    AccessibilityInfo.announceForAccessibility(cropWords(next));
-  });
+  const steps = moveSteps(stepLength, (by) =>
+    step((now) => {
+      'worklet';
+      return resizeCrop(now, grip, by);
+    }),
+  );
 
   const place = useAnimatedStyle(() => {
     const on = placement.get().crop;

@@ -1,20 +1,23 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '@/constants';
+import { StyleSheet, View } from 'react-native';
+import { smallestSide } from '@/engine/crop/adjustCrop';
 import {
   cropRulesOf,
   startingCrop,
   uncroppedSize,
 } from '@/engine/crop/editRules';
-import type { Rect, Size } from '@/engine/picture';
+import type { Rect } from '@/engine/picture';
 import { usePalette } from '@/hooks/usePalette';
 import { TransparencyBacking } from '../TransparencyBacking';
 import { CropHandles } from './CropHandles';
+import { captionOf } from './cropWords';
 import { FrameOverlay } from './FrameOverlay';
 import { HeadGuide } from './HeadGuide';
 import { MovablePicture } from './MovablePicture';
+import { StageArea } from './StageArea';
 import { useCropFrame } from './useCropFrame';
 import type { Framed } from './useFraming';
+import { useStageSize } from './useStageSize';
 import { useSteps } from './useSteps';
 import { ZoomBar } from './ZoomBar';
 
@@ -24,20 +27,9 @@ interface Props {
   onCrop(turned: Rect): void;
 }
 
-const margin = space.lg;
-
-const boxIn = ({ width, height }: Size): Rect => ({
-  x: margin,
-  y: margin,
-  width: Math.max(1, width - 2 * margin),
-  height: Math.max(1, height - 2 * margin),
-});
-
 export const CropStage = ({ uri, framed, onCrop }: Props): ReactNode => {
   const palette = usePalette();
-  const window = useWindowDimensions();
-  const [measured, setMeasured] = useState<Size | null>(null);
-  const area = measured ?? window;
+  const stage = useStageSize();
   const { item, settings } = framed;
   const rules = cropRulesOf(settings);
   const shape = rules.shape ?? rules.ground;
@@ -54,37 +46,35 @@ export const CropStage = ({ uri, framed, onCrop }: Props): ReactNode => {
     setMoved({ from: start, to });
     onCrop(to);
   };
-  const scene = { picture, ground: rules.ground, box: boxIn(area) };
+  const scene = { picture, ground: rules.ground, box: stage.box };
   const frame = useCropFrame(scene, start, report);
   const steps = useSteps(frame, rules.shape !== null);
+  const limiting = (rules.shape ? Math.max : Math.min)(crop.width, crop.height);
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.surface }]}>
-      <View
-        testID="crop-stage"
-        style={[
-          styles.area,
-          item.transparent && styles.white,
-          !measured && styles.unmeasured,
-        ]}
-        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}
-      >
+      <StageArea testID="crop-stage" stage={stage} white={item.transparent}>
         {item.transparent && !rules.ground && <TransparencyBacking />}
         <MovablePicture {...{ uri, item, frame, crop, steps }} />
-        <FrameOverlay frame={frame} area={area} resizable={!rules.shape} />
+        <FrameOverlay
+          frame={frame}
+          area={stage.area}
+          resizable={!rules.shape}
+        />
         {shape && rules.subject === 'portrait' && (
           <HeadGuide box={scene.box} shape={shape} />
         )}
         {!rules.shape && <CropHandles frame={frame} />}
-      </View>
-      <ZoomBar {...{ framed, picture, crop, steps }} />
+      </StageArea>
+      <ZoomBar
+        zoomIn={steps.zoomIn}
+        zoomOut={steps.zoomOut}
+        canZoomOut={limiting < 0.9999}
+        canZoomIn={limiting > smallestSide * 1.0001}
+        {...captionOf(picture, crop, settings)}
+      />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  area: { flex: 1, overflow: 'hidden' },
-  white: { backgroundColor: 'white' },
-  unmeasured: { opacity: 0 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,15 +1,14 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { ChosenSettings } from '@/engine/model/settings';
-import { isEdited } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { Row } from '../Row';
 import { Screen } from '../Screen';
-import { ToolButton } from '../ToolButton';
+import { CoverStep } from './Cover/CoverStep';
 import { CropStep } from './CropStep';
+import { CropTools } from './CropTools';
 import { StraightenStep } from './StraightenStep';
 import { UnsavedSheet } from './UnsavedSheet';
 import { useEdit } from './useEdit';
@@ -20,70 +19,68 @@ interface Props {
   settings: ChosenSettings;
 }
 
+const titles = { crop: 'Edit', straighten: 'Straighten', cover: 'Cover' };
+
 export const Editor = ({ item, settings }: Props): ReactNode => {
   const { edit, staged, ...change } = useEdit(item, settings);
   const { phase, unsaved, refusal, save, discard } = useLeaving(item, edit);
-  const [straightening, setStraightening] = useState(false);
+  const [step, setStep] = useState<keyof typeof titles>('crop');
   const [asking, setAsking] = useState(false);
   const busy = phase !== 'editing';
 
   useBackGuard(
-    phase !== 'leaving' && unsaved && !straightening,
+    phase !== 'leaving' && unsaved && step !== 'straighten',
     () => busy || setAsking(true),
   );
 
-  const header = (
-    <Stack.Screen
-      // The back swipe would take drags of the left handles.
-      options={{
-        title: straightening ? 'Straighten' : 'Edit',
-        gestureEnabled: false,
-      }}
-    />
-  );
-  if (straightening) {
-    return (
-      <>
-        {header}
-        <StraightenStep
-          item={staged}
-          onApply={change.straighten}
-          onClose={() => setStraightening(false)}
-        />
-      </>
-    );
-  }
-  const footer = (
+  const open = (next: typeof step) => () => {
+    change.restage();
+    setStep(next);
+  };
+  const ending = (
     <>
       {refusal && <Notice tone="danger" message={refusal} />}
-      <Row>
-        <ToolButton
-          repeatable
-          icon="refresh-outline"
-          label="Rotate 90°"
-          disabled={busy}
-          onPress={change.rotate}
-        />
-        <ToolButton
-          icon="scan-outline"
-          label="Straighten"
-          disabled={busy}
-          onPress={() => setStraightening(true)}
-        />
-        <ToolButton
-          icon="arrow-undo-outline"
-          label="Reset"
-          disabled={busy || !isEdited({ edit })}
-          onPress={change.reset}
-        />
-      </Row>
       <Button kind="primary" label="Done" disabled={busy} onPress={save} />
     </>
   );
+  const cropFooter = (
+    <>
+      <CropTools
+        busy={busy}
+        onRotate={change.rotate}
+        onStraighten={open('straighten')}
+        onCover={open('cover')}
+        onReset={change.reset}
+      />
+      {ending}
+    </>
+  );
   return (
-    <Screen footer={footer}>
-      {header}
-      <CropStep item={staged} settings={settings} onCrop={change.crop} />
+    <>
+      <Stack.Screen
+        // The back swipe would take drags of the left handles.
+        options={{ title: titles[step], gestureEnabled: false }}
+      />
+      {step === 'crop' && (
+        <Screen footer={cropFooter}>
+          <CropStep item={staged} settings={settings} onCrop={change.crop} />
+        </Screen>
+      )}
+      {step === 'straighten' && (
+        <StraightenStep
+          item={staged}
+          onApply={change.straighten}
+          onClose={() => setStep('crop')}
+        />
+      )}
+      {step === 'cover' && (
+        <CoverStep
+          item={staged}
+          {...{ busy, ending }}
+          onCover={change.cover}
+          onClose={open('crop')}
+        />
+      )}
       {asking && (
         <UnsavedSheet
           onKeep={save}
@@ -91,6 +88,6 @@ export const Editor = ({ item, settings }: Props): ReactNode => {
           onClose={() => setAsking(false)}
         />
       )}
-    </Screen>
+    </>
   );
 };

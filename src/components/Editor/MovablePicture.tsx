@@ -8,6 +8,7 @@ import { longestSide, type Rect } from '@/engine/picture';
 import { TurnedImage } from '../Preview/TurnedImage';
 import { stepProps } from '../Scanner/steps';
 import { cropWords } from './cropWords';
+import { layoutSizeOf, transformTo } from './pictureLayout';
 import type { CropFrame } from './useCropFrame';
 import { usePictureGesture } from './usePictureGesture';
 import type { FrameSteps } from './useSteps';
@@ -20,9 +21,6 @@ interface Props {
   crop: Rect;
   steps: FrameSteps;
 }
-
-/** The picture is laid out once at this size, and then only transformed. */
-const layoutSide = 1024;
 
 export const MovablePicture = ({
   uri,
@@ -38,19 +36,10 @@ export const MovablePicture = ({
     settle();
   });
 
-  const whole = uncroppedSize(item);
-  const width = (whole.width * layoutSide) / longestSide(whole);
-  const height = (whole.height * layoutSide) / longestSide(whole);
-  const place = useAnimatedStyle(() => {
-    const { picture } = placement.get();
-    return {
-      transform: [
-        { translateX: picture.x + (picture.width - width) / 2 },
-        { translateY: picture.y + (picture.height - height) / 2 },
-        { scale: picture.width / width },
-      ],
-    };
-  });
+  const size = layoutSizeOf(uncroppedSize(item));
+  const place = useAnimatedStyle(() =>
+    transformTo(size, placement.get().picture),
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -69,14 +58,14 @@ export const MovablePicture = ({
         <Animated.View
           aria-hidden
           testID="crop-picture"
-          style={[styles.picture, { width, height }, place]}
+          style={[styles.picture, size, place]}
         >
           <TurnedImage
             fullDetail
             uri={uri}
             label=""
             rotation={item.edit.rotation}
-            size={{ width, height }}
+            size={size}
           />
         </Animated.View>
       </View>

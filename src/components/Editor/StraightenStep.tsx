@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { device } from '@/device';
+import type { PictureEdit } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';
-import type { Corners, Rotation } from '@/engine/picture';
+import type { Rotation } from '@/engine/picture';
 import { findCorners } from '@/engine/previews/findCorners';
 import { useBackGuard } from '@/hooks/useBackGuard';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -11,7 +12,7 @@ import { useUncropped } from './useUncropped';
 
 interface Props {
   item: SourceImage;
-  onApply(corners: Corners, rotation: Rotation): void;
+  onApply(straightened: PictureEdit, rotation: Rotation): void;
   onClose(): void;
 }
 

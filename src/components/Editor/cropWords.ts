@@ -1,14 +1,17 @@
 import { cropRulesOf } from '@/engine/crop/editRules';
 import { exactSize, type ChosenSettings } from '@/engine/model/settings';
 import type { Rect, Size } from '@/engine/picture';
+import { clamp } from '@/engine/units';
 import { dimensionsOf } from '@/helpers/words';
 
-const span = (start: number, length: number): string =>
-  `${Math.round(start * 100)}% to ${Math.round((start + length) * 100)}%`;
+const percent = (share: number): string =>
+  `${Math.round(100 * clamp(share, 0, 1))}%`;
 
-/** Tells a screen reader which part of the picture is kept. */
-export const cropWords = ({ x, y, width, height }: Rect): string =>
-  `Keeps ${span(x, width)} across, ${span(y, height)} down`;
+/** Tells a screen reader of a part of the picture. */
+export const spanWords = ({ x, y, width, height }: Rect): string =>
+  `${percent(x)} to ${percent(x + width)} across, ${percent(y)} to ${percent(y + height)} down`;
+
+export const cropWords = (crop: Rect): string => `Keeps ${spanWords(crop)}`;
 
 /** Past this, an enlargement shows. */
 const mostEnlargement = 1.25;
@@ -27,7 +30,7 @@ export const captionOf = (
   picture: Size,
   crop: Rect,
   settings: ChosenSettings,
-): { size: string; hint: string; warns: boolean } => {
+): { title: string; hint: string; warns: boolean } => {
   const kept = {
     width: Math.max(1, Math.round(picture.width * crop.width)),
     height: Math.max(1, Math.round(picture.height * crop.height)),
@@ -37,7 +40,7 @@ export const captionOf = (
     Math.min(size.width / kept.width, size.height / kept.height) >
     mostEnlargement;
   return {
-    size: `${dimensionsOf(size)} px`,
+    title: `${dimensionsOf(size)} px`,
     hint: warns ? 'Too few pixels: it may look soft' : hintFor(settings),
     warns,
   };

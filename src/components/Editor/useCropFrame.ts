@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import {
   useDerivedValue,
   useSharedValue,
@@ -6,12 +7,13 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { placementOf, viewOf } from '@/engine/crop/viewport';
 import type { Placement, Scene } from '@/engine/crop/viewport';
 import type { Rect } from '@/engine/picture';
+import { cropWords } from './cropWords';
 
-/** Its functions are worklets. */
+/** Its functions are worklets, but for `step`. */
 export interface CropFrame {
   /** In fractions of the picture as it is turned on screen. */
   crop: SharedValue<Rect>;
@@ -23,9 +25,14 @@ export interface CropFrame {
   wake: () => void;
   /** Ends a change: the frame fills the stage again, and the crop is reported. */
   settle: () => void;
+  /** Makes, settles and announces a change, which must be a worklet. */
+  step: (change: (crop: Rect) => Rect) => void;
 }
 
 const timing = { duration: 240 };
+
+const announce = (crop: Rect) =>
+  AccessibilityInfo.announceForAccessibility(cropWords(crop));
 
 export const useCropFrame = (
   scene: Scene,
@@ -69,5 +76,13 @@ export const useCropFrame = (
     activity.set(withTiming(0, timing));
     scheduleOnRN(onCrop, crop.get());
   };
-  return { crop, placement, activity, hold, wake, settle };
+  // A write from JavaScript's thread is only queued, and could not be read back.
+  const step: CropFrame['step'] = (change) =>
+    scheduleOnUI(() => {
+      'worklet';
+      crop.set(change(crop.get()));
+      settle();
+      scheduleOnRN(announce, crop.get());
+    });
+  return { crop, placement, activity, hold, wake, settle, step };
 };

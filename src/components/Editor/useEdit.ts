@@ -2,24 +2,29 @@ import { useState } from 'react';
 import {
   cropRulesOf,
   nextRotation,
-  withCorners,
+  startingEdit,
+  withCovers,
   withCrop,
   withEdit,
   withRotation,
 } from '@/engine/crop/editRules';
 import type { ChosenSettings } from '@/engine/model/settings';
-import { noEdit, type PictureEdit } from '@/engine/model/edit';
+import { sameEdit, type PictureEdit } from '@/engine/model/edit';
 import type { SourceImage } from '@/engine/model/sourceItem';
-import type { Corners, Rect, Rotation } from '@/engine/picture';
+import type { Rect, Rotation } from '@/engine/picture';
 
 export interface EditState {
   edit: PictureEdit;
   /** The picture as of the last step that was not taken in the frame, which starts from it. */
   staged: SourceImage;
   crop(turned: Rect): void;
+  cover(turned: Rect[]): void;
   rotate(): void;
-  straighten(corners: Corners, rotation: Rotation): void;
-  reset(): void;
+  straighten(straightened: PictureEdit, rotation: Rotation): void;
+  /** Absent while the picture is as it started. */
+  reset?: () => void;
+  /** Brings `staged` up to date for another step. */
+  restage(): void;
 }
 
 export const useEdit = (
@@ -27,6 +32,7 @@ export const useEdit = (
   settings: ChosenSettings,
 ): EditState => {
   const rules = cropRulesOf(settings);
+  const start = startingEdit(item);
   const [edit, setEdit] = useState(item.edit);
   const [staged, setStaged] = useState(item);
 
@@ -47,9 +53,10 @@ export const useEdit = (
     edit,
     staged,
     crop: (turned) => setEdit((now) => withCrop(now, turned, rules)),
+    cover: (turned) => setEdit((now) => withCovers(now, turned)),
     rotate: () => turn(edit, nextRotation[edit.rotation]),
-    straighten: (corners, rotation) =>
-      turn(withCorners(edit, corners), rotation),
-    reset: () => stage(noEdit),
+    straighten: turn,
+    reset: sameEdit(edit, start) ? undefined : () => stage(start),
+    restage: () => stage(edit),
   };
 };

@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 import { device } from '@/device';
 import { reasonOf } from '@/engine/failure';
 import type { SourceImage } from '@/engine/model/sourceItem';
+import { longestSide } from '@/engine/picture';
 import {
   makePreview,
   type PreviewRequest,
 } from '@/engine/previews/makePreview';
+import { showsAsStored } from '@/engine/previews/showsAsStored';
 
 /** Neither is set while it loads. */
 export interface Preview {
@@ -14,8 +16,18 @@ export interface Preview {
 }
 
 const open = async (request: PreviewRequest) => {
-  const path = await makePreview(device, request);
-  return { path, link: await device.files.link(path) };
+  const { uri, facts, maxSide, paper } = request;
+  const asStored =
+    showsAsStored(request) &&
+    longestSide(facts) <= maxSide &&
+    paper === 'original';
+  const path = asStored ? uri : await makePreview(device, request);
+  const link = await device.files.link(path);
+  const close = async () => {
+    link.release();
+    if (!asStored) await device.files.remove(path);
+  };
+  return { uri: link.uri, close };
 };
 
 /** A picture as edited, in a file that lasts for as long as it is shown. */
@@ -39,17 +51,14 @@ export const usePreview = (
     let current = true;
     const opening = open(JSON.parse(request) as PreviewRequest);
     opening.then(
-      ({ link }) => current && setPreview({ uri: link.uri }),
+      (opened) => current && setPreview({ uri: opened.uri }),
       (error: unknown) => current && setPreview({ error: reasonOf(error) }),
     );
     return () => {
       current = false;
       setPreview({});
       opening
-        .then(({ path, link }) => {
-          link.release();
-          return device.files.remove(path);
-        })
+        .then(({ close }) => close())
         // What stays behind is swept at the next launch.
         .catch(() => null);
     };

@@ -6,9 +6,10 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { palettes, radius, touchTarget } from '@/constants';
 import type { Corners, Point, Size } from '@/engine/picture';
-import { moveCorner } from '@/engine/scan';
+import { intoFrame, moveCorner } from '@/engine/scan/corners';
 import { announcePlace, moveSteps, stepProps } from './steps';
 
 interface Props {
@@ -25,12 +26,16 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
   const { width, height } = size;
   const grabbedAt = useSharedValue<Point | null>(null);
 
+  // A page that runs out of the picture has corners beyond it.
+  const spot = () => {
+    'worklet';
+    return intoFrame(corners.get()[index]);
+  };
   const move = (from: Point, x: number, y: number) => {
     'worklet';
     const target = { x: from.x + x, y: from.y + y };
     const moved = moveCorner(corners.get(), index, target);
     corners.set(moved);
-    return moved;
   };
 
   const drag = Gesture.Pan()
@@ -38,7 +43,7 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
     .minDistance(0)
     .onBegin(() => {
       'worklet';
-      grabbedAt.set(corners.get()[index]);
+      grabbedAt.set(spot());
     })
     .onUpdate(({ translationX, translationY }) => {
       'worklet';
@@ -50,14 +55,19 @@ export const CornerHandle = ({ corners, index, size }: Props): ReactNode => {
       grabbedAt.set(null);
     });
 
-  const steps = moveSteps(stepLength, ({ x, y }) => {
-    announcePlace(move(corners.get()[index], x, y)[index]);
-  });
+  // A write from JavaScript's thread is only queued, so a quick second step would undo the first.
+  const steps = moveSteps(stepLength, ({ x, y }) =>
+    scheduleOnUI(() => {
+      'worklet';
+      move(spot(), x, y);
+      scheduleOnRN(announcePlace, spot());
+    }),
+  );
 
   const place = useAnimatedStyle(() => ({
     transform: [
-      { translateX: corners.get()[index].x * width },
-      { translateY: corners.get()[index].y * height },
+      { translateX: intoFrame(corners.get()[index]).x * width },
+      { translateY: intoFrame(corners.get()[index]).y * height },
       { scale: grabbedAt.get() ? 1.5 : 1 },
     ],
   }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import { nextRotation } from '@/engine/crop/editRules';
 import type { Corners, Rotation } from '@/engine/picture';
 import { rotateCorners } from '@/engine/scan';
@@ -24,7 +25,10 @@ export const useCornerEdit = (
     onScreen,
     rotation,
     rotate: () => {
-      onScreen.set(rotateCorners(onScreen.get(), 90));
+      scheduleOnUI(() => {
+        'worklet';
+        onScreen.set(rotateCorners(onScreen.get(), 90));
+      });
       setRotation((now) => nextRotation[now]);
     },
     read: () => rotateCorners(onScreen.get(), (360 - rotation) % 360),

@@ -1,10 +1,11 @@
 import { exactSize, type ChosenSettings } from '../model/settings';
-import type { PictureEdit } from '../model/edit';
+import { noEdit, type PictureEdit } from '../model/edit';
 import type { SourceImage } from '../model/sourceItem';
 import type { Corners, Rect, Rotation, Size } from '../picture';
 import { editedSize } from './editedSize';
 import { frameCorners } from '../scan';
 import { reshapeCrop } from './adjustCrop';
+import { carryCrop } from './carryCrop';
 import { partOf, ratioOn, rotateRect, wholePicture } from './rects';
 
 /** What a job's settings ask of a crop. */
@@ -43,16 +44,39 @@ export const withEdit = (
 export const uncroppedSize = (item: SourceImage): Size =>
   editedSize(item.facts, { ...item.edit, crop: null });
 
+const isWhole = ({ width, height }: Rect): boolean =>
+  Math.min(width, height) > 0.9999;
+
+// Turning them on screen and back leaves rounding errors.
+const sameCorners = (a: Corners, b: Corners): boolean =>
+  a.every(
+    ({ x, y }, at) =>
+      Math.hypot(x - (b[at]?.x ?? 0), y - (b[at]?.y ?? 0)) < 1e-9,
+  );
+
 /** Takes a crop as it stands on the turned picture. */
 export const withCrop = (
   edit: PictureEdit,
   turned: Rect,
   { subject }: CropRules,
 ): PictureEdit => {
-  const isWhole = Math.min(turned.width, turned.height) > 0.9999;
   // A signature without a crop would be framed around its ink again.
-  if (isWhole && subject !== 'signature') return { ...edit, crop: null };
+  if (isWhole(turned) && subject !== 'signature')
+    return { ...edit, crop: null };
   return { ...edit, crop: rotateRect(turned, (360 - edit.rotation) % 360) };
+};
+
+/** Takes the covers as they stand on the turned source. */
+export const withCovers = (edit: PictureEdit, turned: Rect[]): PictureEdit => {
+  const isUnchanged =
+    JSON.stringify(turned) ===
+    JSON.stringify(
+      edit.covers.map((cover) => rotateRect(cover, edit.rotation)),
+    );
+  const back = (360 - edit.rotation) % 360;
+  return isUnchanged
+    ? edit
+    : { ...edit, covers: turned.map((cover) => rotateRect(cover, back)) };
 };
 
 /** The picture turns with its crop, or under a frame whose shape is fixed. */
@@ -71,21 +95,25 @@ export const withRotation = (
   );
 };
 
-/** A crop outlasts a correction of the corners, but not their coming or going. */
+/** What the crop cut off stays out. Null where that is all of the new page. */
 export const withCorners = (
   edit: PictureEdit,
   placed: Corners,
-): PictureEdit => {
-  const isWhole = placed.every(
-    ({ x, y }, at) => x === frameCorners[at]?.x && y === frameCorners[at].y,
-  );
-  const keepsCrop = isWhole === (edit.corners === null);
-  return {
-    ...edit,
-    corners: isWhole ? null : placed,
-    crop: keepsCrop ? edit.crop : null,
-  };
+): PictureEdit | null => {
+  const corners = sameCorners(placed, frameCorners) ? null : placed;
+  if (sameCorners(placed, edit.corners ?? frameCorners)) return edit;
+  if (!edit.crop) return { ...edit, corners };
+  const crop = carryCrop(edit.crop, edit.corners, corners);
+  return crop && { ...edit, corners, crop: isWhole(crop) ? null : crop };
 };
+
+/** What Reset returns to: a photo as it was picked, and a page as it was kept. */
+export const startingEdit = ({
+  kind,
+  edit,
+  asKept,
+}: SourceImage): PictureEdit =>
+  asKept ?? { ...noEdit, corners: kind === 'scan' ? edit.corners : null };
 
 /** The crop on the turned picture, given the part of the edited one that is shown. */
 export const startingCrop = (

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Rect, Size } from '../picture';
+import type { Point, Rect, Size } from '../picture';
 
 /** Rects here are in fractions of a picture, unless they are said to be on screen. */
 export const wholePicture: Rect = { x: 0, y: 0, width: 1, height: 1 };
@@ -42,6 +42,9 @@ export const enclose = (a: Rect, b: Rect): Rect => {
     height: Math.max(a.y + a.height, b.y + b.height) - y,
   };
 };
+
+export const boundsOf = (points: Point[]): Rect =>
+  points.map(({ x, y }) => ({ x, y, width: 0, height: 0 })).reduce(enclose);
 
 export const blendRects = (from: Rect, to: Rect, share: number): Rect => ({
   x: from.x + (to.x - from.x) * share,

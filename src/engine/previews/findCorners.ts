@@ -7,12 +7,16 @@ import { loadAtSide } from './makePreview';
 
 const searchSide = 1600;
 
-/** The corners of the page in a stored picture, whatever its edit. */
+/** The corners of the page in a stored picture, whatever its crop. Covers stay on. */
 export const findCorners = async (
   device: Device,
   picture: Picture,
 ): Promise<Corners | null> =>
   consume(
-    await loadAtSide(device, { ...picture, edit: noEdit }, searchSide),
+    await loadAtSide(
+      device,
+      { ...picture, edit: { ...noEdit, covers: picture.edit.covers } },
+      searchSide,
+    ),
     (raster) => device.vision.detectPage(raster),
   );

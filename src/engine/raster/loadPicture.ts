@@ -4,7 +4,7 @@ import { orientSize, sameSize, scaleSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from './consume';
-import { decodeUpright } from './decodeUpright';
+import { decodeCovered } from './decodeCovered';
 import { rectInPixels } from './rectInPixels';
 
 export interface LoadOptions {
@@ -25,12 +25,13 @@ export const loadPicture = async (
 ): Promise<Raster> => {
   const { codec, vision } = device;
   const { uri, facts, edit, transparent = true } = picture;
-  const { corners, crop, rotation } = edit;
-  let raster = await decodeUpright(device, uri, {
+  const { covers, corners, crop, rotation } = edit;
+  const request = {
     facts: { ...facts, hasAlpha: facts.hasAlpha && transparent },
     atLeast: scaleSize(facts, Math.min(1, scale)),
     wideGamut,
-  });
+  };
+  let raster = await decodeCovered(device, uri, request, covers);
   if (corners) {
     raster = await consume(raster, (page) =>
       vision.straighten(page, corners, crop ? 0 : rotation),

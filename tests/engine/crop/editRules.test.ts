@@ -2,14 +2,12 @@ import { expect, test } from 'vitest';
 import {
   cropRulesOf,
   startingCrop,
-  withCorners,
   withCrop,
   withEdit,
   withRotation,
 } from '@/engine/crop/editRules';
 import { wholePicture } from '@/engine/crop/rects';
 import { noEdit } from '@/engine/model/edit';
-import { frameCorners } from '@/engine/scan';
 
 const exact = {
   resize: 'exact',
@@ -59,16 +57,4 @@ test('a free crop turns with the picture, and a fixed frame keeps its shape', ()
     width: 200,
     height: 100,
   });
-});
-
-test('a crop outlasts corrected corners, but not their coming or going', () => {
-  const page = frameCorners.with(0, { x: 0.1, y: 0.1 });
-  const corrected = frameCorners.with(0, { x: 0.2, y: 0.1 });
-  const cropped = { ...noEdit, crop: topLeft };
-  const straightened = { ...cropped, corners: page };
-
-  expect(withCorners(cropped, frameCorners)).toEqual(cropped);
-  expect(withCorners(cropped, page)).toEqual({ ...noEdit, corners: page });
-  expect(withCorners(straightened, corrected).crop).toEqual(topLeft);
-  expect(withCorners(straightened, frameCorners)).toEqual(noEdit);
 });
