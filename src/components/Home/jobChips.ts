@@ -1,5 +1,5 @@
 import { hasUnsavedScans, unsavedItems } from '@/engine/jobs/retention';
-import { illegibleImages } from '@/engine/jobs/verdict';
+import { illegibleResults } from '@/engine/jobs/verdict';
 import { failedItems, outputsOf } from '@/engine/model/lookups';
 import type { JobRecord } from '@/engine/model/record';
 import { overLimitWords } from '@/helpers/verdictWords';
@@ -32,7 +32,7 @@ export const jobChips = (record: JobRecord): ChipProps[] => {
           label: `${countOf(failed, 'file')} failed`,
         },
     overLimit !== null && { tone: 'warning', label: overLimit },
-    illegibleImages(record).length > 0 && {
+    illegibleResults(record).length > 0 && {
       tone: 'warning',
       label: 'Text too small',
     },

@@ -1,11 +1,12 @@
 import type { OutputFile } from '../model/outputFile';
 import { outputOf } from '../model/outputs';
-import type { Problem } from '../model/remedy';
+import type { Problem, Retry } from '../model/remedy';
 import type { ChosenSettings, OwnSettings } from '../model/settings';
 import { settingsOf } from '../model/sourceItem';
 import type { SourceImage } from '../model/sourceItem';
 import { longestSide, pixelCount, scaleSize } from '../picture';
 import type { Size } from '../picture';
+import { kindOf } from '../recipe/kinds';
 
 /** What came of a picture, in a preview or in a job. */
 export interface Outcome
@@ -15,7 +16,7 @@ export interface Outcome
 }
 
 export interface Remedy {
-  kind: 'jpeg' | 'shrink' | 'png' | 'enlarge' | 'bw' | 'transparent';
+  kind: Retry['remedy'];
   change: OwnSettings;
 }
 
@@ -38,11 +39,9 @@ const smaller = ({ settings, ...outcome }: Case): OwnSettings => {
   return { ...scaleSize(outcome, share ** (1 / gentlestSlope)), unit: 'px' };
 };
 
-const isPage = ({ item, settings }: Case): boolean =>
-  !item.facts.lossless &&
-  (item.kind === 'scan' ||
-    item.edit.corners !== null ||
-    settings.paper === 'white');
+// A screenshot's thin, smoothed letters read worst in black and white.
+const isPaper = ({ item, settings }: Case): boolean =>
+  kindOf(item, 'jpeg', settings).coder !== 'graphic';
 
 /**
  * Only changes that put their problem right on most real pictures, the least loss
@@ -61,6 +60,7 @@ const offers: Record<Problem, (one: Case) => (Remedy | false)[]> = {
   ],
   textTooSmall: (one) => {
     const { resize, longestPx, mode, format, paper } = one.settings;
+    const { paged } = outputOf(one.settings);
     if (resize === 'longest' && longestSide(one) === longestPx) {
       const freed = mode === 'target' ? 'auto' : 'none';
       return [{ kind: 'enlarge', change: { resize: freed } }];
@@ -68,13 +68,14 @@ const offers: Record<Problem, (one: Case) => (Remedy | false)[]> = {
     return [
       format !== 'auto' &&
         one.mime !== 'image/png' &&
-        !outputOf(one.settings).paged &&
+        !paged &&
         (one.item.facts.format === 'png' || paper === 'bw') && {
           kind: 'png',
           change: { format: 'auto' },
         },
       paper !== 'bw' &&
-        isPage(one) && { kind: 'bw', change: { paper: 'bw', format: 'auto' } },
+        (format === 'auto' || paged) &&
+        isPaper(one) && { kind: 'bw', change: { paper: 'bw' } },
     ];
   },
   lostTransparency: ({ settings, mime }) => [

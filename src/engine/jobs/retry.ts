@@ -7,12 +7,15 @@ import {
   unfinishedItems,
 } from '../model/lookups';
 import type { JobRecord } from '../model/record';
-import type { ChosenSettings } from '../model/settings';
+import type { Retry } from '../model/remedy';
+import { asMade, vainRetries } from '../model/retries';
+import type { OwnSettings } from '../model/settings';
+import type { SourceImage } from '../model/sourceItem';
 
-/** Other settings, and the items whose results are to be made again with them. */
-export interface Revision {
-  settings: Partial<ChosenSettings>;
-  itemIds: string[];
+/** The results to make again, and what is to change for each. */
+export interface Revision extends Omit<Retry, 'earlier'> {
+  /** By the item's id. */
+  changes: Partial<Record<string, OwnSettings>>;
 }
 
 export const canRetry = (record: JobRecord): boolean => {
@@ -33,21 +36,26 @@ export const canRetry = (record: JobRecord): boolean => {
 
 /** Clears old errors. Results to be replaced are only marked: they stay until then. */
 export const reopened = (
-  { items, images, settings }: JobRecord,
+  record: JobRecord,
   revision?: Revision,
 ): Partial<JobRecord> => {
-  const redone = items
-    .filter(isReadable)
-    .filter(({ id, gone }) => !gone && revision?.itemIds.includes(id));
-  return {
-    items: items.map((item) =>
-      isReadable(item) ? { ...item, error: null } : item,
-    ),
-    images: images.map((image) =>
-      redone.some(({ id }) => id === image.sourceId)
-        ? { ...image, outdated: true }
-        : image,
-    ),
-    settings: { ...settings, ...revision?.settings },
+  const retries = new Map<string | null, Retry>();
+  const reopen = (item: SourceImage): SourceImage => {
+    const change = revision?.changes[item.id];
+    if (!revision || !change || item.gone) return { ...item, error: null };
+    const { problem, remedy } = revision;
+    const earlier = asMade(record, item).revised;
+    retries.set(item.id, { problem, remedy, earlier });
+    return { ...item, revised: { ...earlier, ...change }, error: null };
   };
+  const items = record.items.map((item) =>
+    isReadable(item) ? reopen(item) : item,
+  );
+  const images = record.images.map((image) => {
+    const retry = retries.get(image.sourceId);
+    return retry
+      ? { ...image, outdated: true, retries: [...vainRetries(image), retry] }
+      : image;
+  });
+  return { items, images };
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { carriedKindSchema, privacyLevelSchema } from './privacy';
+import { retrySchema } from './remedy';
 import { count, id, path, rect } from './storedValues';
 
 const noteSchema = z.enum([
@@ -28,6 +29,8 @@ export const outputFileSchema = z.object({
   gone: z.boolean().default(false),
   /** A retry is to replace it, and it stays until that has passed. */
   outdated: z.boolean().default(false),
+  /** The last is in hand while it is outdated; the others did no better than it. */
+  retries: z.array(retrySchema).optional(),
   name: z.string(),
   /** It was numbered, as another output has its name. */
   renamed: z.boolean(),

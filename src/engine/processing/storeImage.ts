@@ -11,6 +11,7 @@ import { withItemError } from './context';
 import type { JobContext } from './context';
 import { nameFor } from './imageNames';
 import type { PlannedNames } from './imageNames';
+import { keepEarlier } from './keepEarlier';
 
 export interface MadeImage {
   item: SourceImage;
@@ -27,6 +28,11 @@ export const storeImage = async (
 ): Promise<void> => {
   const { limit, sharesLimit, privacy } = recipe;
   const { bytes, format, size, notes, carried, region } = rendered;
+  const fits = bytes.length <= (limit?.max ?? Infinity);
+  const attempt = { bytes: bytes.length, size, notes, fits };
+  const kept = keepEarlier(storedJob.record, item, attempt);
+  if (kept) return storedJob.update(() => kept);
+
   const jobId = storedJob.record.job.id;
   const id = device.newId();
   const uri = jobFile(jobId, id, extensionOf(format));
@@ -56,7 +62,7 @@ export const storeImage = async (
     region,
     privacy,
     carried,
-    targetMet: limit && !sharesLimit ? bytes.length <= limit.max : null,
+    targetMet: limit && !sharesLimit ? fits : null,
     savedTo: 'none',
     notes,
   };

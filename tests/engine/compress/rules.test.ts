@@ -11,6 +11,7 @@ import {
 } from '../../support/photos';
 import { taggedImage } from '../../support/taggedImages';
 import { testDevice } from '../../support/testDevice';
+import { revisionOf } from '../../support/retries';
 
 const photo = await photoJpeg();
 const sizeOf = async (bytes) => {
@@ -63,10 +64,10 @@ describe('target size', () => {
     const large = await photoJpeg({ width: 2400, height: 1800, grain: 0.6 });
     const run = await runOne(large, { targetKB: 10, resize: 'none' });
     expect(run.image.targetMet).toBe(false);
-    await run.jobManager.retry(run.id, {
-      settings: { resize: 'auto' },
-      itemIds: [run.item.id],
-    });
+    await run.jobManager.retry(
+      run.id,
+      revisionOf({ resize: 'auto' }, [run.item.id]),
+    );
     await run.jobManager.settled();
     expect(run.jobManager.recordOf(run.id).images).toMatchObject([
       { targetMet: true },

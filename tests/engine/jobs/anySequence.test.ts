@@ -8,6 +8,7 @@ import { keepExports } from '../../support/keepingExporter';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
+import { revisionOf } from '../../support/retries';
 
 const photo = await photoJpeg({ width: 48, height: 32 });
 
@@ -27,9 +28,7 @@ const steps = {
     job &&
     app.retry(
       job.job.id,
-      n % 2
-        ? { settings: { quality: 40 }, itemIds: job.job.itemIds }
-        : undefined,
+      n % 2 ? revisionOf({ quality: 40 }, job.job.itemIds) : undefined,
     ),
   save: ({ app, job }) =>
     job &&

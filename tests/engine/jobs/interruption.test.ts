@@ -16,6 +16,7 @@ import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { testDevice } from '../../support/testDevice';
 import { extractZip } from '../../support/zipReaders';
+import { revisionOf } from '../../support/retries';
 
 const photo = await photoJpeg({ width: 320, height: 240 });
 const copies = (count) => Array.from({ length: count }, () => ['a.jpg', photo]);
@@ -128,10 +129,7 @@ test('killed at every write of Retry with Auto, there is always a result to save
         device,
       ),
     work: (doomed, { id, record }) =>
-      doomed.retry(id, {
-        settings: { resize: 'auto' },
-        itemIds: record.job.itemIds,
-      }),
+      doomed.retry(id, revisionOf({ resize: 'auto' }, record.job.itemIds)),
     async check(jobManager, { id, images }, device) {
       expect(images).toMatchObject([{ targetMet: false }]);
       const found = jobManager.recordOf(id);

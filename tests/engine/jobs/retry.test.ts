@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { canRetry } from '@/engine/jobs/retry';
-import { missedImages, remediesFor } from '@/engine/jobs/verdict';
+import { retryOffers } from '@/engine/jobs/retryOffers';
 import { outputsOf } from '@/engine/model/lookups';
 import { runOn } from '../../support/jobs';
 import { namedFiles } from '../../support/namedFiles';
 import { photoJpeg } from '../../support/photos';
 import { extractZip } from '../../support/zipReaders';
+import { retried } from '../../support/retries';
 import sharp from 'sharp';
 
 const photo = await photoJpeg({ width: 320, height: 240 });
@@ -24,18 +25,7 @@ const tooTight = {
   lockRatio: false,
 };
 
-const remedies = (record) =>
-  remediesFor(
-    record,
-    { kind: 'overTarget', images: missedImages(record) },
-    true,
-  );
-
-const retried = async ({ jobManager, id }, revision) => {
-  await jobManager.retry(id, revision);
-  await jobManager.settled();
-  return jobManager.recordOf(id);
-};
+const remedies = (record) => retryOffers(record, 'overTarget');
 
 test('an exact-size PNG that misses is offered JPEG, which meets it under the typed names', async () => {
   const run = await runOn([['a.png', png]], { ...tooTight, output: 'zip' });
