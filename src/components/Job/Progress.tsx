@@ -5,6 +5,7 @@ import { jobManager } from '@/atoms/jobs';
 import { progressAtom } from '@/atoms/progress';
 import { space } from '@/constants';
 import { isFinished, itemLabel } from '@/engine/model/lookups';
+import { outputOf } from '@/engine/model/outputs';
 import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
 import { Button } from '../Button';
@@ -18,8 +19,9 @@ export const Progress = ({ record }: { record: JobRecord }): ReactNode => {
   const inHand = useAtomValue(progressAtom)[job.id] ?? {};
   const packing = inHand.bundle ?? null;
   const done = items.filter((item) => item.error ?? isFinished(record, item));
-  const packingWords =
-    settings.output === 'pdf' ? 'Building the PDF' : 'Packing the ZIP';
+  const packingWords = outputOf(settings).paged
+    ? 'Building the PDF'
+    : 'Packing the ZIP';
   const footer = (
     <Button label="Cancel" onPress={() => attempt(jobManager.cancel(job.id))} />
   );

@@ -5,6 +5,7 @@ import { jobManager } from '@/atoms/jobs';
 import { extractText } from '@/atoms/text';
 import { space } from '@/constants';
 import { isReadable, outputsOf, presentBundle } from '@/engine/model/lookups';
+import { outputOf } from '@/engine/model/outputs';
 import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
 import { UseAgainButton } from '../Job/UseAgainButton';
@@ -24,7 +25,7 @@ export const MoreActions = ({ record }: { record: JobRecord }): ReactNode => {
   if (!items.some(isReadable)) return null;
   return (
     <Row style={styles.actions}>
-      {presentBundle(record) && settings.output === 'pdf' && (
+      {presentBundle(record) && outputOf(settings).paged && (
         <ToolButton
           icon="open-outline"
           label="Open PDF"

@@ -1,29 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants';
-import type { OutputFile, OutputNote } from '@/engine/model/outputFile';
+import type { OutputFile } from '@/engine/model/outputFile';
+import { countOf } from '@/helpers/words';
 import { Chip } from '../Chip';
-import type { ChipProps } from '../Chip';
 import { Row } from '../Row';
+import { noteChips } from './noteChips';
 import { privacyChip } from './privacyChip';
 
-const noteChips: Record<OutputNote, ChipProps> = {
-  alreadyOptimal: { label: 'Already optimal' },
-  exactPixels: { label: 'Exact pixels kept' },
-  fromHeic: { label: 'Converted from HEIC' },
-  pngToJpeg: { label: 'Converted to JPEG' },
-  fewColours: { label: 'PNG with fewer colours' },
-  padded: { label: 'Padded to reach the minimum' },
-  reduced: { label: 'Reduced: too large to keep whole', tone: 'warning' },
-  firstFrame: { label: 'First frame only', tone: 'warning' },
-  whiteBackground: { label: 'White background added', tone: 'warning' },
-  nowLossy: { label: 'No longer lossless', tone: 'warning' },
-  pixelsNotKept: { label: 'Encoded again', tone: 'warning' },
-  fromWebp: { label: 'Converted from WebP' },
-  textTooSmall: { label: 'Text too small', tone: 'warning' },
+const places = {
+  gallery: 'Saved to gallery',
+  files: 'Saved',
+  both: 'Saved to gallery and folder',
 };
-
-const places = { gallery: 'Saved to gallery', files: 'Saved' };
 
 interface Props {
   output: OutputFile;
@@ -32,7 +21,7 @@ interface Props {
 }
 
 export const OutputChips = ({ output, before }: Props): ReactNode => {
-  const { bytes, targetMet, renamed, savedTo, notes } = output;
+  const { bytes, targetMet, renamed, savedTo, notes, covered } = output;
   const readable = !notes.includes('textTooSmall');
   // A ZIP or PDF always adds its wrapping.
   const grew = output.sourceId !== null && bytes > before * 1.01;
@@ -46,6 +35,13 @@ export const OutputChips = ({ output, before }: Props): ReactNode => {
         />
       )}
       <Chip {...privacyChip(output)} />
+      {covered > 0 && (
+        <Chip
+          tone="good"
+          icon="eye-off-outline"
+          label={`${countOf(covered, 'part')} covered`}
+        />
+      )}
       {grew && <Chip tone="warning" label="Larger than the original" />}
       {notes.map((note) => (
         <Chip key={note} {...noteChips[note]} />

@@ -18,6 +18,8 @@ export const ResultPicture = ({ image }: { image: OutputFile }): ReactNode => {
           style={[styles.picture, size, { outlineColor }]}
         >
           <StoredPicture
+            // A recycled row must not show its last picture.
+            key={image.uri}
             path={image.uri}
             size={size}
             mayBeTransparent={image.mime !== 'image/jpeg'}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
+import { presentResults } from '@/engine/jobs/verdict';
 import {
   imageOf,
   isReadable,
@@ -13,9 +14,13 @@ import type { JobRecord } from '@/engine/model/record';
 import { StatusNotice } from '../Job/StatusNotice';
 import { Screen } from '../Screen';
 import { DetailsSheet } from './DetailsSheet';
+import { FirstPage } from './FirstPage';
+import { LoneResult } from './LoneResult';
 import { MoreActions } from './MoreActions';
 import { NameField } from './NameField';
 import { RenameSheet } from './RenameSheet';
+import type { ResultSheet } from './ResultFoot';
+import { isOnPage } from './resultProps';
 import { ResultRow } from './ResultRow';
 import { SaveButtons } from './SaveButtons';
 import { Totals } from './Totals';
@@ -23,33 +28,41 @@ import { UnfinishedRow } from './UnfinishedRow';
 import { Verdict } from './Verdict';
 
 export const Results = ({ record }: { record: JobRecord }): ReactNode => {
-  const outputs = outputsOf(record);
+  const hasOutputs = outputsOf(record).length > 0;
   const bundle = presentBundle(record);
-  const [sheet, setSheet] = useState<{
-    kind: 'details' | 'rename';
-    itemId: string;
-  } | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [lone] =
+    record.items.length === 1 && !bundle ? presentResults(record) : [];
+  const [sheet, setSheet] = useState<{ kind: ResultSheet; itemId: string }>();
+  const opener = (itemId: string) => (kind: ResultSheet) =>
+    setSheet({ kind, itemId });
+  const closeSheet = (): void => setSheet(undefined);
   const sheetItem = record.items
     .filter(isReadable)
     .find(({ id }) => id === sheet?.itemId);
   const sheetImage = sheetItem && imageOf(record, sheetItem);
 
   const header = (
-    <View testID="summary" style={styles.header}>
-      <StatusNotice record={record} />
-      <Verdict record={record} />
-      {outputs.length > 0 && <Totals record={record} />}
+    <View style={styles.header}>
+      <View testID="summary" style={styles.verdict}>
+        <StatusNotice record={record} />
+        <Verdict record={record} />
+      </View>
+      {isOnPage(record) && <FirstPage record={record} />}
+      {lone ? (
+        <LoneResult {...lone} record={record} onOpen={opener(lone.item.id)} />
+      ) : (
+        hasOutputs && <Totals record={record} />
+      )}
       {bundle && <NameField output={bundle} />}
       <MoreActions record={record} />
     </View>
   );
 
   return (
-    <Screen footer={outputs.length > 0 && <SaveButtons record={record} />}>
+    <Screen footer={hasOutputs && <SaveButtons record={record} />}>
       <FlashList
         testID="results"
-        data={record.items}
+        data={lone ? [] : record.items}
         keyExtractor={({ id }) => id}
         extraData={record}
         keyboardShouldPersistTaps="handled"
@@ -59,16 +72,8 @@ export const Results = ({ record }: { record: JobRecord }): ReactNode => {
         renderItem={({ item }) => {
           const image = imageOf(record, item);
           if (!image || !item.facts) return <UnfinishedRow item={item} />;
-          const open = (kind: 'details' | 'rename') => () =>
-            setSheet({ kind, itemId: item.id });
           return (
-            <ResultRow
-              record={record}
-              item={item}
-              image={image}
-              onDetails={open('details')}
-              onRename={outputs.includes(image) ? open('rename') : undefined}
-            />
+            <ResultRow {...{ record, item, image }} onOpen={opener(item.id)} />
           );
         }}
       />
@@ -88,5 +93,6 @@ export const Results = ({ record }: { record: JobRecord }): ReactNode => {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md },
-  header: { gap: 12, paddingVertical: space.sm },
+  header: { gap: 12, paddingBottom: space.sm },
+  verdict: { gap: space.sm },
 });

@@ -8,8 +8,6 @@ interface Props {
   children: ReactNode;
 }
 
-export const rowThumbnail = 64;
-
 export const RowFrame = ({ order, children }: Props): ReactNode => {
   const palette = usePalette();
   return (
@@ -25,7 +23,7 @@ export const RowFrame = ({ order, children }: Props): ReactNode => {
 const styles = StyleSheet.create({
   frame: {
     gap: space.xs,
-    paddingVertical: 12,
+    paddingVertical: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -12,7 +12,7 @@ interface Props {
   mayBeTransparent?: boolean;
 }
 
-/** Fills its parent with a stored file. */
+/** Fills its parent with a stored file. The last one stays up until the next is drawn. */
 export const StoredPicture = ({
   path,
   size,
@@ -20,12 +20,11 @@ export const StoredPicture = ({
 }: Props): ReactNode => {
   const uri = useFileLink(path);
   if (uri === null) return <Icon name="image-outline" tone="outline" />;
-  if (uri === undefined || size.width === 0) return null;
+  if (size.width === 0) return null;
   return (
     <>
       {mayBeTransparent && <TransparencyBacking />}
-      {/* It holds only the pixels of one size, so another size draws it anew. */}
-      <SmallPicture key={Math.round(size.width)} uri={uri} size={size} />
+      <SmallPicture uri={uri} size={size} />
     </>
   );
 };

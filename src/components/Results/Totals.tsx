@@ -11,6 +11,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { Chip } from '../Chip';
 import { Heading } from '../Heading';
 import { Label } from '../Label';
+import { Row } from '../Row';
+import { madeWithWords } from './madeWithWords';
 import { OutputChips } from './OutputChips';
 
 export const Totals = ({ record }: { record: JobRecord }): ReactNode => {
@@ -22,15 +24,18 @@ export const Totals = ({ record }: { record: JobRecord }): ReactNode => {
       testID="totals"
       style={[styles.card, { backgroundColor: palette.surface }]}
     >
-      <Label small tone="muted">
-        {outputWords(record)}
-      </Label>
-      <Heading size="display" tone="accent">
-        {formatBytes(totalOutBytes)}
-      </Heading>
+      <Row wrap style={styles.headline}>
+        <Heading size="title" tone="accent">
+          {formatBytes(totalOutBytes)}
+        </Heading>
+        <Label strong>{outputWords(record)}</Label>
+      </Row>
       <Label>
         Was {formatBytes(totalInBytes)}, now{' '}
         {changeInSize(totalInBytes, totalOutBytes)}
+      </Label>
+      <Label small tone="muted" testID="made-with">
+        {madeWithWords(record)}
       </Label>
       {bundle && <OutputChips output={bundle} before={totalInBytes} />}
       {!bundle && wholeTargetMet(record) && (
@@ -45,5 +50,11 @@ export const Totals = ({ record }: { record: JobRecord }): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: space.md, borderRadius: radius.lg },
+  card: {
+    gap: 2,
+    paddingVertical: 12,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+  },
+  headline: { alignItems: 'baseline', rowGap: 0 },
 });

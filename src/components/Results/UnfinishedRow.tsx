@@ -5,12 +5,12 @@ import type { SourceItem } from '@/engine/model/sourceItem';
 import { Label } from '../Label';
 import { Row } from '../Row';
 import { Thumbnail } from '../Thumbnail';
-import { RowFrame, rowThumbnail } from './RowFrame';
+import { RowFrame } from './RowFrame';
 
 export const UnfinishedRow = ({ item }: { item: SourceItem }): ReactNode => (
   <RowFrame order={item.order}>
     <Row style={styles.row}>
-      <Thumbnail item={item} width={rowThumbnail} />
+      <Thumbnail item={item} width={64} />
       <View style={styles.words}>
         <Label strong numberOfLines={2} ellipsizeMode="middle">
           {itemLabel(item)}
