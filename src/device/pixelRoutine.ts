@@ -2,12 +2,12 @@
 
 import type { ColorConversionCodes } from 'react-native-fast-opencv';
 import { applyRoutine } from '@/engine/graphics/routines';
+import type { Size } from '@/engine/picture';
 import type {
   RoutineName,
   RoutineRequest,
   RoutineResult,
-} from '@/engine/graphics/routines';
-import type { Size } from '@/engine/picture';
+} from '@/engine/ports/pixelRoutines';
 import { toEightBits } from './opencv/binding';
 import type { PatchedOpenCv } from './opencv/routines';
 

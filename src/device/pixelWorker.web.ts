@@ -1,6 +1,6 @@
 import { transfer, wrap, type Remote } from 'comlink';
-import type { RoutineResult } from '@/engine/graphics/routines';
 import type { PixelWorker } from '@/engine/ports';
+import type { RoutineResult } from '@/engine/ports/pixelRoutines';
 import { consume } from '@/engine/raster/consume';
 import { codec } from './codec.web';
 import { colourTagsOf } from './opencv/colourTags';

@@ -2,7 +2,7 @@ import { keepOnlyPicture } from '../metadata';
 import { bigEndian, join } from '../metadata/bytes';
 import { pngSignature, writeChunk } from '../metadata/png/chunks';
 import type { Device, Raster } from '../ports';
-import type { IndexedPicture } from './palette/indexColours';
+import type { IndexedPicture } from '../ports/pixelRoutines';
 
 const colourTypes = { grey: 0, indexed: 3 };
 

@@ -1,9 +1,8 @@
 import { pixelCount, scaleSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
+import type { PaletteSurvey, TextMeasure } from '../ports/pixelRoutines';
 import { consume } from '../raster/consume';
-import type { PaletteSurvey } from './palette/surveyPalettes';
-import type { TextMeasure } from './text/measureText';
 
 // A phone's screenshot is inspected as it is, and anything larger as a copy.
 const inspected = { shortSide: 1200, pixels: 8e6, wholeFrom: 0.8 };

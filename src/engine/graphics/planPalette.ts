@@ -1,5 +1,5 @@
+import type { Forecast, PaletteSurvey } from '../ports/pixelRoutines';
 import { paletteDistortion, shrinkDistortion, together } from './distortion';
-import type { Forecast, PaletteSurvey } from './palette/surveyPalettes';
 
 export interface PalettePlan {
   colours: number;

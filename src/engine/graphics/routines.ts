@@ -1,32 +1,28 @@
 'worklet';
 
 import { judgeCover } from '../cover/judgeCover';
+import type {
+  RoutineName,
+  RoutineRequest,
+  RoutineResult,
+} from '../ports/pixelRoutines';
 import { indexColours } from './palette/indexColours';
 import { surveyPalettes } from './palette/surveyPalettes';
 import type { Pixels } from './pixels';
 import { measureText } from './text/measureText';
 
-interface Routines {
-  indexColours: typeof indexColours;
-  judgeCover: typeof judgeCover;
-  surveyPalettes: typeof surveyPalettes;
-  measureText: typeof measureText;
-}
-
-export type RoutineName = keyof Routines;
-export type RoutineResult<Name extends RoutineName> = ReturnType<
-  Routines[Name]
->;
-export type RoutineRequest<Name extends RoutineName> = Parameters<
-  Routines[Name]
->[1];
+const usesAlpha = ({ data }: Pixels): boolean => {
+  let at = 3;
+  while (data[at] === 255) at += 4;
+  return at < data.length;
+};
 
 const byName: {
   [Name in RoutineName]: (
     pixels: Pixels,
     request: RoutineRequest<Name>,
   ) => RoutineResult<Name>;
-} = { indexColours, judgeCover, surveyPalettes, measureText };
+} = { indexColours, judgeCover, measureText, surveyPalettes, usesAlpha };
 
 export const applyRoutine = <Name extends RoutineName>(
   pixels: Pixels,

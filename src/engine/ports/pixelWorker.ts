@@ -1,10 +1,9 @@
+import type { Raster } from './codec';
 import type {
   RoutineName,
   RoutineRequest,
   RoutineResult,
-  // eslint-disable-next-line import/no-restricted-paths -- the routines define this port's types
-} from '../graphics/routines';
-import type { Raster } from './codec';
+} from './pixelRoutines';
 
 /**
  * Runs the routines of `engine/graphics` on a raster's exact pixels, away from

@@ -1,25 +1,13 @@
 'worklet';
 
-import type { Size } from '../../picture';
+import type { IndexedPicture } from '../../ports/pixelRoutines';
 import { deflateRows } from '../deflate/deflateRows';
 import type { Pixels } from '../pixels';
+import { paletteChooser } from './choosePalette';
 import { packRows } from './packRows';
 import { readRuns } from './readRuns';
-import { settlePalette } from './settlePalette';
-import { rgbaOf, shadeOf } from './shade';
-import { splitShades } from './splitShades';
-
-export interface IndexedPicture extends Size {
-  depth: number;
-  /** Red, green, blue and alpha of each colour. */
-  palette: number[][];
-  /** The rows, deflated. */
-  data: Uint8Array;
-  /** The mean squared distance of a pixel from its colour, edges counting less. */
-  error: number;
-  /** Every pixel has its own colour. */
-  lossless: boolean;
-}
+import { assignShades } from './settlePalette';
+import { black, rgbaOf, shadeOf } from './shade';
 
 export const indexColours = (
   pixels: Pixels,
@@ -29,8 +17,8 @@ export const indexColours = (
   const { shades, width, height } = runs;
   const palette =
     colours === 'blackAndWhite'
-      ? settlePalette(shades, [shadeOf(0xff000000, 1), shadeOf(-1, 1)], 0)
-      : settlePalette(shades, splitShades(shades, colours).pop() ?? [], 3);
+      ? assignShades(shades, [shadeOf(black, 1), shadeOf(-1, 1)])
+      : paletteChooser(runs, colours).choose(colours, 3);
   const { rows, stride, depth } = packRows(runs, palette);
   return {
     width,
@@ -38,7 +26,6 @@ export const indexColours = (
     depth,
     palette: palette.colours.map(rgbaOf),
     data: deflateRows(rows, stride),
-    error: palette.error / (width * height),
     lossless: runs.exact && palette.colours.length === shades.length,
   };
 };

@@ -2,7 +2,7 @@
 
 import type { Size } from '../../picture';
 import type { Pixels } from '../pixels';
-import { shadeOf, type Shade } from './shade';
+import { black, shadeOf, type Shade } from './shade';
 
 /** A picture as runs of one colour, none of which crosses a row's end. */
 export interface Runs extends Size {
@@ -15,12 +15,15 @@ export interface Runs extends Size {
   exact: boolean;
   /** The mean squared step from a pixel to the next. */
   detail: number;
+  /** It has a patch of opaque black, as a cover box is, and not only dark strokes. */
+  solidBlack: boolean;
 }
 
 // Past these counts, new colours are rounded to six bits a channel, then five.
 const exactShades = 2000;
 const fineShades = 8000;
 const flatRun = 12;
+const patchSide = 5;
 // On an edge of this contrast an error is half as easy to see.
 const maskingContrast = 24;
 const leastWeight = 0.06;
@@ -35,6 +38,7 @@ export const readRuns = ({ data, width, height }: Pixels): Runs => {
   let count = 0;
   let exact = true;
   let steps = 0;
+  let solidBlack = false;
 
   for (let y = 0, at = 0; y < height; y++) {
     rowStarts[y] = count;
@@ -68,6 +72,12 @@ export const readRuns = ({ data, width, height }: Pixels): Runs => {
       }
       runs[count++] = (id << 8) | length;
 
+      if (pixel === black && length >= patchSide) {
+        const below = start + (length >> 1) + (patchSide - 1) * width;
+        solidBlack ||=
+          pixels[below] === black && pixels[below - 2 * width] === black;
+      }
+
       const green = (pixel >> 8) & 255;
       const next = pixels[at] ?? pixel;
       const step = ((next >> 8) & 255) - green;
@@ -88,5 +98,5 @@ export const readRuns = ({ data, width, height }: Pixels): Runs => {
   known.forEach((id, colour) => shades.push(shadeOf(colour, weights[id] ?? 0)));
   const detail = steps / pixels.length;
   runs = runs.subarray(0, count);
-  return { width, height, shades, runs, rowStarts, exact, detail };
+  return { width, height, shades, runs, rowStarts, exact, detail, solidBlack };
 };

@@ -12,11 +12,12 @@ export interface Palette {
 
 // A background must come out exactly, not as the mean of what lies near it.
 const dominantShare = 0.3;
-// In a small palette, the grey edge of a letter must not borrow a button's hue.
-const greyLoyalty = { upToColours: 8, chroma: 3, factor: 4 };
+// In a small palette, a letter's grey edge must not borrow a button's hue, nor a
+// red letter's edge a grey.
+const hueLoyalty = { upToColours: 24, factor: 9 };
 
 /** Colours are sorted by lightness, so the search ends once that alone is too far. */
-const assign = (shades: Shade[], unsorted: Shade[]): Palette => {
+export const assignShades = (shades: Shade[], unsorted: Shade[]): Palette => {
   const colours = unsorted.slice().sort((a, b) => a.light - b.light);
   const starts = new Uint16Array(257);
   for (let level = 0, place = 0; level < starts.length; level++) {
@@ -24,13 +25,11 @@ const assign = (shades: Shade[], unsorted: Shade[]): Palette => {
     starts[level] = place;
   }
   const places = new Uint8Array(shades.length);
-  const loyalty =
-    colours.length <= greyLoyalty.upToColours ? greyLoyalty.factor : 1;
+  const hueWeight =
+    colours.length <= hueLoyalty.upToColours ? hueLoyalty.factor : 1;
   let error = 0;
   shades.forEach(({ light, blue, red, alpha, weight }, id) => {
     const start = starts[light | 0] ?? 0;
-    const isGrey = blue * blue + red * red < greyLoyalty.chroma ** 2;
-    const hueWeight = isGrey ? loyalty : 1;
     let least = Infinity;
     for (let step = 1; step >= -1; step -= 2) {
       for (let place = step > 0 ? start : start - 1; ; place += step) {
@@ -59,20 +58,17 @@ const centreOf = (members: Shade[]): Shade => {
 };
 
 /** Moves each colour to the centre of the shades nearest to it, `rounds` times. */
-export const settlePalette = (
+export const settleColours = (
   shades: Shade[],
   colours: Shade[],
   rounds: number,
-): Palette => {
-  let palette = assign(shades, colours);
-  for (let round = 0; round < rounds; round++) {
-    const groups = palette.colours.map((): Shade[] => []);
-    palette.places.forEach((place, id) => {
-      const shade = shades[id];
-      if (shade) groups[place]?.push(shade);
-    });
-    const used = groups.filter((members) => members.length > 0);
-    palette = assign(shades, used.map(centreOf));
-  }
-  return palette;
+): Shade[] => {
+  if (rounds === 0) return colours;
+  const groups = colours.map((): Shade[] => []);
+  assignShades(shades, colours).places.forEach((place, id) => {
+    const shade = shades[id];
+    if (shade) groups[place]?.push(shade);
+  });
+  const used = groups.filter((members) => members.length > 0);
+  return settleColours(shades, used.map(centreOf), rounds - 1);
 };

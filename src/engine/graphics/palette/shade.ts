@@ -13,6 +13,9 @@ export interface Shade {
   weight: number;
 }
 
+/** Opaque, as a pixel of an `Int32Array`. */
+export const black = 0xff000000 | 0;
+
 const blueScale = 0.4;
 const redScale = 0.55;
 
@@ -55,4 +58,14 @@ export const meanOf = (shades: Shade[]): Shade => {
     alpha: sum.alpha / weight,
     weight,
   };
+};
+
+/** The hue in degrees, and the chroma: about the spread between the channels. */
+export const tintOf = (shade: Shade): { hue: number; chroma: number } => {
+  const r = shade.red / redScale;
+  const b = shade.blue / blueScale;
+  const g = (-0.3 * r - 0.11 * b) / 0.59;
+  const x = r - (g + b) / 2;
+  const y = (Math.sqrt(3) / 2) * (g - b);
+  return { hue: (Math.atan2(y, x) * 180) / Math.PI, chroma: Math.hypot(x, y) };
 };

@@ -1,26 +1,11 @@
 'worklet';
 
+import type { PaletteSurvey } from '../../ports/pixelRoutines';
 import { deflateRows } from '../deflate/deflateRows';
 import type { Pixels } from '../pixels';
+import { paletteChooser } from './choosePalette';
 import { packRows } from './packRows';
 import { readRuns, type Runs } from './readRuns';
-import { settlePalette } from './settlePalette';
-import { splitShades } from './splitShades';
-
-/** What a palette of this many colours is expected to give. */
-export interface Forecast {
-  colours: number;
-  bytes: number;
-  /** As in `IndexedPicture`. */
-  error: number;
-}
-
-export interface PaletteSurvey {
-  /** From the fewest colours up. */
-  forecasts: Forecast[];
-  /** As in `Runs`. */
-  detail: number;
-}
 
 // With fewer than four, text takes the colour of whatever bar stands over it.
 const paletteSizes = [4, 6, 8, 16, 48];
@@ -56,13 +41,13 @@ const sampleOf = (picture: Runs): { sample: Runs; share: number } => {
 /** Errors are taken from the whole picture, and sizes from a sample of it. */
 export const surveyPalettes = (pixels: Pixels): PaletteSurvey => {
   const picture = readRuns(pixels);
-  const { shades, width, height, detail } = picture;
+  const { width, height, detail } = picture;
   const { sample, share } = sampleOf(picture);
-  const stages = splitShades(shades, 256);
-  const sizes = paletteSizes.filter((size) => size < stages.length);
-  const forecasts = sizes.concat(stages.length).map((colours) => {
+  const { most, choose } = paletteChooser(picture, 256);
+  const sizes = paletteSizes.filter((size) => size < most);
+  const forecasts = sizes.concat(most).map((colours) => {
     const rounds = colours > 16 ? 0 : 1;
-    const palette = settlePalette(shades, stages[colours - 1] ?? [], rounds);
+    const palette = choose(colours, rounds);
     const { rows, stride } = packRows(sample, palette);
     const { length } = deflateRows(rows, stride);
     return {

@@ -1,13 +1,7 @@
 'worklet';
 
+import type { TextMeasure } from '../../ports/pixelRoutines';
 import type { Pixels } from '../pixels';
-
-export interface TextMeasure {
-  /** From ascender to descender, in pixels, of the usual line; 0 without text. */
-  lineHeight: number;
-  /** The share of all sharp edges that belong to lines of text. */
-  share: number;
-}
 
 const edgeContrast = 48;
 // Half of the width is looked at.

@@ -1,0 +1,46 @@
+import type { Point, Size } from '../picture';
+
+export interface IndexedPicture extends Size {
+  depth: number;
+  /** Red, green, blue and alpha of each colour. */
+  palette: number[][];
+  /** The rows, deflated. */
+  data: Uint8Array;
+  /** Every pixel has its own colour. */
+  lossless: boolean;
+}
+
+/** What a palette of this many colours is expected to give. */
+export interface Forecast {
+  colours: number;
+  bytes: number;
+  /** The mean squared distance of a pixel from its colour, edges counting less. */
+  error: number;
+}
+
+export interface PaletteSurvey {
+  /** From the fewest colours up. */
+  forecasts: Forecast[];
+  /** The mean squared step from a pixel to the next. */
+  detail: number;
+}
+
+export interface TextMeasure {
+  /** From ascender to descender, in pixels, of the usual line; 0 without text. */
+  lineHeight: number;
+  /** The share of all sharp edges that belong to lines of text. */
+  share: number;
+}
+
+/** What each routine is asked, beside the pixels, and what it answers. */
+interface Routines {
+  indexColours: [colours: number | 'blackAndWhite', IndexedPicture];
+  judgeCover: [outline: Point[], 'solid' | 'shows' | 'tooSmall'];
+  measureText: [undefined, TextMeasure];
+  surveyPalettes: [undefined, PaletteSurvey];
+  usesAlpha: [undefined, boolean];
+}
+
+export type RoutineName = keyof Routines;
+export type RoutineRequest<Name extends RoutineName> = Routines[Name][0];
+export type RoutineResult<Name extends RoutineName> = Routines[Name][1];
