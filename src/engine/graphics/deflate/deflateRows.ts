@@ -20,8 +20,8 @@ const adler32 = (data: Uint8Array): number => {
 };
 
 /**
- * A zlib stream of a picture's rows. fflate cannot do this: a phone's worklet
- * thread runs only the app's own code.
+ * A zlib stream of a picture's rows. A phone's worklet thread cannot call fflate,
+ * and on the drawing thread it is too slow; see docs/development/benchmarks.md.
  */
 export const deflateRows = (rows: Uint8Array, stride: number): Uint8Array => {
   const tokens = findRepeats(rows, stride);
