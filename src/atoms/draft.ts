@@ -1,5 +1,13 @@
 import { atom } from 'jotai';
+import { device } from '@/device';
 import type { Draft } from '@/engine/model/draft';
+import { isReadable } from '@/engine/model/lookups';
+import { ownSettingsFor } from '@/engine/model/ownFields';
+import type { Prefs } from '@/engine/model/prefs';
+import type { ChosenSettings } from '@/engine/model/settings';
+import { validFields } from '@/engine/model/settingsFields';
+import type { ChangedFields } from '@/engine/model/settingsFields';
+import type { SourceImage } from '@/engine/model/sourceItem';
 import { settingsFor } from '@/engine/model/settingsForm';
 import { noEdit, type PictureEdit } from '@/engine/model/edit';
 import type { Corners, Rotation } from '@/engine/picture';
@@ -10,16 +18,56 @@ import { prefsAtom } from './prefs';
 
 const { draft: selection } = jobManager;
 
+/** A stored choice of WebP falls back to the default where it cannot be written. */
+export const writableFields = (stored: Draft['changedFields']): ChangedFields =>
+  Object.fromEntries(
+    Object.entries(validFields(stored)).filter(
+      ([name, value]) =>
+        device.codec.encodesWebp ||
+        value !== 'webp' ||
+        !['format', 'convertPng'].includes(name),
+    ),
+  );
+
 export const draftAtom = atom((get) => get(openDraftAtom));
 
-/** What Process would use now. */
-export const draftSettingsAtom = atom((get) => {
-  const draft = get(draftAtom);
-  return draft && settingsFor(draft, get(prefsAtom));
+/** The selection, with only the choices that this device can carry out. */
+export const workable = (draft: Draft): Draft => ({
+  ...draft,
+  changedFields: writableFields(draft.changedFields),
+  ownFields: Object.fromEntries(
+    Object.entries(draft.ownFields).map(([id, own]) => [
+      id,
+      writableFields(own),
+    ]),
+  ),
 });
 
-export const keepChangedFields = (fields: Draft['changedFields']): void =>
-  attempt(selection.keepFields(fields));
+export interface DraftJob {
+  action: Draft['action'];
+  settings: ChosenSettings;
+  /** The readable ones, each with its `own` settings. */
+  items: SourceImage[];
+}
+
+export const jobOf = (stored: Draft, prefs: Prefs): DraftJob => {
+  const draft = workable(stored);
+  const items = draft.items
+    .map((item, order) => ({ ...item, order }))
+    .filter(isReadable)
+    .map((item) => ({ ...item, own: ownSettingsFor(draft, prefs, item.id) }));
+  return { action: draft.action, settings: settingsFor(draft, prefs), items };
+};
+
+/** What Process would make now. */
+export const draftJobAtom = atom((get) => {
+  const draft = get(draftAtom);
+  return draft && jobOf(draft, get(prefsAtom));
+});
+
+export const draftSettingsAtom = atom(
+  (get) => get(draftJobAtom)?.settings ?? null,
+);
 
 export const editDraftItem = (
   itemId: string,

@@ -1,6 +1,7 @@
 import type { ChosenSettings } from '@/engine/model/settings';
 import { prefsAfter } from '@/engine/model/settingsForm';
 import { nextTurn } from '@/engine/nextTurn';
+import { draftJobAtom } from './draft';
 import { jobManager } from './jobs';
 import { changePrefs, prefsAtom } from './prefs';
 import { store } from './store';
@@ -10,17 +11,23 @@ import { store } from './store';
  * double tap; rejects, and keeps the selection, if the job is refused.
  */
 export const processDraft = async (
-  settings: ChosenSettings,
+  _settings?: ChosenSettings,
 ): Promise<string | null> => {
-  if (jobManager.draft.current?.arriving) {
-    // The last pictures are shown, with their warnings, before the job takes them.
-    await jobManager.draft.settled();
-    await nextTurn();
-  }
+  const { draft } = jobManager;
+  const wasReading = Boolean(draft.current?.arriving);
+  await draft.settled();
+  // The last pictures are shown, with their warnings, before the job takes them.
+  if (wasReading) await nextTurn();
+  // Read here, and not as the screen last drew it, so that no late change is lost.
+  const job = store.get(draftJobAtom);
+  if (!job) return null;
+  const { action, settings, items } = job;
   const prefs = store.get(prefsAtom);
-  const action = jobManager.draft.current?.action;
+  draft.giveOwnSettings(
+    (itemId) => items.find(({ id }) => id === itemId)?.own ?? {},
+  );
   const id = await jobManager.process(settings, prefs.namePattern);
-  if (!id || !action) return null;
+  if (!id) return null;
   // Lets the first photos reach the codec before the next screen is drawn.
   await nextTurn();
   changePrefs(prefsAfter(prefs, action, settings));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { space } from '@/constants';
@@ -7,17 +7,15 @@ import { space } from '@/constants';
 const keyboardGap = 64;
 
 export const FormScroll = ({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode => (
+  contentContainerStyle = styles.content,
+  ...props
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode => (
   <KeyboardAwareScrollView
     bottomOffset={keyboardGap}
     keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-  >
-    {children}
-  </KeyboardAwareScrollView>
+    contentContainerStyle={contentContainerStyle}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

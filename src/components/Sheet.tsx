@@ -6,8 +6,13 @@ import {
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
-import type { ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import {
+  BackHandler,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants';
 import { hideScreenToast } from '@/helpers/toasts';
@@ -20,17 +25,28 @@ import { Row } from './Row';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Leaves the top of the screen in view and undimmed, and scrolls instead. */
+  low?: boolean;
   children: ReactNode;
 }
 
-const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+const Backdrop = (
+  props: ComponentProps<typeof BottomSheetBackdrop>,
+): ReactNode => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 
+const ClearBackdrop = (props: BottomSheetBackdropProps): ReactNode => (
+  <Backdrop {...props} opacity={0} />
+);
+
+const lowShare = 0.55;
+
 /** Open for as long as it is rendered. */
-export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
+export const Sheet = ({ title, onClose, low, children }: Props): ReactNode => {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -59,7 +75,8 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
       accessibilityLabel={null}
       topInset={top + space.xl}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      maxDynamicContentSize={low ? height * lowShare : undefined}
+      backdropComponent={low ? ClearBackdrop : Backdrop}
       backgroundComponent={null}
       handleComponent={null}
       style={[styles.sheet, { backgroundColor: palette.surface }]}
@@ -90,7 +107,11 @@ export const Sheet = ({ title, onClose, children }: Props): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  sheet: {
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    boxShadow: '0 -2px 16px #00000033',
+  },
   content: { gap: 12, paddingHorizontal: space.md, paddingTop: 12 },
   title: { flex: 1, minWidth: 0 },
 });

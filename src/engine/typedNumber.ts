@@ -59,7 +59,9 @@ export const readTypedNumber = (
 ): number | string => {
   const { min, max, unit, decimals, isMinimum } = rule;
   const range = (): string =>
-    `from ${withCommas(min)} to ${withCommas(max)} ${unit}`;
+    unit === 'KB'
+      ? `from ${min} KB to ${max / 1000} MB`
+      : `from ${withCommas(min)} to ${withCommas(max)} ${unit}`;
   const [digits, suffix] = splitSuffix(plainText(typed));
   const multiplier = multiplierOf(suffix, rule);
   // "1.500" is fifteen hundred, but "1.500 MB" is one and a half.
@@ -77,6 +79,10 @@ export const readTypedNumber = (
     ? value
     : `Use a whole number of ${unit}.`;
 };
+
+/** A limit as people would type it: `200`, or `18 MB`. */
+export const limitAsTyped = (sizeKB: number): string =>
+  sizeKB >= 1000 && sizeKB % 100 === 0 ? `${sizeKB / 1000} MB` : `${sizeKB}`;
 
 interface TypedSize {
   width: string;

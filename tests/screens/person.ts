@@ -27,7 +27,34 @@ const tapOn = async (role: string, name: Words) => {
 
 export const press = (name: Words) => tapOn('button', name);
 
-export const choose = (name: Words) => tapOn('radio', name);
+const rowsByPill = [
+  [/^Resize: /, ['None', 'Longest side', 'Exact W×H']],
+  [/^(Format and p|P)aper: /, ['Keep', 'JPEG', 'WebP', 'White paper']],
+  [/^Output: /, ['Separate files', 'ZIP', 'PDF', 'A4', 'Letter', '2 a page']],
+];
+
+/** Opens a row of the settings, does something in its sheet, and closes it. */
+export const inSheet = async (row: Words, work: () => Promise<unknown>) => {
+  await press(row);
+  await screen.findByRole('button', { name: 'Close' });
+  await work();
+  await closeSheet();
+};
+
+export const closeSheet = async () => {
+  await press('Close');
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull(),
+  );
+};
+
+/** On the settings, through the row that holds the pill. */
+export const choose = (name: Words) => {
+  const [row] = rowsByPill.find(([, pills]) => pills.includes(name)) ?? [];
+  const tap = () => tapOn('radio', name);
+  const isBehindRow = row && screen.queryByRole('button', { name: row });
+  return isBehindRow ? inSheet(row, tap) : tap();
+};
 
 export const pressAndroidBack = () =>
   act(async () => DeviceEventEmitter.emit('hardwareBackPress'));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { changePrefs } from '@/atoms/prefs';
 import { nameOutputs, patternProblem } from '@/engine/names';
@@ -10,26 +10,23 @@ const sample = { name: 'beach.jpg', extension: 'jpg' };
 
 export const PatternSection = ({ saved }: { saved: string }): ReactNode => {
   const [typed, setTyped] = useState(saved);
-  const problem = patternProblem(typed);
-  const pattern = problem ? saved : typed;
-  const [example] = nameOutputs([sample], { pattern, privacy: 'off' });
+  const [before, setBefore] = useState(saved);
+  const [example] = nameOutputs([sample], { pattern: saved, privacy: 'off' });
 
-  // On the way to a bad pattern lie good ones that nobody meant, so only the last counts.
-  const endEdit = (): void => {
-    if (pattern !== saved) changePrefs({ namePattern: pattern });
+  // On the way to a bad pattern lie good ones that nobody meant.
+  const type = (text: string): void => {
+    setTyped(text);
+    changePrefs({ namePattern: patternProblem(text) ? before : text });
   };
-  const leave = useEffectEvent(endEdit);
-  useEffect(() => () => leave(), []);
 
   return (
     <Section title="File names">
       <Field
         label="Filename pattern"
         value={typed}
-        error={problem}
-        onChangeText={setTyped}
-        onBlur={endEdit}
-        onSubmitEditing={endEdit}
+        error={patternProblem(typed)}
+        onChangeText={type}
+        onBlur={() => setBefore(saved)}
       />
       <Label small>
         {sample.name} becomes {example?.name}

@@ -1,39 +1,57 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+import { changeFields } from '@/atoms/changeSettings';
+import { changeView, settingsViewAtom } from '@/atoms/settingsForm';
 import type { TypedField } from '@/engine/model/settingsFields';
-import { Field } from '../Field';
+import { Field, FieldError } from '../Field';
 import type { FieldProps } from '../Field';
-import { useJobSettings } from './useSettingsForm';
+import { sheetOf } from './checkNumbers';
+import { useSettingsForm, useShownProblem } from './useSettingsForm';
 
-interface Props extends Pick<
-  FieldProps,
-  'label' | 'placeholder' | 'inputMode' | 'onChangeText'
-> {
+interface Props extends Omit<FieldProps, 'onBlur'> {
   name: TypedField;
   onLeave?: () => void;
 }
 
-export const FormNumber = ({ name, onLeave, ...props }: Props): ReactNode => {
-  const { form, fields, change, checkTyped } = useJobSettings();
-  const {
-    field: { ref },
-    fieldState: { error },
-  } = useController({ name, control: form.control });
+export const FormNumber = ({
+  name,
+  onChangeText = (text) => changeFields({ [name]: text }),
+  onLeave,
+  ...props
+}: Props): ReactNode => {
+  const { fields } = useSettingsForm();
+  const problemOf = useShownProblem();
+  const { refused } = useAtomValue(settingsViewAtom);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (refused?.field === name) input.current?.focus();
+  }, [refused, name]);
 
   return (
     <Field
-      ref={ref}
+      ref={input}
+      inSheet={name in sheetOf}
       inputMode="numeric"
       selectTextOnFocus
-
       value={fields[name]}
-      onChangeText={(text) => change({ [name]: text })}
+      invalid={problemOf(name) !== undefined}
+      onChangeText={(text) => {
+        changeView({ typing: true, refused: null });
+        onChangeText(text);
+      }}
       onBlur={() => {
         onLeave?.();
-        checkTyped();
+        changeView({ typing: false });
       }}
-      error={error?.message}
       {...props}
     />
   );
+};
+
+/** Stands under a line of fields, and says what is wrong with the first of them. */
+export const NumberProblem = ({ of }: { of: TypedField[] }): ReactNode => {
+  const message = of.map(useShownProblem()).find(Boolean);
+  return message && <FieldError message={message} />;
 };

@@ -1,22 +1,73 @@
 import { Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { draftAtom } from '@/atoms/draft';
+import { settingsViewAtom } from '@/atoms/settingsForm';
+import { store } from '@/atoms/store';
+import { space } from '@/constants';
 import { actionWords } from '@/helpers/actions';
+import { FormScroll } from '../FormScroll';
+import { Screen } from '../Screen';
 import { GoHome } from '../Shell/GoHome';
-import { SettingsForm } from './SettingsForm';
+import { BatchNotices } from './BatchNotices';
+import { PresetStrip } from './presets/PresetStrip';
+import { PreviewPane } from './PreviewPane';
+import { ProcessButton } from './ProcessButton';
+import { ReachSwitch } from './ReachSwitch';
+import { ResetButton } from './ResetButton';
+import { SettingRows } from './SettingRows';
+import { OpenSheet } from './sheets/OpenSheet';
+import { PrivacyChoices } from './sheets/PrivacyChoices';
+import { SizeQuestion } from './SizeQuestion';
+import { useSettingsForm } from './useSettingsForm';
 
-export const JobSettingsScreen = (): ReactNode => {
-  const open = useAtomValue(draftAtom);
-  // Held, as the selection is used up while this screen is still sliding away.
-  const [draft, setDraft] = useState(open);
-  if (open && open !== draft) setDraft(open);
-  if (!draft) return <GoHome />;
+const Settings = (): ReactNode => {
+  const { action } = useSettingsForm().job;
+  const { sheet } = useAtomValue(settingsViewAtom);
+  const scroller = useRef<ComponentRef<typeof FormScroll>>(null);
+  useEffect(() => () => store.set(settingsViewAtom, {}), []);
+  // A sheet leaves room for the picture, which may have been scrolled away.
+  useEffect(() => {
+    if (sheet) scroller.current?.scrollTo({ y: 0 });
+  }, [sheet]);
+
   return (
-    <>
-      <Stack.Screen options={{ title: actionWords[draft.action].title }} />
-      <SettingsForm key={draft.id} draft={draft} />
-    </>
+    <Screen footer={<ProcessButton />}>
+      <Stack.Screen options={{ title: actionWords[action].title }} />
+      <FormScroll ref={scroller} contentContainerStyle={styles.content}>
+        <PreviewPane />
+        <View style={styles.controls}>
+          {action === 'clean' ? (
+            <PrivacyChoices />
+          ) : (
+            <>
+              <ResetButton />
+              <ReachSwitch />
+              <PresetStrip />
+              <SizeQuestion />
+              <BatchNotices />
+            </>
+          )}
+          <SettingRows />
+        </View>
+      </FormScroll>
+      <OpenSheet />
+    </Screen>
   );
 };
+
+export const JobSettingsScreen = (): ReactNode => {
+  const [hasSelection] = useState(() => store.get(draftAtom) !== null);
+  return hasSelection ? <Settings /> : <GoHome />;
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  controls: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+  },
+});

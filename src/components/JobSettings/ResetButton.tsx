@@ -1,25 +1,25 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { resetSettings } from '@/atoms/changeSettings';
 import { space } from '@/constants';
-import { withPreset } from '@/engine/model/presets';
+import { hasOwnFields } from '@/engine/model/ownFields';
 import { Button } from '../Button';
-import { useJobSettings } from './useSettingsForm';
+import { useSettingsForm } from './useSettingsForm';
 
-/** The way back from a preset, which sets choices that are out of sight. */
 export const ResetButton = (): ReactNode => {
-  const { draft, replace } = useJobSettings();
-  const changed = Object.keys(draft.changedFields).some(
-    (name) => name !== 'privacy',
-  );
+  const { draft, ownerId } = useSettingsForm();
+  const changed = ownerId
+    ? hasOwnFields(draft, ownerId)
+    : Object.keys(draft.changedFields).some((name) => name !== 'privacy');
   const button = (): ReactNode =>
     changed && (
       <Button
         kind="quiet"
         label="Reset"
-        aria-label="Reset settings"
+        aria-label={ownerId ? 'Reset this picture' : 'Reset settings'}
         style={styles.button}
-        onPress={() => replace(withPreset(draft, {}))}
+        onPress={resetSettings}
       />
     );
   return <Stack.Screen options={{ headerRight: button }} />;

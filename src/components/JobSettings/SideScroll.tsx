@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { space } from '@/constants';
 
 /** One row that scrolls out to the screen's edges. */
 export const SideScroll = ({
   children,
-}: {
-  children: ReactNode;
-}): ReactNode => (
+  style,
+}: Pick<ScrollViewProps, 'children' | 'style'>): ReactNode => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
-    style={styles.bleed}
+    style={[styles.bleed, style]}
     contentContainerStyle={styles.content}
   >
     {children}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { FieldPathByValue } from 'react-hook-form';
+import { changeFields } from '@/atoms/changeSettings';
 import type { SettingsFields } from '@/engine/model/settingsFields';
 import { Label } from '../Label';
 import { PillGroup } from '../PillGroup';
 import type { PillGroupProps } from '../PillGroup';
 import { SwitchRow } from '../SwitchRow';
-import { useJobSettings } from './useSettingsForm';
+import { useSettingsForm } from './useSettingsForm';
 
 export const Hint = ({ children }: { children: ReactNode }): ReactNode => (
   <Label small tone="muted">
@@ -15,24 +15,20 @@ export const Hint = ({ children }: { children: ReactNode }): ReactNode => (
 
 export const FormPills = <Name extends keyof SettingsFields>({
   name,
-  onChange,
+  onChange = (value) => changeFields({ [name]: value }),
   ...props
-}: Pick<PillGroupProps<SettingsFields[Name]>, 'label' | 'options' | 'fill'> & {
+}: Pick<PillGroupProps<SettingsFields[Name]>, 'label' | 'options'> & {
   name: Name;
   /** In place of setting this field alone. */
   onChange?: (value: SettingsFields[Name]) => void;
 }): ReactNode => {
-  const { fields, change } = useJobSettings();
+  const current = useSettingsForm().fields[name];
   return (
     <PillGroup
       fill
       {...props}
-      value={fields[name]}
-      onChange={(value) => {
-        if (value === fields[name]) return;
-        if (onChange) onChange(value);
-        else change({ [name]: value });
-      }}
+      value={current}
+      onChange={(value) => value !== current && onChange(value)}
     />
   );
 };
@@ -41,16 +37,13 @@ export const FormSwitch = ({
   name,
   ...props
 }: {
-  name: FieldPathByValue<SettingsFields, boolean>;
+  name: 'lockRatio' | 'enhance' | 'keepPixels';
   label: string;
   hint: string;
-}): ReactNode => {
-  const { fields, change } = useJobSettings();
-  return (
-    <SwitchRow
-      {...props}
-      value={fields[name]}
-      onChange={(value) => change({ [name]: value })}
-    />
-  );
-};
+}): ReactNode => (
+  <SwitchRow
+    {...props}
+    value={useSettingsForm().fields[name]}
+    onChange={(value) => changeFields({ [name]: value })}
+  />
+);

@@ -1,3 +1,4 @@
+import { outputOf } from '@/engine/model/outputs';
 import type { ChosenSettings } from '@/engine/model/settings';
 import { limitWords } from '@/helpers/verdictWords';
 
@@ -6,6 +7,13 @@ export const formatNames = {
   keep: 'Keep',
   jpeg: 'JPEG',
   webp: 'WebP',
+} as const;
+
+export const resizeNames = {
+  auto: 'Auto',
+  none: 'None',
+  longest: 'Longest side',
+  exact: 'Exact W×H',
 } as const;
 
 export const outputNames = {
@@ -30,50 +38,77 @@ export const optionsOf = <Value extends string>(
   names: Record<Value, string>,
 ): [Value, string][] => Object.entries(names) as [Value, string][];
 
-type Scope = Pick<ChosenSettings, 'output' | 'targetScope'>;
-
 export const scopeNames = (
-  output: Scope['output'],
-): Record<Scope['targetScope'], string> => ({
-  each: output === 'pdf' ? 'Each page' : 'Each photo',
-  whole: output === 'files' ? 'All together' : `Whole ${outputNames[output]}`,
-});
+  settings: Pick<ChosenSettings, 'output'>,
+): Record<ChosenSettings['targetScope'], string> => {
+  const { noun, bundle } = outputOf(settings);
+  return {
+    each: `Each ${noun}`,
+    whole: bundle ? `Whole ${outputNames[settings.output]}` : 'All together',
+  };
+};
 
-const weightOf = ({
-  targetKB,
-  minKB,
-  targetScope,
-  quality,
-}: ChosenSettings): string => {
+export const privacyWords = {
+  full: 'On',
+  keepDate: 'On · date kept',
+  off: 'Off',
+};
+
+const joined = (...parts: (string | false | null)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+const weightWords = (settings: ChosenSettings): string => {
+  const { targetKB, minKB, targetScope, quality } = settings;
   if (!targetKB) return `Quality ${quality}`;
-  const limit = minKB ? `${minKB}–${targetKB} KB` : limitWords(targetKB);
+  const most = limitWords(targetKB);
+  const least = minKB && (targetKB < 1000 ? minKB : limitWords(minKB));
+  const limit = least ? `${least} to ${most}` : most;
   return targetScope === 'whole' ? `${limit} in all` : limit;
 };
 
-const sizeOf = ({
-  resize,
-  width,
-  height,
-  unit,
-  longestPx,
-}: ChosenSettings): string | null => {
-  if (resize === 'exact')
-    return `${width}×${height}${unit === 'mm' ? ' mm' : ''}`;
-  return resize === 'longest' ? `${longestPx} px` : null;
+const fitWords = { crop: null, pad: 'on white', stretch: 'stretched' };
+
+export const resizeWords = (settings: ChosenSettings): string => {
+  const { resize, width, height, unit, dpi, lockRatio, fit } = settings;
+  if (resize === 'longest') return `Longest side ${settings.longestPx} px`;
+  if (resize !== 'exact') return resizeNames[resize];
+  return joined(
+    `${lockRatio ? 'Within ' : ''}${width} × ${height} ${unit}`,
+    !lockRatio && fitWords[fit],
+    dpi !== null && `${dpi} dpi`,
+  );
 };
 
-/** A preset's numbers, and whatever else about it must not come as a surprise. */
+export const formatWords = (settings: ChosenSettings): string => {
+  const { format, convertPng, paper, enhance } = settings;
+  const { paged } = outputOf(settings);
+  return joined(
+    !paged && formatNames[format],
+    convertPng && `PNG to ${formatNames[convertPng]}`,
+    (paged || paper !== 'original') && paperNames[paper],
+    !enhance && 'not enhanced',
+  );
+};
+
+export const outputWords = (settings: ChosenSettings): string => {
+  const { output, pageSize, perPage, marginMm } = settings;
+  if (!outputOf(settings).paged) return outputNames[output];
+  return joined(
+    `${pageNames[pageSize]} PDF`,
+    perPage > 1 && `${perPage} a page`,
+    `${marginMm} mm margin`,
+  );
+};
+
+/** All that a preset sets, given the settings that it alone would make. */
 export const summaryOf = (settings: ChosenSettings): string => {
-  const { output, pageSize, format, dpi, targetKB, privacy } = settings;
-  return [
-    output === 'pdf' && pageNames[pageSize],
-    output === 'zip' && outputNames.zip,
-    output !== 'pdf' && format === 'webp' && formatNames.webp,
-    sizeOf(settings),
-    dpi && `${dpi} dpi`,
-    (targetKB ?? !dpi) && weightOf(settings),
+  const { resize, output, privacy } = settings;
+  const look = formatWords(settings);
+  return joined(
+    weightWords(settings),
+    resize !== 'auto' && resize !== 'none' && resizeWords(settings),
+    look !== formatNames.auto && look !== paperNames.original && look,
+    output !== 'files' && outputWords(settings),
     privacy === 'keepDate' && 'date kept',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 };

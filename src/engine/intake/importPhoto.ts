@@ -4,6 +4,7 @@ import { runPaced } from '../metadata/steps';
 import { jobFile } from '../model/paths';
 import { isEdited, noEdit } from '../model/edit';
 import type { PictureEdit } from '../model/edit';
+import type { ChangedFields } from '../model/settingsFields';
 import type { SourceImage, SourceItem } from '../model/sourceItem';
 import { createPacer } from '../pacer';
 import type { Device, PickedFile, Raster } from '../ports';
@@ -16,6 +17,7 @@ import { makeThumbnail } from './thumbnail';
 export type Incoming = PickedFile & {
   kind?: SourceItem['kind'];
   edit?: PictureEdit;
+  ownFields?: ChangedFields;
 };
 
 const keptPicture = async (

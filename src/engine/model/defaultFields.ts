@@ -1,4 +1,6 @@
+import { limitAsTyped } from '../typedNumber';
 import type { Draft } from './draft';
+import { outputOf } from './outputs';
 import type { Prefs } from './prefs';
 import type { DraftAction } from './record';
 import type { ChangedFields, SettingsFields } from './settingsFields';
@@ -29,10 +31,6 @@ const pdfLimitKB = (pages: number): number =>
   commonLimitsKB.wholeKB.find((limit) => limit >= pages * readablePageKB) ??
   emailKB;
 
-export const defaultScope = (
-  output: SettingsFields['output'],
-): SettingsFields['targetScope'] => (output === 'pdf' ? 'whole' : 'each');
-
 /** What an action's screen does not offer, whatever was chosen under another. */
 export const fixedFields: Record<DraftAction, ChangedFields> = {
   compress: { keepPixels: false },
@@ -56,13 +54,13 @@ export const defaultFields = (
   return {
     mode: defaultMode,
     quality: prefs.defaultQuality,
-    targetKB: String(prefs.lastTargetKB),
+    targetKB: limitAsTyped(prefs.lastTargetKB),
     minKB: '',
-    wholeKB: String(emailKB),
+    wholeKB: limitAsTyped(emailKB),
     wholeMinKB: '',
-    pdfKB: String(pdfLimitKB(pictureCount(draft))),
+    pdfKB: limitAsTyped(pdfLimitKB(pictureCount(draft))),
     pdfMinKB: '',
-    targetScope: defaultScope(output),
+    targetScope: outputOf({ output }).defaultScope,
     format: 'auto',
     convertPng: null,
     resize: mode === 'target' ? 'auto' : resizeAtQuality,

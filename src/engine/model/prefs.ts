@@ -11,6 +11,9 @@ import { parseStored } from './stored';
 
 const key = 'prefs';
 
+/** A smaller limit is a form's, and would ruin the next holiday photo. */
+export const everydayKB = { min: 100, max: numberRules.targetKB.max };
+
 const presetSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -31,7 +34,7 @@ const prefsSchema = z.object({
   adFree: z.boolean().catch(false),
   batchLimit: z.int().positive().catch(50),
   lastMode: z.enum(['quality', 'target']).catch('target'),
-  lastTargetKB: wholeNumberIn(numberRules.targetKB).catch(200),
+  lastTargetKB: wholeNumberIn(everydayKB).catch(200),
   lastUsed: chosenSettingsSchema.nullable().catch(null),
   presets: z
     .array(presetSchema.nullable().catch(null))

@@ -1,131 +1,66 @@
-import { emailKB } from './defaultFields';
+import { everydayPresets, formPresets } from './builtInPresets';
+import type { PresetChoice } from './builtInPresets';
 import type { DraftChoices } from './defaultFields';
+import { outputOf } from './outputs';
 import type { Prefs, Preset } from './prefs';
 import { validFields } from './settingsFields';
 import type { ChangedFields } from './settingsFields';
 import { changedFieldsOf } from './settingsForm';
 
-/** A preset as the settings screen offers it. */
-export interface PresetChoice extends Pick<Preset, 'id' | 'name'> {
-  fields: ChangedFields;
-}
-
-const exactJpeg = { format: 'jpeg', resize: 'exact' } as const;
-const limited = { mode: 'target' } as const;
-const portrait = { ...exactJpeg, subject: 'portrait' } as const;
-
-/** They name no authority, as rules change. */
-export const builtInPresets: PresetChoice[] = [
-  {
-    id: 'formPhoto',
-    name: 'Form photo',
-    fields: {
-      ...portrait,
-      ...limited,
-      width: '200',
-      height: '230',
-      minKB: '20',
-      targetKB: '50',
-    },
-  },
-  {
-    id: 'signature',
-    name: 'Signature',
-    fields: {
-      ...exactJpeg,
-      ...limited,
-      subject: 'signature',
-      fit: 'pad',
-      paper: 'white',
-      width: '140',
-      height: '60',
-      minKB: '10',
-      targetKB: '20',
-    },
-  },
-  {
-    id: 'visaSquare',
-    name: 'Visa square',
-    fields: {
-      ...portrait,
-      ...limited,
-      width: '600',
-      height: '600',
-      minKB: '54',
-      targetKB: '240',
-    },
-  },
-  {
-    id: 'passportPrint',
-    name: 'Passport print',
-    fields: {
-      ...portrait,
-      mode: 'quality',
-      quality: 95,
-      width: '35',
-      height: '45',
-      unit: 'mm',
-      dpi: '300',
-    },
-  },
-  {
-    id: 'documentPdf',
-    name: 'Document PDF',
-    fields: {
-      ...limited,
-      output: 'pdf',
-      pageSize: 'a4',
-      paper: 'white',
-      pdfKB: '300',
-    },
-  },
-  {
-    id: 'email',
-    name: 'Email',
-    fields: {
-      ...limited,
-      targetScope: 'whole',
-      wholeKB: String(emailKB),
-      pdfKB: String(emailKB),
-    },
-  },
-];
+export const builtInPresets = [...everydayPresets, ...formPresets];
 
 const lastUsedName = 'Last used';
 
-/** The user's own come first. Images to PDF leaves out those that make something else. */
+const asChoice = ({ settings, ...preset }: Preset): PresetChoice => ({
+  ...preset,
+  fields: changedFieldsOf(settings),
+});
+
+const makesPages = ({ output = 'files' }: ChangedFields): boolean =>
+  outputOf({ output }).paged;
+
+const allPresets = ({ lastUsed, presets }: Prefs): PresetChoice[] => [
+  ...everydayPresets,
+  ...presets.map(asChoice),
+  ...formPresets,
+  ...(lastUsed
+    ? [asChoice({ id: 'lastUsed', name: lastUsedName, settings: lastUsed })]
+    : []),
+];
+
+/** Images to PDF leaves out those that make something else. */
 export const presetsFor = (
   action: DraftChoices['action'],
-  { lastUsed, presets }: Prefs,
-): PresetChoice[] => {
-  const last = lastUsed && {
-    id: 'lastUsed',
-    name: lastUsedName,
-    settings: lastUsed,
-  };
-  const own = [...(last ? [last] : []), ...presets].map(
-    ({ settings, ...preset }) => ({
-      ...preset,
-      fields: changedFieldsOf(settings),
-    }),
+  prefs: Prefs,
+): PresetChoice[] =>
+  allPresets(prefs).filter(
+    ({ fields }) => action !== 'pdf' || makesPages(fields) || !fields.resize,
   );
-  return [...own, ...builtInPresets].filter(
-    ({ fields: { output, resize } }) =>
-      action !== 'pdf' || output === 'pdf' || (!output && !resize),
+
+/** Those that can apply to one picture alone. */
+export const picturePresets = (prefs: Prefs): PresetChoice[] =>
+  allPresets(prefs).filter(
+    ({ fields }) => !makesPages(fields) && fields.targetScope !== 'whole',
   );
-};
 
 /**
- * A preset replaces every earlier change. Privacy mode stays as the user set it
- * unless the preset turns it on, and the date stays only if the preset keeps it.
+ * A preset replaces earlier choices about the pictures. The output and the
+ * privacy level stay unless it names them, and so does a kept date.
  */
 export const withPreset = (
   { changedFields }: Pick<DraftChoices, 'changedFields'>,
   fields: ChangedFields,
 ): ChangedFields => {
-  const { privacy } = validFields(changedFields);
-  if (!privacy) return fields;
-  return { privacy: privacy === 'keepDate' ? 'full' : privacy, ...fields };
+  const before = validFields(changedFields);
+  const { privacy, output, pageSize, marginMm, perPage } = before;
+  // A form that asks for so many pixels wants an image file.
+  const wantsImage = fields.resize === 'exact' && fields.unit !== 'mm';
+  return validFields({
+    ...{ privacy, pageSize, marginMm, perPage },
+    ...(!(wantsImage && makesPages(before)) && { output }),
+    ...fields,
+    ...(privacy === 'keepDate' && { privacy }),
+  });
 };
 
 const longestName = 40;

@@ -2,12 +2,13 @@ import { limits } from '../limits';
 import { readTypedNumber, splitTypedSize } from '../typedNumber';
 import type { NumberRule } from '../typedNumber';
 import { kilobyte } from '../units';
+import { outputOf } from './outputs';
 import { exactSize, numberRules } from './settings';
 import type { ChosenSettings } from './settings';
-import { choicesSchema, fieldsSchema, limitFieldsOf } from './settingsFields';
+import { choicesSchema, limitFieldsOf } from './settingsFields';
 import type { SettingsFields, TypedField } from './settingsFields';
 
-type Problems = Map<TypedField, string>;
+export type Problems = Map<TypedField, string>;
 
 const kibibyte = 1024;
 
@@ -51,7 +52,7 @@ export const readFields = (
   const limited = fields.mode === 'target';
   const exact = resize === 'exact';
   const inMm = exact && fields.unit === 'mm';
-  const forPdf = fields.output === 'pdf';
+  const forPdf = outputOf(fields).paged;
   const { most, least } = limitFieldsOf(fields);
   const limit =
     most === 'targetKB' ? numberRules.targetKB : numberRules.wholeKB;
@@ -71,15 +72,8 @@ export const readFields = (
     privacy: forPdf && privacy === 'keepDate' ? 'full' : privacy,
     keepPixels: fields.keepPixels && !forPdf,
     marginMm: read('marginMm', numberRules.marginMm, forPdf) ?? 0,
+    perPage: forPdf && fields.pageSize !== 'fit' ? fields.perPage : 1,
   };
   findImpossible(settings, problems);
   return { settings, problems };
 };
-
-export const settingsFormSchema = fieldsSchema.transform((fields, context) => {
-  const { settings, problems } = readFields(fields);
-  for (const [name, message] of problems) {
-    context.addIssue({ code: 'custom', path: [name], message });
-  }
-  return settings;
-});

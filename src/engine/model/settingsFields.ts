@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { outputOf } from './outputs';
 import { chosenSettingsSchema } from './settings';
 
 const typedFields = {
@@ -54,7 +55,7 @@ export const limitFieldsOf = ({
   'output' | 'targetScope'
 >): (typeof limitFields)[keyof typeof limitFields] => {
   if (targetScope === 'each') return limitFields.each;
-  return output === 'pdf' ? limitFields.pdf : limitFields.together;
+  return outputOf({ output }).paged ? limitFields.pdf : limitFields.together;
 };
 
 /** The stored values that are still valid; each falls back alone. */

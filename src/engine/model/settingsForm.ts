@@ -1,5 +1,8 @@
-import { defaultFields, defaultScope, fixedFields } from './defaultFields';
+import { limitAsTyped } from '../typedNumber';
+import { defaultFields, fixedFields } from './defaultFields';
 import type { DraftChoices } from './defaultFields';
+import { outputOf } from './outputs';
+import { everydayKB } from './prefs';
 import type { Prefs } from './prefs';
 import { readFields } from './readFields';
 import type { DraftAction } from './record';
@@ -51,7 +54,7 @@ export const withOutput = (
   output: SettingsFields['output'],
 ): ChangedFields => {
   const { targetKB, minKB, pdfKB, pdfMinKB } = validFields(changedFields);
-  if (output !== 'pdf' || pdfKB || pdfMinKB) return { output };
+  if (!outputOf({ output }).paged || pdfKB || pdfMinKB) return { output };
   return validFields({ output, pdfKB: targetKB, pdfMinKB: minKB });
 };
 
@@ -72,24 +75,45 @@ export const settingsFor = (
     : settingsFor({ ...draft, changedFields: Object.fromEntries(kept) }, prefs);
 };
 
-/** The changes that bring these settings back. They never turn privacy off. */
-export const changedFieldsOf = (settings: ChosenSettings): ChangedFields => {
-  const { targetKB, minKB, targetScope, privacy, output, ...rest } = settings;
-  const { most, least } = limitFieldsOf(settings);
-  const ownScope = targetKB !== null && targetScope !== defaultScope(output);
+/** Settings as they would be typed. Under `scope`, the limit is in that scope's fields. */
+export const asFields = (
+  settings: Partial<ChosenSettings>,
+  scope: Parameters<typeof limitFieldsOf>[0],
+): ChangedFields => {
+  const { targetKB, minKB, longestPx, width, height, dpi, marginMm, ...rest } =
+    settings;
+  const { most, least } = limitFieldsOf(scope);
+  const orBlank = (value?: number | null): string | undefined =>
+    value === null ? '' : value?.toString();
   return validFields({
     ...rest,
-    output,
-    [most]: targetKB?.toString(),
-    [least]: minKB?.toString(),
-    targetScope: ownScope ? targetScope : undefined,
-    longestPx: rest.longestPx?.toString(),
-    width: rest.width?.toString(),
-    height: rest.height?.toString(),
-    dpi: rest.dpi?.toString(),
-    marginMm: output === 'pdf' ? String(rest.marginMm) : undefined,
-    privacy: privacy === 'off' ? undefined : privacy,
+    [most]: targetKB && limitAsTyped(targetKB),
+    [least]: orBlank(minKB),
+    longestPx: longestPx?.toString(),
+    width: orBlank(width),
+    height: orBlank(height),
+    dpi: orBlank(dpi),
+    marginMm: marginMm?.toString(),
   });
+};
+
+/** The changes that bring these settings back. They never turn privacy off. */
+export const changedFieldsOf = (settings: ChosenSettings): ChangedFields => {
+  const { targetKB, targetScope, privacy, output, dpi } = settings;
+  const { pageSize, marginMm, perPage, ...rest } = settings;
+  const { paged, defaultScope } = outputOf(settings);
+  const ownScope = targetKB !== null && targetScope !== defaultScope;
+  return asFields(
+    {
+      ...rest,
+      ...(paged && { pageSize, marginMm, perPage }),
+      output: output === 'files' ? undefined : output,
+      targetScope: ownScope ? targetScope : undefined,
+      dpi: dpi ?? undefined,
+      privacy: privacy === 'off' ? undefined : privacy,
+    },
+    settings,
+  );
 };
 
 /** What is remembered of a job. A form's numbers come back only through Last used. */
@@ -99,8 +123,13 @@ export const prefsAfter = (
   settings: ChosenSettings,
 ): Partial<Prefs> => {
   if (action === 'clean' || action === 'ocr') return {};
-  const { mode, targetKB, targetScope, resize } = settings;
-  if (action === 'pdf' || resize === 'exact') return { lastUsed: settings };
+  const { mode, targetKB, minKB, targetScope, resize, paper } = settings;
+  const forForm =
+    resize === 'exact' ||
+    minKB !== null ||
+    paper !== 'original' ||
+    (targetKB ?? Infinity) < everydayKB.min;
+  if (forForm || outputOf(settings).paged) return { lastUsed: settings };
   const ownTarget = targetScope === 'each' ? targetKB : null;
   return {
     lastUsed: settings,

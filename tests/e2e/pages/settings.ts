@@ -7,9 +7,9 @@ const presets = {
   passportPrint: 'Passport print',
   documentPdf: 'Document PDF',
   email: 'Email',
+  storage: 'Free up space',
 };
 
-// In an order in which each choice reveals the next.
 const pills = {
   mode: ['Mode', { quality: 'Quality', target: 'Target size' }],
   output: ['Output', { files: 'Separate files', zip: 'ZIP', pdf: 'PDF' }],
@@ -31,17 +31,44 @@ const pills = {
     { original: 'Original', white: 'White paper', bw: 'Black and white' },
   ],
   pageSize: ['Page size', { a4: 'A4', letter: 'Letter', fit: 'Fit image' }],
+  perPage: [
+    'Pictures on a page',
+    { 1: '1 a page', 2: '2 a page', 4: '4 a page' },
+  ],
 };
 
 const fields = {
-  targetKB: /at most \(KB\)$/,
-  minKB: 'At least (KB)',
+  targetKB: /at most$/i,
+  minKB: 'At least',
   longestPx: 'Longest side (px)',
   width: /^Width /,
   height: /^Height /,
   dpi: 'DPI',
   marginMm: 'Margin (mm)',
 };
+
+// Each row's sheet, or the screen itself, in an order in which one choice reveals the next.
+const places = [
+  [null, ['mode']],
+  ['output', ['output', 'pageSize', 'perPage', 'marginMm', 'targetScope']],
+  [null, ['targetKB', 'minKB', 'quality']],
+  [
+    'resize',
+    [
+      'resize',
+      'unit',
+      'longestPx',
+      'width',
+      'height',
+      'dpi',
+      'lockRatio',
+      'pad',
+      'stretch',
+    ],
+  ],
+  ['format', ['format', 'paper', 'enhance']],
+  ['privacy', ['stripMeta', 'keepDate', 'keepPixels']],
+];
 
 const switches = {
   lockRatio: 'Lock ratio',
@@ -68,7 +95,8 @@ const withImplied = (settings) => {
 };
 
 export class Settings extends Screen {
-  readonly preview = this.page.getByTestId('framed-preview');
+  readonly preview = this.page.getByTestId('preview-pane');
+  readonly sheet = this.page.getByRole('dialog');
 
   /** Format and Resize each have an Auto, so a pill is found through its group. */
   choice(group: string, name: string | RegExp) {
@@ -94,46 +122,114 @@ export class Settings extends Screen {
     await this.tap(card);
   }
 
+  /** Shows the picture at this place among the readable ones. */
+  async show(index: number) {
+    await this.button('Process').waitFor();
+    const step = async (name: string) => {
+      const button = this.preview.getByRole('button', { name, exact: true });
+      const can = (await button.isVisible()) && (await button.isEnabled());
+      if (can) await this.tap(button);
+      return can;
+    };
+    while (await step('Previous picture'));
+    for (let at = 0; at < index; at++) {
+      if (!(await step('Next picture')))
+        throw new Error(`There is no picture ${index + 1}.`);
+    }
+  }
+
+  /** Makes the controls reach the shown picture alone, or the whole job again. */
+  reach(alone: boolean) {
+    return this.setControl(
+      this.choice('Settings for', alone ? /^Only this / : /^All /),
+      true,
+    );
+  }
+
+  /** For that picture alone. Leaves the controls on the whole job. */
+  async choosePresetFor(index: number, id: string) {
+    await this.show(index);
+    await this.reach(true);
+    await this.choosePreset(id);
+    await this.reach(false);
+  }
+
+  /** Opens the editor on the shown picture. */
+  edit() {
+    return this.tap(this.preview.getByRole('button', { name: /^Edit/ }));
+  }
+
+  /** `resize`, `format`, `output` or `privacy`. Its text holds its value. */
+  row(name: string) {
+    return this.tappable(this.page.getByTestId(`row-${name}`));
+  }
+
+  async closeSheet() {
+    if (!(await this.sheet.isVisible())) return;
+    await this.tap(this.sheet.getByRole('button', { name: 'Close' }));
+    await this.sheet.waitFor({ state: 'detached' });
+  }
+
+  async openSheet(name: string) {
+    await this.closeSheet();
+    await this.row(name).click();
+    await this.sheet.waitFor();
+  }
+
   /** The job gives one ZIP or PDF. */
   async packs() {
-    const separate = this.choice('Output', 'Separate files');
-    return !((await separate.isVisible()) && (await separate.isChecked()));
+    return !(await this.row('output').innerText()).includes(
+      pills.output[1].files,
+    );
   }
 
   async savePreset(name: string) {
+    await this.tap(this.button('More presets'));
     await this.tap(this.button('Save as preset'));
     await this.field('Preset name').fill(name);
     await this.tap(this.button('Save preset'));
+    await this.closeSheet();
   }
 
   /** Sets what is given, passing over controls that this screen does not show. */
   async fill(wanted) {
     await this.button('Process').waitFor();
+    await this.closeSheet();
     const settings = withImplied(wanted);
-    const given = (controls) =>
-      Object.keys(controls).filter((name) => name in settings);
+    for (const [row, names] of places) {
+      const given = names.filter((name) => name in settings);
+      if (given.length === 0) continue;
+      // Clean has its privacy switches on the screen, and few rows.
+      if (row && (await this.row(row).isVisible())) await this.openSheet(row);
+      for (const name of given) await this.set(name, settings[name]);
+      await this.closeSheet();
+    }
+  }
 
-    for (const name of given(pills)) {
-      const [group, labels] = pills[name];
-      const label = labels[settings[name]];
-      if (!label) throw new Error(`Unknown ${name}: ${settings[name]}`);
-      await this.setControl(this.choice(group, label), true);
+  private async set(name: string, value) {
+    if (name === 'quality') return this.slideTo(value);
+    if (name in fields) return this.type(this.field(fields[name]), value);
+    if (name in switches)
+      return this.setControl(this.switch(switches[name]), value);
+    if (name in fits) return this.setFit(fits[name], value);
+    const [group, labels] = pills[name];
+    if (!labels[value]) throw new Error(`Unknown ${name}: ${value}`);
+    await this.setControl(this.choice(group, labels[value]), true);
+  }
+
+  /** A bare size is in KB, whichever unit its field stood on. */
+  private async type(field, value) {
+    if (!(await field.isVisible())) return;
+    await field.clear();
+    await field.fill(String(value));
+  }
+
+  private async setFit(label: string, on: boolean) {
+    const pill = this.choice('Fit', label);
+    if (on) await this.setControl(pill, true);
+    else if ((await pill.isVisible()) && (await pill.isChecked())) {
+      await this.tap(this.choice('Fit', 'Crop'));
     }
-    for (const name of given(fields)) {
-      const field = this.field(fields[name]);
-      if (await field.isVisible()) await field.fill(String(settings[name]));
-    }
-    for (const name of given(switches)) {
-      await this.setControl(this.switch(switches[name]), settings[name]);
-    }
-    for (const name of given(fits)) {
-      const pill = this.choice('Fit', fits[name]);
-      if (settings[name]) await this.setControl(pill, true);
-      else if ((await pill.isVisible()) && (await pill.isChecked())) {
-        await this.tap(this.choice('Fit', 'Crop'));
-      }
-    }
-    if ('quality' in settings) await this.slideTo(settings.quality);
   }
 
   private async setControl(control, on: boolean) {

@@ -17,7 +17,13 @@ const importing = <Result>(
 ): Promise<Result> => {
   const open = draft.current;
   if (!open) throw new Error('No selection is open.');
-  draft.show({ ...open, arriving: open.arriving + count });
+  // Stored, so that a restart can tell how many it cost. A later write reports a failure.
+  draft
+    .update(({ arriving, unread }) => ({
+      arriving: arriving + count,
+      unread: Math.max(0, unread - count),
+    }))
+    .catch(() => undefined);
   return tasks.start({ jobId: open.id, kind: 'import' }, (signal) =>
     work(open.id, signal),
   );
@@ -26,9 +32,11 @@ const importing = <Result>(
 const append = (
   { draft }: DraftContext,
   item: SourceItem | null,
+  own?: Incoming['ownFields'],
 ): Promise<void> =>
-  draft.update(({ items, arriving }) => ({
+  draft.update(({ items, ownFields, arriving }) => ({
     items: item ? [...items, item] : items,
+    ownFields: item && own ? { ...ownFields, [item.id]: own } : ownFields,
     arriving: arriving - 1,
   }));
 
@@ -62,7 +70,7 @@ export const addFiles = (
       }
       if (!item) skipped.push(file);
       // Each write holds the whole selection, so only the last one has to succeed.
-      written = append(context, item);
+      written = append(context, item, file.ownFields);
       written.catch(() => undefined);
     }
     throwIfCancelled(signal);

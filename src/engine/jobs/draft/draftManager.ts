@@ -4,6 +4,7 @@ import type { Draft } from '../../model/draft';
 import { isReadable } from '../../model/lookups';
 import { formatVersion } from '../../model/record';
 import type { DraftAction } from '../../model/record';
+import type { OwnSettings } from '../../model/settings';
 import type { PictureEdit } from '../../model/edit';
 import type { SourceItem } from '../../model/sourceItem';
 import type { PickedFile } from '../../ports';
@@ -12,6 +13,7 @@ import { addFiles, addScan } from './addItems';
 import { editItem } from './editItem';
 import { removeDraft, removeItem } from './removals';
 import type { Removal } from './removals';
+import { interrupted } from './storedDraft';
 import type { DraftContext, OpenDraft } from './storedDraft';
 
 const asMissing = ({
@@ -46,7 +48,7 @@ export class DraftManager {
     const items = stored.items.map((item) =>
       isReadable(item) && missing.includes(item.uri) ? asMissing(item) : item,
     );
-    draft.show({ ...stored, items, arriving: 0 });
+    draft.show({ ...stored, items, ...interrupted(stored) });
   }
 
   /** Sets the action, on the waiting selection or on a new one. */
@@ -61,7 +63,9 @@ export class DraftManager {
       action,
       items: [],
       changedFields: {},
+      ownFields: {},
       arriving: 0,
+      unread: 0,
     });
     await this.finaliseRemoval();
   }
@@ -76,6 +80,15 @@ export class DraftManager {
 
   edit(itemId: string, edit: PictureEdit): Promise<void> {
     return editItem(this.context, itemId, edit);
+  }
+
+  /** Work on the selection, after what is in hand. Process waits for it; discarding stops it. */
+  run(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    const earlier = this.settled();
+    const task = { jobId: this.current?.id ?? '', kind: 'import' } as const;
+    return this.context.tasks.start(task, (signal) =>
+      earlier.then(() => work(signal)),
+    );
   }
 
   /** Resolves when every pick is read and every edit made. */
@@ -93,6 +106,19 @@ export class DraftManager {
 
   keepFields(changedFields: Draft['changedFields']): Promise<void> {
     return this.context.draft.update(() => ({ changedFields }));
+  }
+
+  keepOwnFields(ownFields: Draft['ownFields']): Promise<void> {
+    return this.context.draft.update(() => ({ ownFields }));
+  }
+
+  /** Gives each picture the settings of its own that the job will take over. */
+  giveOwnSettings(ownOf: (itemId: string) => OwnSettings): void {
+    if (!this.current) return;
+    const items = this.current.items.map((item) =>
+      isReadable(item) ? { ...item, own: ownOf(item.id) } : item,
+    );
+    this.context.draft.show({ ...this.current, items });
   }
 
   remove(itemId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { filesOfItem } from '../../model/lookups';
 import { jobFolder, previewsFolder } from '../../model/paths';
-import { removeFiles } from './storedDraft';
+import { interrupted, removeFiles } from './storedDraft';
 import type { DraftContext } from './storedDraft';
 
 /** What was just taken away. Its files stay until the removal is final. */
@@ -40,7 +40,7 @@ export const removeDraft = (context: DraftContext): Removal | null => {
     written: draft.delete(),
     undo() {
       draft.show(removed);
-      return draft.update(() => ({ arriving: 0 }));
+      return draft.update(interrupted);
     },
     async deleteFiles() {
       await tasks.settled(imports);

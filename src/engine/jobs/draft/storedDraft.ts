@@ -3,10 +3,13 @@ import type { RecordStore } from '../../model/recordStore';
 import type { Device } from '../../ports';
 import type { Tasks } from '../tasks';
 
-export interface OpenDraft extends Draft {
-  /** Picked files that are still being read. */
-  arriving: number;
-}
+export type OpenDraft = Draft;
+
+/** What was still being read will never arrive. */
+export const interrupted = ({ arriving, unread }: Draft): Partial<Draft> => ({
+  arriving: 0,
+  unread: unread + arriving,
+});
 
 /** The one live copy of the selection. */
 export class StoredDraft {
@@ -28,12 +31,10 @@ export class StoredDraft {
     change: (draft: OpenDraft) => Partial<OpenDraft>,
   ): Promise<void> {
     if (!this.current) return;
-    const { arriving, ...draft } = { ...this.current, ...change(this.current) };
-    const written = this.records.write(
-      draft.id,
-      draft.items.length > 0 ? draft : null,
-    );
-    this.show({ ...draft, arriving });
+    const draft = { ...this.current, ...change(this.current) };
+    const isEmpty = draft.items.length + draft.arriving + draft.unread === 0;
+    const written = this.records.write(draft.id, isEmpty ? null : draft);
+    this.show(draft);
     await written;
   }
 

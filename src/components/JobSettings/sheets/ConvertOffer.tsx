@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
+import { changeFields } from '@/atoms/changeSettings';
 import { device } from '@/device';
-import { isReadable, itemLabel } from '@/engine/model/lookups';
+import { itemLabel } from '@/engine/model/lookups';
 import { listOf } from '@/helpers/words';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { formatNames } from './settingsWords';
-import { useJobSettings } from './useSettingsForm';
+import { Button } from '../../Button';
+import { Notice } from '../../Notice';
+import { formatNames } from '../settingsWords';
+import { useSettingsForm } from '../useSettingsForm';
 
 export const ConvertOffer = (): ReactNode => {
-  const { draft, fields, change } = useJobSettings();
+  const { job, fields, ownerId } = useSettingsForm();
   const pngs = listOf(
-    draft.items
-      .filter(isReadable)
+    job.items
+      .filter(({ id }) => !ownerId || id === ownerId)
       .filter(({ facts }) => facts.format === 'png')
       .map(itemLabel),
   );
@@ -20,7 +21,11 @@ export const ConvertOffer = (): ReactNode => {
     label: string,
     convertPng: typeof fields.convertPng,
   ): ReactNode => (
-    <Button kind="quiet" label={label} onPress={() => change({ convertPng })} />
+    <Button
+      kind="quiet"
+      label={label}
+      onPress={() => changeFields({ convertPng })}
+    />
   );
   return fields.convertPng ? (
     <Notice

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
+import { changeFields } from '@/atoms/changeSettings';
+import { outputOf } from '@/engine/model/outputs';
 import type { ChosenSettings } from '@/engine/model/settings';
-import { Section } from '../Section';
-import { SwitchRow } from '../SwitchRow';
-import { FormSwitch } from './formParts';
-import { useJobSettings } from './useSettingsForm';
+import { SwitchRow } from '../../SwitchRow';
+import { FormSwitch } from '../formParts';
+import { useSettingsForm } from '../useSettingsForm';
 
-const privacyHint = ({ privacy, output }: ChosenSettings): string => {
+const privacyHint = (settings: ChosenSettings): string => {
+  const { privacy } = settings;
   if (privacy === 'off') {
-    return output === 'pdf'
+    return outputOf(settings).paged
       ? 'Off, but a PDF never carries location, camera or date.'
       : 'Off: location, camera and date stay in each photo.';
   }
@@ -15,14 +17,14 @@ const privacyHint = ({ privacy, output }: ChosenSettings): string => {
   return `Removes location, camera, ${date}author and hidden extras, then checks each file.`;
 };
 
-export const PrivacySection = (): ReactNode => {
-  const { draft, settings, change } = useJobSettings();
-  const { privacy, output } = settings;
+export const PrivacyChoices = (): ReactNode => {
+  const { draft, settings } = useSettingsForm();
+  const { privacy } = settings;
   const cleaning = draft.action === 'clean';
   // A PDF's pages hold no date, and most have to be encoded again.
-  const asImages = output !== 'pdf';
+  const asImages = !outputOf(settings).paged;
   return (
-    <Section title="Privacy">
+    <>
       <SwitchRow
         label="Privacy mode"
         hint={`${cleaning ? 'Always on here. ' : ''}${privacyHint(settings)}`}
@@ -30,7 +32,7 @@ export const PrivacySection = (): ReactNode => {
         onChange={
           cleaning
             ? undefined
-            : (on) => change({ privacy: on ? 'full' : 'off' })
+            : (on) => changeFields({ privacy: on ? 'full' : 'off' })
         }
       />
       {privacy !== 'off' && asImages && (
@@ -38,7 +40,7 @@ export const PrivacySection = (): ReactNode => {
           label="Keep the date taken"
           hint="Keeps photos in order in your albums. The date and time stay in the file and its name."
           value={privacy === 'keepDate'}
-          onChange={(on) => change({ privacy: on ? 'keepDate' : 'full' })}
+          onChange={(on) => changeFields({ privacy: on ? 'keepDate' : 'full' })}
         />
       )}
       {cleaning && asImages && (
@@ -48,6 +50,6 @@ export const PrivacySection = (): ReactNode => {
           hint="Leaves the picture data as it is, rather than encoding it again."
         />
       )}
-    </Section>
+    </>
   );
 };

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Preset } from '@/engine/model/prefs';
 import { presetNameProblem } from '@/engine/model/presets';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { Field } from '../Field';
+import { Button } from '../../Button';
+import { ButtonRow } from '../../ButtonRow';
+import { Field } from '../../Field';
 
 interface Props {
   name: string;
@@ -27,6 +27,7 @@ export const PresetName = ({
     <>
       <Field
         label="Preset name"
+        inSheet
         autoFocus
         autoCapitalize="sentences"
         selectTextOnFocus

@@ -1,0 +1,97 @@
+import type { PresetChoice } from '@/engine/model/builtInPresets';
+import type { DraftChoices } from '@/engine/model/defaultFields';
+import {
+  asOwnFields,
+  hasOwnFields,
+  ownSettingsAsFields,
+  withOwnChange,
+} from '@/engine/model/ownFields';
+import { withPreset } from '@/engine/model/presets';
+import type { OwnSettings } from '@/engine/model/settings';
+import { validFields } from '@/engine/model/settingsFields';
+import type { ChangedFields } from '@/engine/model/settingsFields';
+import { asFields, fieldsFor, withChange } from '@/engine/model/settingsForm';
+import { attempt } from '@/helpers/toasts';
+import { writableFields } from './draft';
+import { jobManager } from './jobs';
+import { prefsAtom } from './prefs';
+import { changeView, settingsFormAtom } from './settingsForm';
+import type { SettingsForm } from './settingsForm';
+import { store } from './store';
+
+const form = (): SettingsForm => store.get(settingsFormAtom);
+
+const keep = (ownerId: string | null, fields: ChangedFields): void =>
+  attempt(
+    ownerId
+      ? jobManager.draft.keepOwnFields({
+          ...form().draft.ownFields,
+          [ownerId]: fields,
+        })
+      : jobManager.draft.keepFields(fields),
+  );
+
+/** Changes the job, or the shown picture while it is set alone. */
+export const changeFields = (
+  change: ChangedFields,
+  ownerId = form().ownerId,
+): void => {
+  const [{ draft }, prefs] = [form(), store.get(prefsAtom)];
+  keep(
+    ownerId,
+    ownerId
+      ? withOwnChange(draft, prefs, ownerId, change)
+      : withChange(draft, prefs, change),
+  );
+};
+
+/** The job's choices, had this preset been tapped. */
+export const underPreset = (
+  { draft, ownerId }: SettingsForm,
+  { fields }: PresetChoice,
+): DraftChoices => {
+  const preset = writableFields(fields);
+  const changedFields = ownerId
+    ? { ...preset, targetScope: 'each' }
+    : withPreset(draft, preset);
+  return { ...draft, changedFields };
+};
+
+export const applyPreset = (preset: PresetChoice): void => {
+  const { ownerId } = form();
+  const choices = underPreset(form(), preset);
+  keep(
+    ownerId,
+    ownerId
+      ? asOwnFields(fieldsFor(choices, store.get(prefsAtom)))
+      : validFields(choices.changedFields),
+  );
+  changeView({ presetId: preset.id });
+};
+
+export const dropOwnSettings = (): void =>
+  attempt(jobManager.draft.keepOwnFields({}));
+
+/** The picture follows the job again, or the job its defaults. Privacy stays as it is. */
+export const resetSettings = (): void => {
+  const { draft, ownerId } = form();
+  const { privacy } = draft.changedFields;
+  keep(ownerId, ownerId ? {} : validFields({ privacy }));
+};
+
+/** A picture that has settings of its own opens on them. */
+export const showPicture = (itemId: string): void =>
+  changeView({
+    itemId,
+    ...(hasOwnFields(form().draft, itemId) && { alone: true }),
+  });
+
+/** For that picture alone, unless it is the whole job. */
+export const applyRemedy = (itemId: string, change: OwnSettings): void => {
+  const { draft, job } = form();
+  if (job.items.length === 1 && !hasOwnFields(draft, itemId)) {
+    return changeFields(asFields(change, { ...job.settings, ...change }), null);
+  }
+  changeFields(ownSettingsAsFields(change), itemId);
+  showPicture(itemId);
+};
