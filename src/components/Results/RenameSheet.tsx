@@ -11,7 +11,13 @@ interface Props {
 
 export const RenameSheet = ({ output, onClose }: Props): ReactNode => (
   <Sheet title="Rename" onClose={onClose}>
-    <NameField inSheet output={output} onSubmitEditing={onClose} />
+    <NameField
+      inSheet
+      autoFocus
+      selectTextOnFocus
+      output={output}
+      onSubmitEditing={onClose}
+    />
     <Button kind="primary" label="Done" onPress={onClose} />
   </Sheet>
 );

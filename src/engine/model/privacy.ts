@@ -1,12 +1,9 @@
 import { z } from 'zod';
+import { privacyLevels } from '../privacyLevels';
 
-/**
- * `full` leaves only the picture, `keepDate` adds the date taken, and `off`
- * carries the source's metadata over.
- */
-export const privacyLevelSchema = z.enum(['full', 'keepDate', 'off']);
+export type { PrivacyLevel } from '../privacyLevels';
 
-export type PrivacyLevel = z.infer<typeof privacyLevelSchema>;
+export const privacyLevelSchema = z.enum(privacyLevels);
 
 /** What an output tells beside its picture. */
 export const carriedKindSchema = z.enum([
@@ -14,6 +11,7 @@ export const carriedKindSchema = z.enum([
   'date',
   'camera',
   'author',
+  'caption',
   'other',
 ]);
 

@@ -1,5 +1,6 @@
-import type { PrivacyLevel } from '../model/privacy';
+import type { PrivacyLevel } from '../privacyLevels';
 import { fitName } from './fitName';
+import { keptInOrder } from './inOrder';
 import { applyPattern } from './pattern';
 import { safeText, visibleText } from './safeText';
 import { withoutStamps } from './stamps/withoutStamps';
@@ -27,27 +28,34 @@ export const nameOutputs = (
   sources: NameSource[],
   { pattern, privacy }: { pattern: string; privacy: PrivacyLevel },
 ): GivenName[] => {
-  const wanted = sources.map((source, index) => {
-    const { name, extension, position, takenAt = null } = source;
+  const stems = sources.map(({ name, position, takenAt = null }, index) => {
     const stem = stemOf(name ?? '');
-    const own = safeText(withoutStamps(stem, privacy, takenAt)) || 'photo';
     return {
-      stem:
-        safeText(applyPattern(stemOf(pattern), own, position ?? index + 1)) ||
-        own,
-      ending: `.${extension}`,
+      original: safeText(stem) || 'photo',
+      own: safeText(withoutStamps(stem, privacy, takenAt)) || 'photo',
+      position: position ?? index + 1,
     };
   });
+  // A pattern with the position tells its names apart by itself.
+  const wanted = (pattern.includes('{n}') ? stems : keptInOrder(stems)).map(
+    ({ own, position }, index) => ({
+      stem: safeText(applyPattern(stemOf(pattern), own, position)) || own,
+      ending: `.${sources[index]?.extension}`,
+    }),
+  );
   return uniqueNames(wanted, []);
 };
 
-/** A safe name from what the user typed, with or without its extension. */
-export const safeFileName = (typedStem: string, extension: string): string => {
+/** A safe name from what the user typed, with or without its extension. Null if nothing is left. */
+export const safeFileName = (
+  typedStem: string,
+  extension: string,
+): string | null => {
   const ending = `.${extension}`;
   const typed = visibleText(typedStem).replace(/[\s.]+$/, '');
   const hasEnding = typed.toLowerCase().endsWith(ending);
-  const stem = hasEnding ? typed.slice(0, -ending.length) : typed;
-  return fitName(safeText(stem) || 'photos', ending);
+  const stem = safeText(hasEnding ? typed.slice(0, -ending.length) : typed);
+  return stem ? fitName(stem, ending) : null;
 };
 
 /** Numbers those of these safe names that a folder already holds. */

@@ -66,7 +66,11 @@ it.each([
   ['keepDate', 'IMG_20240131_101500'],
   ['off', 'IMG_20240131_101500+0100_48.8584_2.2945'],
 ])('a name with a time, its zone and a place, at %s', (privacy, expected) => {
-  expect(named('IMG_20240131_101500+0100_48.8584_2.2945', privacy)).toBe(
-    expected,
-  );
+  expect(
+    named(
+      'IMG_20240131_101500+0100_48.8584_2.2945',
+      privacy,
+      '2024-01-31T10:15:00',
+    ),
+  ).toBe(expected);
 });

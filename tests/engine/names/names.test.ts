@@ -141,8 +141,9 @@ describe("an archive's name", () => {
     ['v1.2', 'v1.2.zip'],
     ['tax 2024/25', 'tax 2024_25.zip'],
     ['prn', '_prn.zip'],
-    ['.zip', 'photos.zip'],
-    ['', 'photos.zip'],
+    ['.zip', null],
+    [' . ', null],
+    ['', null],
   ])('typed as %j is %s', (typed, expected) => {
     expect(safeFileName(typed, 'zip')).toBe(expected);
   });
@@ -150,7 +151,7 @@ describe("an archive's name", () => {
   it('is safe, and stays as it is when typed again', () =>
     assert(
       property(awkwardName, (typed) => {
-        const name = safeFileName(typed, 'zip');
+        const name = safeFileName(typed, 'zip') ?? 'old.zip';
         expectSafe(name);
         expect(safeFileName(name, 'zip')).toBe(name);
       }),

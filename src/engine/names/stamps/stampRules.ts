@@ -30,6 +30,8 @@ const epoch = anyOf(
   `${seconds}(?:(?:\\d{3}){1,3}|\\.\\d{3,6})`,
   `(?:${byAProgram})${seconds}(?!\\s[a-z])`,
 );
+// A moment with random digits after it: every clock and count begins so.
+const longRun = '[0-2]\\d{19,}';
 const packedMoment = anyOf(
   `${date.recentYear}${month}${day}${hour}${sixty}${sixty}(?:\\d{3})?`,
   `^${month}${day}${date.recentYear}${hour}${sixty}`,
@@ -73,7 +75,9 @@ export const dateRules = [
     // Nokia's phones count on after the date.
     `^${day}${month}20[0-2]\\d{4}$`,
     notAVersion + date.shortDate,
-    standsAlone(anyOf(epoch, `${date.sixDigitDate}(?:[_-]${hour}${sixty})?`)),
+    standsAlone(
+      anyOf(longRun, epoch, `${date.sixDigitDate}(?:[_-]${hour}${sixty})?`),
+    ),
   ),
 ];
 

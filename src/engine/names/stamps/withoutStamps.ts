@@ -1,34 +1,44 @@
-import type { PrivacyLevel } from '../../model/privacy';
+import type { PrivacyLevel } from '../../privacyLevels';
 import { coordinateRule } from './coordinates';
 import { cutOut } from './cutOut';
+import { tellsNoOtherTime } from './keptTime';
+import { counts, countsTo } from './ownCount';
 import { ownMoment, type OwnMoment } from './ownMoment';
 import { masks, type Rule } from './parts';
 import { searchable } from './searchable';
 import { dateRules, strayTimeRule, timeRule, zoneRule } from './stampRules';
 
-/** Cuts what the first rule finds, again and again. */
+/** Cuts what the first rule finds, again and again, and adds each to `cut`. */
 const cutAll = (
   stem: string,
   rules: Rule[],
   spell: (stem: string) => string,
+  cut: string[] = [],
 ): string => {
   const searched = spell(stem);
   for (const { sign, pattern } of rules) {
     const found = sign.test(searched) && pattern.exec(searched);
-    if (found) return cutAll(cutOut(stem, found), rules, spell);
+    if (!found) continue;
+    cut.push(found[0]);
+    return cutAll(cutOut(stem, found), rules, spell, cut);
   }
   return stem;
 };
 
-const cutMoments = (stem: string, own: OwnMoment | null): string => {
+const cutMoments = (
+  stem: string,
+  own: OwnMoment | null,
+  cut?: string[],
+): string => {
   const spell = (text: string): string =>
     own ? own.maskDate(searchable(text)) : searchable(text);
-  const undated = cutAll(stem, dateRules, spell);
+  const undated = cutAll(stem, dateRules, spell, cut);
   const times = undated === stem ? [timeRule] : [timeRule, strayTimeRule];
   return cutAll(
     undated,
     [...dateRules, ...times, ...(own?.parts ?? [])],
     spell,
+    cut,
   );
 };
 
@@ -43,9 +53,21 @@ const withoutMoments = (stem: string, takenAt: string | null): string => {
     : rest;
 };
 
+/** Beside the kept time, another one (a Pixel's is in UTC) gives the zone away. */
+const tellsAnotherTime = (stem: string, takenAt: string | null): boolean => {
+  const stamps: string[] = [];
+  cutMoments(stem, null, stamps);
+  return (
+    !stamps.every((stamp) => tellsNoOtherTime(stamp, takenAt)) ||
+    (stem.match(counts) ?? []).some(
+      (count) => takenAt && countsTo(takenAt, count),
+    )
+  );
+};
+
 const enoughToTell = new RegExp(`\\d\\D*\\d\\D*\\d|[月월${masks.month}]`);
 
-/** Takes out coordinates, and at full privacy dates and times of day. */
+/** Takes out coordinates, dates and times of day. Keep the date leaves those that add nothing to it. */
 export const withoutStamps = (
   stem: string,
   privacy: PrivacyLevel,
@@ -56,12 +78,13 @@ export const withoutStamps = (
   // A downloaded file's name can still be spelled as in its address.
   const plain = stem.replace(/%(20|2[BC]|3A)/gi, decodeURIComponent);
   const unplaced = cutAll(plain, [coordinateRule], searchable);
-  const rest =
-    privacy === 'full'
-      ? withoutMoments(unplaced, takenAt)
-      : cutAll(unplaced, [zoneRule], searchable);
+  const losesMoments =
+    privacy === 'full' || tellsAnotherTime(unplaced, takenAt);
+  const rest = losesMoments
+    ? withoutMoments(unplaced, takenAt)
+    : cutAll(unplaced, [zoneRule], searchable);
   if (rest === plain) return stem;
   // A copy's number is no name by itself.
-  const isNumber = privacy === 'full' && /^[(\d][\d\s()_.-]*$/.test(rest);
+  const isNumber = losesMoments && /^[(\d][\d\s()_.-]*$/.test(rest);
   return isNumber ? `photo${rest.startsWith('(') ? '' : '_'}${rest}` : rest;
 };
