@@ -85,7 +85,14 @@ test('exiftool finds nothing, and the check refuses all in which it finds someth
 });
 
 test("the sheet's kinds are those of exiftool's tags, in the whole corpus", async () => {
-  const folders = ['documents', 'forms', 'reports', 'screenshots', 'text'];
+  const folders = [
+    'dates',
+    'documents',
+    'forms',
+    'reports',
+    'screenshots',
+    'text',
+  ];
   const files = [...readable, ...folders.flatMap(corpusFolder)].filter(
     (file) =>
       /\.(jpg|png|webp|heic)$/.test(file) && !/no-(end|iend)/.test(file),

@@ -56,12 +56,35 @@ const isBlankLabel = (name: string, value: unknown) =>
 // Blank padding, whose bytes its own tests look at.
 const paddingWarning = '[minor] Unknown APP15 segment';
 
+/** What Exif requires beside a date, at the only values that tell nothing. */
+const besideDate = (tags: Record<string, unknown>): Record<string, unknown> => {
+  const taken = tags['ExifIFD:DateTimeOriginal'];
+  if (!taken) return {};
+  const [width, height] = String(tags['Composite:ImageSize']).split(' ');
+  const stated = tags['JFIF:ResolutionUnit'] && tags['JFIF:XResolution'];
+  return {
+    'IFD0:XResolution': stated || 72,
+    'IFD0:YResolution': stated || 72,
+    'IFD0:ResolutionUnit': 2,
+    'IFD0:YCbCrPositioning': 1,
+    'ExifIFD:ExifVersion': '0232',
+    'ExifIFD:OffsetTimeOriginal': '+00:00',
+    'ExifIFD:ComponentsConfiguration': '1 2 3 0',
+    'ExifIFD:FlashpixVersion': '0100',
+    'ExifIFD:ColorSpace': 0xffff,
+    'ExifIFD:ExifImageWidth': Number(width),
+    'ExifIFD:ExifImageHeight': Number(height),
+    'Composite:SubSecDateTimeOriginal': `${taken}+00:00`,
+  };
+};
+
 /** All in one file's tags that goes beyond what draws the picture. */
 export const privateNames = (tags: Record<string, unknown>): string[] =>
   Object.keys(tags).filter(
     (name) =>
       !drawing.some((pattern) => pattern.test(name)) &&
       !isBlankLabel(name, tags[name]) &&
+      besideDate(tags)[name] !== tags[name] &&
       !String(tags[name]).startsWith(paddingWarning),
   );
 

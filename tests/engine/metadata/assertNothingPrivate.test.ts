@@ -137,6 +137,7 @@ test('the check shares only the decoders with the filter', () => {
       "'../../failure'",
       "'../../model/privacy'",
       "'../../pacer'",
+      "'../../picture'",
       "'../bytes'",
       ...['checksum', 'jpegWalk', 'layer', 'measureZlib', 'unstuff'].map(
         (name) => `'../coding/${name}'`,

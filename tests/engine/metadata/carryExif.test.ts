@@ -152,7 +152,9 @@ describe.each(imageFormats)('the date taken alone, in a %s', (format) => {
       for (const source of [zoned, withTags(await f.plain(format), ...inXmp)]) {
         const output = await dated(source, orientation);
         expect(privateTags([output])).toEqual([['ExifIFD:DateTimeOriginal']]);
-        const [tags] = readTags([output]);
+        const [tags] = readTags([output], '-validate', '-all');
+        expect(tags['ExifTool:Validate']).toBe('0 0 0');
+        expect(tags['ExifIFD:OffsetTimeOriginal']).toBe('+00:00');
         expect(tags['ExifIFD:DateTimeOriginal']).toBe(invented.date);
         expect(tags['IFD0:Orientation'] ?? 1).toBe(orientation);
         expect(await foundIn(output, { privacy: 'keepDate' })).toBeNull();
@@ -160,6 +162,13 @@ describe.each(imageFormats)('the date taken alone, in a %s', (format) => {
       }
     },
   );
+
+  test("fails the check with a size that is not the picture's", async () => {
+    const { exif } = await carriedMetadata(await sourceOf('jpeg'), 'keepDate');
+    const clean = keepOnlyPicture(await f.plain(format));
+    const output = withExif(clean, exif, { ...picture, height: 65 });
+    expect(await foundIn(output, { privacy: 'keepDate' })).toMatch('Exif');
+  });
 
   test('is told from the saved file, with its density and padding', async () => {
     const output = padTo(

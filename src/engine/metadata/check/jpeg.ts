@@ -1,4 +1,5 @@
-import { hasText, isZero, join } from '../bytes';
+import type { Size } from '../../picture';
+import { hasText, isZero, join, u16 } from '../bytes';
 import type { Steps } from '../steps';
 import type { Allowed } from './allowed';
 import { densityFound, paddingFound } from './allowed';
@@ -69,12 +70,13 @@ const checkSegment = (
   body.finish();
 };
 
-export function* checkJpeg(file: Cursor, allowed: Allowed): Steps {
+export function* checkJpeg(file: Cursor, allowed: Allowed): Steps<Size> {
   file.literal('\xff\xd8');
   const profile: Uint8Array[] = [];
   const seen = new Set<number>();
   const tables = new Tables();
   let checkLayer: CheckLayer | undefined;
+  let size = { width: 0, height: 0 };
   for (;;) {
     file.literal('\xff');
     const marker = file.number(1);
@@ -90,6 +92,7 @@ export function* checkJpeg(file: Cursor, allowed: Allowed): Steps {
       !seen.has(kind) || (kind > 0xc0 && kind < 0xe0) || kind === 0xef,
     );
     seen.add(kind);
+    if (kind === 0xc0) size = { width: u16(body, 3), height: u16(body, 1) };
     if (kind === 0xc0 && allowed.original)
       checkLayer = layerChecker(marker, body, tables);
     if (marker === 0xda) {
@@ -107,4 +110,5 @@ export function* checkJpeg(file: Cursor, allowed: Allowed): Steps {
   if (profile.length > 0) {
     checkProfile(join(profile.map((part) => part.subarray(2))));
   }
+  return size;
 }

@@ -1,5 +1,6 @@
 import { zlibSync } from 'fflate';
-import { bufferOf, isZero, u8 } from '../bytes';
+import type { Size } from '../../picture';
+import { bufferOf, isZero, u32, u8 } from '../bytes';
 import { checksumOf } from '../coding/checksum';
 import { inflate } from '../inflate';
 import type { Steps } from '../steps';
@@ -78,7 +79,7 @@ const checkChunk = (
   }
 };
 
-export function* checkPng(file: Cursor, allowed: Allowed): Steps {
+export function* checkPng(file: Cursor, allowed: Allowed): Steps<Size> {
   file.literal('\x89PNG\r\n\x1a\n');
   const header = file.bytes.subarray(file.at + 8, file.at + 21);
   const earlier = new Map<string, Uint8Array>();
@@ -103,6 +104,7 @@ export function* checkPng(file: Cursor, allowed: Allowed): Steps {
   }
   file.demand(earlier.has('IDAT'));
   demand(allowed.dpi === null || earlier.has('pHYs'), 'no print density');
-  if (!allowed.original) return;
-  for (const rows of [picture, ...frames]) yield* checkRows(header, rows);
+  if (allowed.original)
+    for (const rows of [picture, ...frames]) yield* checkRows(header, rows);
+  return { width: u32(header, 0), height: u32(header, 4) };
 }

@@ -1,4 +1,5 @@
-import { hasText, isZero } from '../bytes';
+import type { Size } from '../../picture';
+import { hasText, isZero, u24le } from '../bytes';
 import type { Allowed } from './allowed';
 import { paddingFound } from './allowed';
 import { Cursor, demand, leak } from './cursor';
@@ -63,7 +64,8 @@ const checkChunks = (
 const layout =
   /^(VP8[ L]|VP8X(ICCP)?(ANIMANMF|(ALPH)?VP8 |VP8L)(EXIF)?(JUNK)?)$/;
 
-export const checkWebp = (file: Cursor, allowed: Allowed): void => {
+/** Gives the size in `VP8X`, which a file with Exif begins with. */
+export const checkWebp = (file: Cursor, allowed: Allowed): Size => {
   file.literal('RIFF');
   const list = new Cursor(file.take(file.littleNumber(4)), surplus);
   list.literal('WEBP');
@@ -71,4 +73,6 @@ export const checkWebp = (file: Cursor, allowed: Allowed): void => {
     layout.test(checkChunks(list, false, allowed)),
     'blocks that draw nothing',
   );
+  const side = (at: number): number => 1 + u24le(file.bytes, at);
+  return { width: side(24), height: side(27) };
 };

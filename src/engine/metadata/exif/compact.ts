@@ -17,7 +17,6 @@ const mainTags = new Set([
   0x13c, // HostComputer
   0x4746, // Rating
   0x8298, // Copyright
-  0x9003, // DateTimeOriginal, which some phones put here
   0x9c9b, // Windows' title, comment, author, keywords and subject
   0x9c9c,
   0x9c9d,

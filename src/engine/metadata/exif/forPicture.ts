@@ -1,5 +1,5 @@
 import type { Orientation, Size } from '../../picture';
-import { merged, rationalField } from './newFields';
+import { rationalField } from './newFields';
 import type { Field } from './tiff';
 import { readExif, tags, types } from './tiff';
 import { numberField, writeExif } from './write';
@@ -13,7 +13,7 @@ export type StoredPicture = Size & {
 const updated = (fields: Field[], updates: Field[]): Field[] =>
   fields.map((field) => updates.find(({ tag }) => tag === field.tag) ?? field);
 
-/** Corrects what a block says of the picture. Only a turn can add a tag. */
+/** Corrects what a block says of the picture. */
 export const exifForPicture = (
   block: Uint8Array,
   { width, height, orientation, dpi }: StoredPicture,
@@ -30,10 +30,7 @@ export const exifForPicture = (
     : [];
   return writeExif({
     little,
-    main: updated(orientation === 1 ? main : merged(...main, turn), [
-      turn,
-      ...density,
-    ]),
+    main: updated(main, [turn, ...density]),
     photo: updated(photo, [
       numberField(little, tags.width, types.long, width),
       numberField(little, tags.height, types.long, height),

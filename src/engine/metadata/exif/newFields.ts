@@ -22,6 +22,9 @@ export const rationalField = (
   ),
 });
 
+/** An offset that tells no place. */
+export const noZone = '+00:00';
+
 /** From `YYYY-MM-DDTHH:mm:ss`. */
 export const takenField = (takenAt: string): Field =>
   textField(tags.taken, takenAt.replace(/-/g, ':').replace('T', ' '));

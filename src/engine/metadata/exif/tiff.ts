@@ -35,6 +35,7 @@ export const tags = {
   gps: 0x8825,
   exifVersion: 0x9000,
   taken: 0x9003,
+  takenOffset: 0x9011,
   components: 0x9101,
   makerNote: 0x927c,
   userComment: 0x9286,

@@ -1,53 +1,53 @@
+import { carriedKindSchema } from '../../model/privacy';
 import type { CarriedKind, PrivacyLevel } from '../../model/privacy';
 import { blocksWith } from '../blocks/blocks';
 import { headerBlocks } from '../blocks/read';
 import { compactExif } from '../exif/compact';
-import { merged, positionFields, takenField } from '../exif/newFields';
+import {
+  merged,
+  noZone,
+  positionFields,
+  takenField,
+  textField,
+} from '../exif/newFields';
 import { withRequiredTags } from '../exif/required';
-import { readExif } from '../exif/tiff';
+import { readExif, tags } from '../exif/tiff';
+import type { Exif, Field } from '../exif/tiff';
 import { writeExif } from '../exif/write';
-import { readCapture } from './capture';
-import { isoTime, momentIn, takenIn } from './dates';
+import { isoTime, takenIn } from './dates';
 import { findingsIn } from './describeMetadata';
+import { evidenceIn } from './evidence';
+import type { Evidence } from './evidence';
 import { exifTags } from './exifTags';
 import { positionIn } from './position';
-import { xmpText } from './xmp';
 
 export interface CarriedMetadata {
-  /** For `withExif`, which lengthens it only by the 12 bytes of a turn. */
+  /** For `withExif`, which never lengthens it. */
   exif: Uint8Array;
   kinds: CarriedKind[];
 }
 
-const dateAlone = async (
-  source: Uint8Array,
-): Promise<CarriedMetadata | null> => {
-  const { takenAt } = await readCapture(source);
-  if (!takenAt) return null;
-  const photo = [takenField(takenAt)];
-  const exif = writeExif({ little: false, main: [], photo, gps: [] });
-  return { exif, kinds: ['date'] };
-};
+// Android's media scanner ignores a date that has no offset.
+const dateAlone = (date: Field[]): Exif => ({
+  little: false,
+  main: [],
+  photo: [...date, textField(tags.takenOffset, noZone)],
+  gps: [],
+});
 
-/** The source's Exif, with the place and date that only its XMP tells. */
-const completedExif = async (source: Uint8Array): Promise<Uint8Array> => {
-  const blocks = headerBlocks(source);
-  const block = blocks.exif.map(compactExif).find(Boolean);
+/** The source's Exif, with the date and place from wherever it tells them. */
+const completedExif = async (found: Evidence, date: Field[]): Promise<Exif> => {
+  const block = found.blocks.exif.map(compactExif).find(Boolean);
   const own = await exifTags(block ? [block] : []);
-  const [all, xmp] = [await exifTags(blocks.exif), xmpText(blocks.xmp)];
-  const position = !positionIn(own, '') && positionIn(all, xmp);
-  const taken = !momentIn(own[0]?.DateTimeOriginal) && takenIn(all, xmp);
-
+  const position = !positionIn(own, '') && positionIn(found.exif, found.xmp);
   const exif = block && readExif(block);
   const { little = false, main = [], photo = [], gps = [] } = exif ?? {};
-  return writeExif(
-    withRequiredTags({
-      little,
-      main,
-      photo: taken ? merged(...photo, takenField(isoTime(taken))) : photo,
-      gps: position ? merged(...gps, ...positionFields(little, position)) : gps,
-    }),
-  );
+  return {
+    little,
+    main,
+    photo: merged(...photo, ...date),
+    gps: position ? merged(...gps, ...positionFields(little, position)) : gps,
+  };
 };
 
 /** What a level lets an output keep of its source; null for nothing. */
@@ -56,17 +56,18 @@ export const carriedMetadata = async (
   privacy: PrivacyLevel,
 ): Promise<CarriedMetadata | null> => {
   if (privacy === 'full') return null;
-  if (privacy === 'keepDate') return dateAlone(source);
-  const exif = await completedExif(source);
+  const found = await evidenceIn(headerBlocks(source));
+  const taken = takenIn(found);
+  const date = taken ? [takenField(isoTime(taken))] : [];
+  const exif = writeExif(
+    withRequiredTags(
+      privacy === 'off' ? await completedExif(found, date) : dateAlone(date),
+    ),
+  );
   // Read from the new block, so that it tells what is really inside.
   const findings = await findingsIn(blocksWith({ exif: [exif] }));
-  const kinds = findings.map(({ kind }): CarriedKind =>
-    kind === 'location' ||
-    kind === 'date' ||
-    kind === 'camera' ||
-    kind === 'author'
-      ? kind
-      : 'other',
+  const kinds = findings.map(({ kind }) =>
+    carriedKindSchema.catch('other').parse(kind),
   );
   return kinds.length > 0 ? { exif, kinds: [...new Set(kinds)] } : null;
 };

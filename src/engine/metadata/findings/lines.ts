@@ -40,9 +40,7 @@ export const camera = (found: Evidence): string => {
 };
 
 export const date = (found: Evidence): string | undefined => {
-  const created = valuesAt(found, places.created);
-  const taken =
-    takenIn(found.exif, found.xmp) ?? created.map(momentIn).find(Boolean);
+  const taken = takenIn(found);
   if (taken) return dateWords(taken);
   const fix = [
     ...found.exif.map((tags) => tags.GPSDateStamp),
@@ -54,7 +52,8 @@ export const date = (found: Evidence): string | undefined => {
   const changed = valuesAt(found, places.changed).map(momentIn).find(Boolean);
   if (changed) return `Last changed ${dateWords(changed)}`;
   // PNG leaves the form of its creation time to the writer.
-  return created.find((text) => /\D(19|20)\d\d\b/.test(text));
+  const created = valueAt(found, { png: ['creation time'] });
+  return created && `“${created}”, which the app cannot read as a date`;
 };
 
 export const author = (found: Evidence): string =>

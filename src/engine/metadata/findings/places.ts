@@ -8,6 +8,15 @@ export const address: Places[] = [
   { xmp: ['Country', 'CountryName'], iptc: [101, 100] },
 ];
 
+/** The surest first. IPTC keeps the time apart from its day. */
+export const taken: (Places & { time?: Places })[] = [
+  { exif: [0x9003], xmp: ['DateTimeOriginal', 'DateCreated'] },
+  { iptc: [55], time: { iptc: [60] } },
+  { exif: [0x9004], xmp: ['DateTimeDigitized', 'CreateDate'] },
+  { iptc: [62], time: { iptc: [63] } },
+  { png: ['creation time'] },
+];
+
 export const places = {
   make: { exif: [0x10f], xmp: ['tiff:Make', 'exif:Make'] },
   model: { exif: [0x110], xmp: ['tiff:Model', 'exif:Model'] },
@@ -17,14 +26,11 @@ export const places = {
   lens: { exif: [0xa434], xmp: ['LensModel', 'aux:Lens'] },
   lensSerial: { exif: [0xa435], xmp: ['LensSerialNumber'] },
 
-  created: {
-    iptc: [55, 62],
-    png: ['creation time', 'create-date', 'date:create'],
-  },
   changed: {
     exif: [0x132],
     xmp: ['ModifyDate', 'DateTime', 'MetadataDate'],
-    png: ['tIME', 'modify-date', 'date:modify'],
+    // ImageMagick's dates are those of the file that it read.
+    png: ['tIME', 'modify-date', 'date:modify', 'create-date', 'date:create'],
   },
   zone: { exif: [0x9010, 0x9011, 0x9012] },
 

@@ -1,7 +1,8 @@
 import { holdsJpeg } from '../blocks/search';
+import { noZone } from '../exif/newFields';
 import { readExif, tags } from '../exif/tiff';
 import type { Evidence } from './evidence';
-import { valueAt } from './evidence';
+import { valueAt, valuesAt } from './evidence';
 import { places } from './places';
 import { listed } from './wording';
 
@@ -30,7 +31,8 @@ export const other = (found: Evidence): string => {
   return listed(
     has(tags.exposureTime, tags.aperture) && 'camera settings',
     has(tags.makerNote) && "the camera maker's notes",
-    valueAt(found, places.zone) && 'the time zone',
+    valuesAt(found, places.zone).some((zone) => zone !== noZone) &&
+      'the time zone',
     valueAt(found, places.software) && 'the software used',
     (extras.includes('editing') || /\b(x[am]pMM|crs):/.test(xmp)) &&
       'editing details',
