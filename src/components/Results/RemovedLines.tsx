@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { device } from '@/device';
-import { describeMetadata, hasSpareBytes, leftBehind } from '@/engine/metadata';
+import { hasSpareBytes, leftBehind } from '@/engine/metadata';
 import type { Finding } from '@/engine/metadata';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { createPacer } from '@/engine/pacer';
@@ -8,9 +8,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { IconLine } from '../IconLine';
 import { Label } from '../Label';
 import { findingWords, spareBytesWords } from './detailWords';
-
-const findingsAt = async (path: string): Promise<Finding[]> =>
-  describeMetadata(await device.files.read(path));
+import { useFindings } from './useFindings';
 
 // Loaded apart, since it walks the whole picture.
 const spareBytesAt = async (path: string): Promise<boolean> =>
@@ -26,9 +24,9 @@ interface Props {
 }
 
 export const RemovedLines = ({ item, carried }: Props): ReactNode => {
-  const { value: found, failed } = useLoaded(findingsAt, item.uri);
+  const { found, failed } = useFindings(item);
   const spare = useLoaded(spareBytesAt, item.uri);
-  if (item.gone || failed) {
+  if (failed) {
     return (
       <Label tone="muted">
         The app no longer has its copy of the original, so it cannot list this.

@@ -1,7 +1,6 @@
 import type { OutputFile } from '@/engine/model/outputFile';
 import type { ChipProps } from '../Chip';
-
-const named = ['location', 'date', 'camera', 'author'] as const;
+import { namedKinds } from './detailWords';
 
 /** Says what is inside the file, whatever was asked for. */
 export const privacyChip = ({ privacy, carried }: OutputFile): ChipProps => {
@@ -10,12 +9,7 @@ export const privacyChip = ({ privacy, carried }: OutputFile): ChipProps => {
     const rest = carried.includes('date') ? ', date kept' : '';
     return { tone: 'good', icon, label: `Metadata removed${rest}` };
   }
-  if (carried.length === 0) return { label: 'No metadata to keep' };
-  const kinds: string[] = named.filter((kind) => carried.includes(kind));
-  const last = kinds.pop() ?? 'metadata';
-  const list = kinds.length > 0 ? `${kinds.join(', ')} and ${last}` : last;
-  return {
-    tone: 'warning',
-    label: `${list.charAt(0).toUpperCase()}${list.slice(1)} kept`,
-  };
+  return carried.length > 0
+    ? { tone: 'warning', label: `${namedKinds(carried)} kept` }
+    : { label: 'No metadata to keep' };
 };
