@@ -5,15 +5,12 @@ import { buildPdf } from '../pdf';
 import type { NamedFile } from '../ports';
 import { packZip } from '../zip';
 import { isReadable, presentImages } from '../model/lookups';
+import { outputOf } from '../model/outputs';
 import { jobFile } from '../model/paths';
 import type { JobRecord } from '../model/record';
+import type { JobSettings } from '../model/settings';
 import { settingsOf } from '../model/sourceItem';
 import type { JobContext } from './context';
-
-const kinds = {
-  zip: { name: 'photos.zip', mime: 'application/zip' },
-  pdf: { name: 'document.pdf', mime: 'application/pdf' },
-};
 
 // How far past its minimum a padded PDF may end.
 const paddingSlack = 32;
@@ -26,7 +23,7 @@ type Packing = Omit<JobContext, 'storedJob'>;
 const pack = (
   { device, signal, report }: Packing,
   record: JobRecord,
-  kind: keyof typeof kinds,
+  output: JobSettings['output'],
   path: string,
 ): Promise<number> => {
   const { privacy, pageSize, marginMm, perPage } = record.settings;
@@ -49,42 +46,42 @@ const pack = (
     onProgress: (fraction: number) => report('bundle', fraction),
   };
   report('bundle', 0);
-  return kind === 'zip'
-    ? packZip(device.files, parts, path, { ...options, privacy })
-    : buildPdf(device, parts, path, {
+  return outputOf({ output }).paged
+    ? buildPdf(device, parts, path, {
         ...options,
         pageSize,
         marginMm,
         perPage,
         minBytes: wholeLimit(record)?.atLeast,
-      });
+      })
+    : packZip(device.files, parts, path, { ...options, privacy });
 };
 
 /** Turns the finished images into the job's one ZIP or PDF. */
 export const makeBundle = async (
   context: JobContext,
-  kind: keyof typeof kinds,
+  output: JobSettings['output'],
 ): Promise<void> => {
   const { device, storedJob, signal } = context;
   const { job, settings } = storedJob.record;
-  const { privacy } = settings;
+  const { paged, bundle } = outputOf({ output });
+  if (!bundle) return;
   const id = device.newId();
-  const uri = jobFile(job.id, id, kind);
-  const bytes = await pack(context, storedJob.record, kind, uri);
+  const uri = jobFile(job.id, id, bundle.extension);
+  const bytes = await pack(context, storedJob.record, output, uri);
   if (signal.aborted) await device.files.remove(uri);
   throwIfCancelled(signal);
   const limit = wholeLimit(storedJob.record);
-  const padded =
-    kind === 'pdf'
-      ? bytes <= (limit?.atLeast ?? 0) + paddingSlack
-      : presentImages(storedJob.record).some(({ notes }) =>
-          notes.includes('padded'),
-        );
+  const padded = paged
+    ? bytes <= (limit?.atLeast ?? 0) + paddingSlack
+    : presentImages(storedJob.record).some(({ notes }) =>
+        notes.includes('padded'),
+      );
   const replaced = storedJob.record.bundle;
   await storedJob.update((record) => ({
     bundle: {
-      ...kinds[kind],
-      name: replaced?.name ?? kinds[kind].name,
+      mime: bundle.mime,
+      name: replaced?.name ?? bundle.name,
       id,
       jobId: job.id,
       sourceId: null,
@@ -96,7 +93,7 @@ export const makeBundle = async (
       gone: false,
       outdated: false,
       region: null,
-      privacy: kind === 'pdf' ? 'full' : privacy,
+      privacy: paged ? 'full' : settings.privacy,
       carried: [
         ...new Set(presentImages(record).flatMap(({ carried }) => carried)),
       ],
@@ -116,5 +113,5 @@ export const packForSharing = async (
 ): Promise<NamedFile> => {
   const path = jobFile(record.job.id, 'shared', 'zip');
   await pack(packing, record, 'zip', path);
-  return { ...kinds.zip, path };
+  return { name: 'photos.zip', mime: 'application/zip', path };
 };
