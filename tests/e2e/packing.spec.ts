@@ -12,6 +12,26 @@ import { extractZip, zipReaders } from '../support/zipReaders';
 import { onDisk, photosOnDisk, run } from './files';
 import { expect, test } from './fixtures';
 
+test('Rename opens ready to type over, and an emptied one keeps the old name', async ({
+  app,
+  page,
+}) => {
+  await app.setUp(await photosOnDisk(1));
+  await app.process();
+  await app.button(/^Rename/).click();
+  const field = app.field('File name');
+  await expect(field).toBeFocused();
+  await expect(field).toBeInViewport();
+  await page.keyboard.type('Me');
+  await expect(field).toHaveValue('Me');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Enter');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const [saved] = await app.results.save(scratchFolder(), 1);
+  expect(path.basename(saved)).toBe('photo 1_small.jpg');
+});
+
 test('check 9: ten images give one ZIP with ten unique names', async ({
   app,
 }) => {

@@ -1,5 +1,3 @@
-import { limitOf } from '../compress/window';
-import type { SizeLimit } from '../compress/window';
 import { throwIfCancelled } from '../failure';
 import { buildPdf } from '../pdf';
 import type { NamedFile } from '../ports';
@@ -10,13 +8,11 @@ import { jobFile } from '../model/paths';
 import type { JobRecord } from '../model/record';
 import type { JobSettings } from '../model/settings';
 import { settingsOf } from '../model/sourceItem';
+import { wholeLimitOf } from './budget';
 import type { JobContext } from './context';
 
 // How far past its minimum a padded PDF may end.
 const paddingSlack = 32;
-
-const wholeLimit = ({ settings }: JobRecord): SizeLimit | null =>
-  settings.targetScope === 'whole' ? limitOf(settings) : null;
 
 type Packing = Omit<JobContext, 'storedJob'>;
 
@@ -52,7 +48,7 @@ const pack = (
         pageSize,
         marginMm,
         perPage,
-        minBytes: wholeLimit(record)?.atLeast,
+        minBytes: wholeLimitOf(record)?.atLeast,
       })
     : packZip(device.files, parts, path, { ...options, privacy });
 };
@@ -71,7 +67,7 @@ export const makeBundle = async (
   const bytes = await pack(context, storedJob.record, output, uri);
   if (signal.aborted) await device.files.remove(uri);
   throwIfCancelled(signal);
-  const limit = wholeLimit(storedJob.record);
+  const limit = wholeLimitOf(storedJob.record);
   const padded = paged
     ? bytes <= (limit?.atLeast ?? 0) + paddingSlack
     : presentImages(storedJob.record).some(({ notes }) =>

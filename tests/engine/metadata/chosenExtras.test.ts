@@ -87,6 +87,7 @@ test.each(imageFormats)(
         width: 96,
         height: 64,
         orientation: 1,
+        dpi: 200,
       });
       const image = padTo(withDensity(dated, 200), 30_000);
       expect(readTags([image])[0]['ExifIFD:DateTimeOriginal']).toBe(
