@@ -4,7 +4,7 @@ import type { Finding } from '@/engine/metadata';
 import type { PrivacyLevel } from '@/engine/model/privacy';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { Label } from '../Label';
-import { namedKinds } from './detailWords';
+import { namedKinds } from './namedKinds';
 import { RemovedLines } from './RemovedLines';
 import { useFindings } from './useFindings';
 

@@ -1,6 +1,6 @@
 import type { OutputFile } from '@/engine/model/outputFile';
 import type { ChipProps } from '../Chip';
-import { namedKinds } from './detailWords';
+import { namedKinds } from './namedKinds';
 
 /** Says what is inside the file, whatever was asked for. */
 export const privacyChip = ({ privacy, carried }: OutputFile): ChipProps => {
