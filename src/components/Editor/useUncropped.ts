@@ -11,6 +11,10 @@ export const useUncropped = (
   corners: Corners | null,
 ): Preview =>
   usePreview(
-    { ...item, edit: { ...item.edit, corners, crop: null, rotation: 0 } },
+    {
+      ...item,
+      transparent: item.facts.hasAlpha,
+      edit: { ...item.edit, corners, crop: null, rotation: 0 },
+    },
     previewSide,
   );

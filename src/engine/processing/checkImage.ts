@@ -1,3 +1,4 @@
+import { checkCovers } from '../cover/checkCovers';
 import { Failure } from '../failure';
 import { checkStored } from '../metadata';
 import type { OutputFile } from '../model/outputFile';
@@ -10,8 +11,8 @@ import type { RenderedImage } from '../render/renderImage';
 export const checkImage = async (
   device: Device,
   path: string,
-  { privacy, dpi }: Recipe,
-  { bytes, notes, original }: RenderedImage,
+  { picture, privacy, dpi }: Recipe,
+  { bytes, notes, original, framing }: RenderedImage,
   yieldToUi: YieldToUi,
 ): Promise<Pick<OutputFile, 'covered'>> => {
   const stored = await device.files.read(path);
@@ -20,5 +21,5 @@ export const checkImage = async (
   if (stored.length !== bytes.length) {
     throw new Failure('badOutput', 'The saved file came back changed.');
   }
-  return { covered: 0 };
+  return { covered: await checkCovers(device, path, stored, picture, framing) };
 };

@@ -1,4 +1,5 @@
 import type { Encoded } from '../compress/encoded';
+import type { Framing } from '../compress/frame';
 import { framingOf } from '../compress/framingOf';
 import type { SizeLimit } from '../compress/window';
 import { wholePicture } from '../crop/rects';
@@ -15,6 +16,7 @@ export interface RenderedImage
   extends Encoded, Pick<OutputFile, 'carried' | 'region'> {
   /** Its coded pixels are the source's. */
   original: boolean;
+  framing: Framing;
 }
 
 // The most that a container spends on wrapping an Exif block, and on a density.
@@ -82,6 +84,7 @@ export const renderImage = async (
     bytes,
     notes,
     original: kept !== null,
+    framing,
     carried: metadata?.kinds ?? [],
     region: sameSize(framing.region, wholePicture) ? null : framing.region,
   };

@@ -1,3 +1,4 @@
+import { CoverBoard } from './coverBoard';
 import { Screen } from './screen';
 
 type Crop = [x: number, y: number, width: number, height: number];
@@ -18,9 +19,21 @@ export class Editor extends Screen {
   /**
    * Edits the picture that is open, and presses Done. `crop` is in fractions of
    * the upright picture, straightened if that is asked for, before it is rotated.
+   * `cover` is in fractions of the upright source, and is drawn first.
    */
-  async apply({ crop = null, rotation = 0, straighten = false } = {}) {
+  async apply({
+    cover = [],
+    crop = null,
+    rotation = 0,
+    straighten = false,
+  } = {}) {
     await this.picture.waitFor();
+    if (cover.length > 0) {
+      const board = new CoverBoard(this.page);
+      await this.button('Cover').click();
+      for (const box of cover) await board.add(box);
+      if (straighten || rotation || crop) await this.button('Crop').click();
+    }
     if (straighten) {
       await this.button('Straighten').click();
       await this.button('Apply').click();
@@ -35,7 +48,7 @@ export class Editor extends Screen {
 
   async done() {
     await this.button('Done').click();
-    await this.button('Straighten').waitFor({ state: 'hidden' });
+    await this.button(/^(Straighten|Add box)$/).waitFor({ state: 'hidden' });
   }
 
   /** The picture's and the crop's boxes on the screen, once they are at rest. */

@@ -1,5 +1,6 @@
 import { backgroundContract } from './background';
 import type { Contract } from './contract';
+import { coveringContract } from './covering';
 import { decodingContract } from './decoding';
 import { editingContract } from './editing';
 import { encodingContract } from './encoding';
@@ -31,6 +32,7 @@ export const contracts: Contract[] = [
   textReaderContract,
   pdfRendererContract,
   jobsContract,
+  coveringContract,
   speedContract,
   backgroundContract,
   pickerContract,

@@ -41,7 +41,7 @@ export const CoverStep = ({
   const palette = usePalette();
   const { covers, corners, crop, rotation } = item.edit;
   const { uri, error } = usePreview(
-    { ...item, edit: noEdit },
+    { ...item, transparent: item.facts.hasAlpha, edit: noEdit },
     longestSide(withinPixels(item.facts, shownPixels)),
   );
   const stage = useStageSize();
