@@ -86,7 +86,11 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: {
+    typedRoutes: true,
+    reactCompiler: true,
+    baseUrl: process.env.APP_BASE,
+  },
 };
 
 export default config;

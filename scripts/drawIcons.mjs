@@ -30,3 +30,13 @@ await draw(ground(512) + mark(0.88)).toFile('assets/splash.png');
 await draw(ground(220) + mark(1.15))
   .resize(96)
   .toFile('assets/favicon.png');
+
+// For the browser build on a Home Screen. Android may cut the maskable one to a circle.
+for (const [name, side, body] of [
+  ['icon-192', 192, ground(220) + mark(1.05)],
+  ['icon-512', 512, ground(220) + mark(1.05)],
+  ['icon-maskable', 512, ground(0) + mark(0.8)],
+  ['apple-touch-icon', 180, ground(0) + mark(1.05)],
+]) {
+  await draw(body).resize(side).toFile(`assets/web/${name}.png`);
+}

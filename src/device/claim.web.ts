@@ -1,4 +1,5 @@
 import { assertBrowserIsFit } from './web/essentials';
+import { siteFolder } from './web/siteFolder';
 
 // Long enough for a reloaded page to let go of the lock.
 const patienceMs = 1500;
@@ -29,7 +30,7 @@ export const claimDevice = async (): Promise<void> => {
   });
   if (__DEV__) return;
   setTimeout(
-    () => void navigator.serviceWorker.register('/offline.js'),
+    () => void navigator.serviceWorker.register(`${siteFolder}/offline.js`),
     cacheDelayMs,
   );
 };

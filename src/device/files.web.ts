@@ -34,6 +34,8 @@ const namesIn = async (
   return names;
 };
 
+let persisting: Promise<boolean> | undefined;
+
 export const files: Files = {
   async read(path, range) {
     const file = await fileAt(path);
@@ -43,7 +45,11 @@ export const files: Files = {
     return new Uint8Array(await part.arrayBuffer());
   },
 
-  write: (path, bytes) => writer.write(path, copyToSend(bytes)),
+  write(path, bytes) {
+    // Asked once there is something to lose, as Firefox puts it to the user.
+    persisting ??= navigator.storage.persist().catch(() => false);
+    return writer.write(path, copyToSend(bytes));
+  },
 
   async openWriter(path) {
     await writer.open(path);

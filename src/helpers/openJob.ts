@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 /** Back from a job leads Home, as the steps before it are used up. */
 export const openJob = (id: string): void => {
   if (router.canDismiss()) router.dismissAll();
-  router.navigate({ pathname: '/job/[id]', params: { id } });
+  router.navigate({ pathname: '/job', params: { id } });
 };

@@ -15,7 +15,7 @@ const titles = {
   scanner: 'Scan',
   selection: 'Selection',
   'job-settings': 'Settings',
-  'job/[id]': 'Results',
+  job: 'Results',
   compare: 'Compare',
   text: 'Text',
   settings: 'App settings',
