@@ -33,11 +33,14 @@ const sideToKeep = ({ facts, atLeast }: DecodeRequest): number => {
   );
 };
 
-/** Android reduces only a JPEG properly: of the others it skips rows and columns. */
+/** Android averages only a JPEG, down to an eighth. Otherwise it skips rows and columns. */
 const sideToDecode = (request: DecodeRequest): number => {
   const { facts } = request;
   const side = sideToKeep(request);
-  if (Platform.OS !== 'android' || facts.format === 'jpeg') return side;
+  if (Platform.OS !== 'android') return side;
+  if (facts.format === 'jpeg') {
+    return Math.max(side, Math.floor(longestSide(facts) / 8));
+  }
   if (pixelCount(facts) <= limits.hugePixels) return longestSide(facts);
   return Math.max(side, Math.min(hugeOversampling * side, limits.side));
 };

@@ -92,15 +92,20 @@ export const decodePixels = async (
     failOn: 'none',
     limitInputPixels: false,
   });
-  const { format, icc, xmp, space } = await image.metadata();
+  const { format, icc, xmp, space, width, height } = await image.metadata();
   if (format === 'jpeg' || !isAndroid) image.autoOrient();
   if (bounds) {
-    // Android's decoders reduce all but a JPEG by skipping pixels.
-    const skips = isAndroid && (format !== 'jpeg' || isHeic(bytes));
+    // Android's decoders skip pixels, but for a JPEG down to an eighth.
+    const averages =
+      format === 'jpeg' &&
+      !isHeic(bytes) &&
+      Math.max(width, height) < 16 * bounds.width;
+    const skips = isAndroid && !averages;
     const kernel = skips ? 'nearest' : 'lanczos3';
     image.resize({
       ...bounds,
       kernel,
+      fastShrinkOnLoad: !skips,
       fit: 'inside',
       withoutEnlargement: true,
     });

@@ -64,6 +64,19 @@ export const decodingContract = contract('Decoding', [
     },
   },
   {
+    title: "A JPEG's stripes are decoded past an eighth as an even grey",
+    async run(bench) {
+      const stripes = await bench.decoded(
+        drawPng({ width: 512, height: 64 }, (x) => grey(x % 32 < 16 ? 255 : 0)),
+      );
+      const jpeg = await bench.codec.encode(stripes, 'jpeg', 95);
+      const size = { width: 16, height: 2 };
+      const raster = await bench.decoded(jpeg, size);
+      const small = await bench.hold(bench.codec.resize(raster, size));
+      ensureNear((await pixelsOf(bench, small))(8, 1), [155], 45);
+    },
+  },
+  {
     title: 'An alpha channel that is all opaque is not transparency',
     async run({ decoded }) {
       const screenshot = drawPng({ width: 540, height: 97 }, () => colours.red);
