@@ -4,13 +4,14 @@ import { missingFile } from '@/engine/failure';
 const stored = 'Stored';
 const outbox = 'Outbox';
 const received = 'Received';
-const ofLibraries = [
+const temporary = [
   'ImagePicker',
   'ImageManipulator',
   'Camera',
   'Print',
   'expo-sharing',
   received,
+  outbox,
 ];
 
 export const fileAt = (path: string): File =>
@@ -25,8 +26,8 @@ export const outboxFolder = (...below: string[]): Directory =>
 export const receivedFile = (name: string): File =>
   new File(Paths.cache, received, name);
 
-export const libraryFolders = (): Directory[] =>
-  ofLibraries.map((name) => new Directory(Paths.cache, name));
+export const temporaryFolders = (): Directory[] =>
+  temporary.map((name) => new Directory(Paths.cache, name));
 
 export const existing = (file: File): File => {
   if (!file.exists) throw missingFile();

@@ -6,16 +6,13 @@ import {
   existing,
   fileAt,
   folderAt,
-  libraryFolders,
-  outboxFolder,
+  temporaryFolders,
   withFolderMade,
 } from './cacheFolders';
 import { fileWriter } from './fileWriter';
 import { onDisk } from './onDisk';
 
 export { fileAt };
-
-let hasSwept = false;
 
 export const files: Files = {
   async read(path, range) {
@@ -72,10 +69,7 @@ export const files: Files = {
   link: async (path) => ({ uri: existing(fileAt(path)).uri, release() {} }),
 
   async sweepTemporaries() {
-    // After start-up these hold only what is in use, such as a pick being read.
-    if (!hasSwept) libraryFolders().forEach(deleteIfPresent);
-    hasSwept = true;
-    deleteIfPresent(outboxFolder());
+    temporaryFolders().forEach(deleteIfPresent);
     await Image.clearDiskCache();
   },
 };

@@ -47,7 +47,7 @@ test('moving a file onto itself keeps it', async () => {
   expect(await files.size('a')).toBe(3);
 });
 
-test('a sweep spares what is stored, and after the first what is in use', async () => {
+test('a sweep spares what is stored, and a later one is as thorough', async () => {
   await files.write('jobs/1/out', bytes(3));
   await exporter.share([
     { path: 'jobs/1/out', name: 'a.jpg', mime: 'image/jpeg' },
@@ -62,9 +62,9 @@ test('a sweep spares what is stored, and after the first what is in use', async 
   expect(cacheFiles()).toEqual(['Stored/jobs/1/out']);
   expect(phone.imageCache.size).toBe(0);
 
-  writeFileSync(temporaryPlace('ImagePicker', '.jpg'), 'still to be read');
+  writeFileSync(temporaryPlace('ImagePicker', '.jpg'), 'picked since');
   await files.sweepTemporaries();
-  expect(cacheFiles()).toHaveLength(2);
+  expect(cacheFiles()).toEqual(['Stored/jobs/1/out']);
 });
 
 test('a large write ends while the app is in the background', async () => {

@@ -17,14 +17,15 @@ export const policy: PolicyPart[] = [
       'In its own private storage, it keeps:',
       [
         'your current selection, with its edits and settings, until you process or discard it;',
-        'a copy of each photo that you pick, scan or share into the app, with whatever metadata that had;',
+        'a copy of each photo that you pick, scan or share into the app, with whatever metadata that had and whatever you covered;',
         'thumbnails, results and recognised text;',
+        'previews of results, as temporary files;',
         'file names, sizes, settings, your presets and the time of each job;',
         'when each photo was taken, and whether it had a location.',
       ],
       'It keeps your last 20 jobs, and older ones whose scans you have not yet saved or shared. Copies of photos in finished jobs are deleted, oldest first, once they take more than 200 MB; the newest job keeps its copies until you have saved its results. You can delete them sooner in App settings.',
       'The places and camera details that it finds are shown to you, and are not written to the history or to any log. App data is left out of cloud backups.',
-      'Clear job history deletes your jobs and your selection, with all of their files. Removing the app also deletes your settings and presets.',
+      'Clear job history deletes your jobs and your selection, with all of their files, previews and other temporary copies. Removing the app also deletes your settings and presets.',
     ],
   },
   {

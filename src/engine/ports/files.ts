@@ -24,10 +24,11 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** The names in a folder; none for a missing one. */
   list(folder: string): Promise<string[]>;
+  /** Infinity where the device does not say. */
   freeBytes(): Promise<number>;
   /** An address that an image view can show until it is released. */
   link(path: string): Promise<{ uri: string; release(): void }>;
-  /** Deletes what the device's libraries left behind. */
+  /** Deletes what the device's libraries left behind. Call it only with no work in hand. */
   sweepTemporaries(): Promise<void>;
 }
 
