@@ -7,6 +7,7 @@ import { decodedSize, decodeFile } from './decodeFile';
 import { encodeRef } from './encodeRef';
 import { cropTo, scaleTo, turnUpright } from './imageEdits';
 import { inLane, laneCount } from './lanes';
+import { phonePixels } from './pixelBudget';
 import { rasterOf, refOf, renderRef } from './rasters';
 import { isTransparent } from './transparency';
 
@@ -35,6 +36,7 @@ const edited = (
 
 export const codec: Codec = {
   lanes: laneCount,
+  pixelsAtOnce: phonePixels,
   encodesWebp: true,
   decodesHeic: Platform.OS !== 'android' || Platform.Version >= androidWithHeic,
 

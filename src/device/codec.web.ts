@@ -5,10 +5,12 @@ import { decodedSize, hasImageFrames } from './web/decodedSize';
 import { homeOf, laneCount, makeRaster } from './web/rasters';
 
 // A browser without image frames is most likely an iPhone's.
-const inBudget = pixelBudget(hasImageFrames ? limits.hugePixels : phonePixels);
+const pixelsAtOnce = hasImageFrames ? limits.hugePixels : phonePixels;
+const inBudget = pixelBudget(pixelsAtOnce);
 
 export const codec: Codec = {
   lanes: laneCount,
+  pixelsAtOnce,
   decodesHeic: false,
   // A browser that cannot write a format gives a PNG instead.
   encodesWebp: Object.assign(document.createElement('canvas'), {

@@ -31,6 +31,8 @@ export interface DecodeRequest {
 export interface Codec {
   /** How many photos are worth working on at once. */
   readonly lanes: number;
+  /** The most that they may hold together, where that is under a huge picture's. */
+  readonly pixelsAtOnce?: number;
   readonly decodesHeic: boolean;
   readonly encodesWebp: boolean;
   /**
