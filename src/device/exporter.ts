@@ -51,4 +51,10 @@ const open = async (file: NamedFile): Promise<void> => {
   }
 };
 
-export const exporter: Exporter = { gallery, chooseFolder, share, open };
+export const exporter: Exporter = {
+  gallery,
+  savesOneAtMost: false,
+  chooseFolder,
+  share: (files) => share(files).then(() => 'offered'),
+  open,
+};

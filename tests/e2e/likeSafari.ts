@@ -47,6 +47,19 @@ const largeCanvas = `
   };
 `;
 
+// A window opens only while a tap is being handled.
+const lateWindows = `
+  if (globalThis.window) {
+    const isInTap = () => window.event?.type === 'click';
+    const { open } = window;
+    window.open = (...values) => (isInTap() ? open(...values) : null);
+    const { click } = HTMLAnchorElement.prototype;
+    HTMLAnchorElement.prototype.click = function () {
+      if (this.target !== '_blank' || isInTap()) click.call(this);
+    };
+  }
+`;
+
 // These two are WebKit on Linux.
 const goodFilter = `
   const create = createImageBitmap;
@@ -67,6 +80,7 @@ const removals = {
   webpEncoder,
   newerCalls,
   largeCanvas,
+  lateWindows,
   goodFilter,
   wideGamut,
 };

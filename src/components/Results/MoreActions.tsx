@@ -11,12 +11,11 @@ import { attempt } from '@/helpers/toasts';
 import { UseAgainButton } from '../Job/UseAgainButton';
 import { Row } from '../Row';
 import { ToolButton } from '../ToolButton';
+import { OtherPlaceButton } from './OtherPlaceButton';
 import { ShareZipButton } from './ShareZipButton';
-import { useSave, usualPlace } from './useSave';
 
 export const MoreActions = ({ record }: { record: JobRecord }): ReactNode => {
   const { job, items, settings } = record;
-  const { save, question } = useSave(record, 'files');
   const outputs = outputsOf(record);
   const readText = (): void => {
     extractText(job.id);
@@ -32,17 +31,10 @@ export const MoreActions = ({ record }: { record: JobRecord }): ReactNode => {
           onPress={() => attempt(jobManager.openResult(job.id))}
         />
       )}
-      {outputs.length > 0 && usualPlace(record) === 'gallery' && (
-        <ToolButton
-          icon="folder-outline"
-          label="Save to folder"
-          onPress={save}
-        />
-      )}
+      <OtherPlaceButton record={record} />
       {outputs.length > 1 && <ShareZipButton jobId={job.id} />}
       <ToolButton icon="text-outline" label="Extract text" onPress={readText} />
       <UseAgainButton record={record} />
-      {question}
     </Row>
   );
 };

@@ -2,12 +2,12 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { jobManager } from '@/atoms/jobs';
 import { progressAtom } from '@/atoms/progress';
-import { attempt } from '@/helpers/toasts';
 import { useTask } from '@/hooks/useTask';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
 import { Sheet } from '../Sheet';
 import { ToolButton } from '../ToolButton';
+import { attemptShare } from './attemptShare';
 
 const Packing = ({ jobId }: { jobId: string }): ReactNode => {
   const fraction = useAtomValue(progressAtom)[jobId]?.bundle ?? null;
@@ -25,7 +25,7 @@ export const ShareZipButton = ({ jobId }: { jobId: string }): ReactNode => (
     <ToolButton
       icon="archive-outline"
       label="Share as ZIP"
-      onPress={() => attempt(jobManager.shareAsZip(jobId))}
+      onPress={() => attemptShare(jobManager.shareAsZip(jobId))}
     />
     {useTask(jobId, 'pack') && <Packing jobId={jobId} />}
   </>

@@ -4,11 +4,11 @@ import { outputsOf } from '../model/lookups';
 import type { OutputFile } from '../model/outputFile';
 import { jobFile } from '../model/paths';
 import { changeJob } from '../model/storedJob';
-import type { NamedFile } from '../ports';
+import type { NamedFile, ShareOutcome } from '../ports';
 import { packForSharing } from '../processing/bundle';
 import type { JobContext } from '../processing/context';
 import { noteMissingFiles } from './missingFiles';
-import { asNamedFile, savers } from './saving';
+import { asNamedFile, isSavedIn, savers } from './saving';
 import type { SavePlace, SaveReport } from './saving';
 
 /** A system dialog stays open for as long as the user likes, so a cancel does not wait for it. */
@@ -34,27 +34,42 @@ const presentOutputs = async ({
   return [first, ...rest];
 };
 
+const offer = (
+  context: JobContext,
+  files: NamedFile[],
+): Promise<ShareOutcome> =>
+  unlessCancelled(context, () => context.device.exporter.share(files));
+
 export const share = async (
   context: JobContext,
   files: NamedFile[],
-): Promise<void> => {
-  await unlessCancelled(context, () => context.device.exporter.share(files));
-  await changeJob(context.storedJob, { shared: true });
+): Promise<ShareOutcome> => {
+  const outcome = await offer(context, files);
+  if (outcome !== 'dismissed') {
+    await changeJob(context.storedJob, { shared: true });
+  }
+  return outcome;
 };
 
-/** Saves the results that are not saved yet, or all of them again. */
+/** Saves the results that are not in this place yet, or all of them again. */
 export const saveResults = async (
   context: JobContext,
   place: SavePlace,
 ): Promise<SaveReport> => {
   const outputs = await presentOutputs(context);
-  const unsaved = outputs.filter(({ savedTo }) => savedTo === 'none');
-  return unlessCancelled(context, () =>
-    savers[place](context, unsaved.length > 0 ? unsaved : outputs),
+  const unsaved = outputs.filter((output) => !isSavedIn(output, place));
+  const wanted = unsaved.length > 0 ? unsaved : outputs;
+  const refused = await unlessCancelled(context, () =>
+    savers[place](context, wanted),
   );
+  if (!refused) return { saved: 0, shared: 0 };
+  if (refused.length > 0) await share(context, refused.map(asNamedFile));
+  return { saved: wanted.length - refused.length, shared: refused.length };
 };
 
-export const shareResults = async (context: JobContext): Promise<void> =>
+export const shareResults = async (
+  context: JobContext,
+): Promise<ShareOutcome> =>
   share(context, (await presentOutputs(context)).map(asNamedFile));
 
 export const packResults = async (context: JobContext): Promise<NamedFile> => {
@@ -64,11 +79,14 @@ export const packResults = async (context: JobContext): Promise<NamedFile> => {
   );
 };
 
+/** The files are checked afterwards, as the viewer has to open within the tap. */
 export const openResult = async (context: JobContext): Promise<void> => {
-  const [output] = await presentOutputs(context);
+  const { device, storedJob } = context;
+  const [output] = outputsOf(storedJob.record);
+  if (!output) throw missingFile();
   await unlessCancelled(context, () =>
-    context.device.exporter.open(asNamedFile(output)),
-  );
+    device.exporter.open(asNamedFile(output)),
+  ).finally(() => noteMissingFiles(device.files, storedJob));
 };
 
 export const shareText = async (
@@ -78,12 +96,10 @@ export const shareText = async (
   const { job } = context.storedJob.record;
   const path = jobFile(job.id, 'shared', 'txt');
   await context.device.files.write(path, strToU8(`${text}\n`));
-  await unlessCancelled(context, () =>
-    context.device.exporter.share([
-      { path, name: 'text.txt', mime: 'text/plain' },
-    ]),
-  );
-  await noteTextTaken(context);
+  const file = { path, name: 'text.txt', mime: 'text/plain' };
+  if ((await offer(context, [file])) !== 'dismissed') {
+    await noteTextTaken(context);
+  }
 };
 
 /** Text is the result only of a job that was made to read it. */

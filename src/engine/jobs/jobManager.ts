@@ -5,7 +5,7 @@ import { RecordStore } from '../model/recordStore';
 import type { ChosenSettings } from '../model/settings';
 import type { SourceImage } from '../model/sourceItem';
 import { changeJob } from '../model/storedJob';
-import type { Device } from '../ports';
+import type { Device, ShareOutcome } from '../ports';
 import { ResultPreviews } from '../previews/resultPreviews';
 import { assertJobFits } from '../processing/assertJobFits';
 import type { JobContext } from '../processing/context';
@@ -145,17 +145,17 @@ export class JobManager {
     return this.export(jobId, (job) => exporting.saveResults(job, place));
   }
 
-  async share(jobId: string): Promise<void> {
-    await this.export(jobId, exporting.shareResults);
+  share(jobId: string): Promise<ShareOutcome | null> {
+    return this.export(jobId, exporting.shareResults);
   }
 
-  async shareAsZip(jobId: string): Promise<void> {
-    if (this.tasks.has({ jobId, kind: 'pack' })) return;
+  async shareAsZip(jobId: string): Promise<ShareOutcome | null> {
+    if (this.tasks.has({ jobId, kind: 'pack' })) return null;
     const archive = await this.start(
       { jobId, kind: 'pack' },
       exporting.packResults,
     );
-    await this.export(jobId, (job) => exporting.share(job, [archive]));
+    return this.export(jobId, (job) => exporting.share(job, [archive]));
   }
 
   async openResult(jobId: string): Promise<void> {

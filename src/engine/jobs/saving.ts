@@ -5,18 +5,31 @@ import { avoidTakenNames } from '../names';
 import type { NamedFile } from '../ports';
 import type { JobContext } from '../processing/context';
 
-export type SavePlace = Exclude<OutputFile['savedTo'], 'none'>;
+export type SavePlace = 'gallery' | 'files';
 
 export interface SaveReport {
   saved: number;
-  /** The gallery would not take these, so they went to the share sheet. */
+  /** The place would not take these, so they went to the share sheet. */
   shared: number;
 }
 
+/** Resolves with the outputs that the place does not take, or null if it was dismissed. */
 type Saver = (
   context: JobContext,
   outputs: OutputFile[],
-) => Promise<SaveReport>;
+) => Promise<OutputFile[] | null>;
+
+export const isSavedIn = ({ savedTo }: OutputFile, place: SavePlace): boolean =>
+  savedTo === place || savedTo === 'both';
+
+const noteSaved = (
+  { storedJob }: JobContext,
+  { id, savedTo }: OutputFile,
+  place: SavePlace,
+): Promise<void> =>
+  changeOutputs(storedJob, [id], {
+    savedTo: savedTo === 'none' || savedTo === place ? place : 'both',
+  });
 
 export const asNamedFile = ({ uri, name, mime }: OutputFile): NamedFile => ({
   path: uri,
@@ -24,52 +37,43 @@ export const asNamedFile = ({ uri, name, mime }: OutputFile): NamedFile => ({
   mime,
 });
 
-const saveToFolder: Saver = async ({ device, storedJob, signal }, outputs) => {
-  const folder = await device.exporter.chooseFolder();
-  if (!folder) return { saved: 0, shared: 0 };
+const saveToFolder: Saver = async (context, outputs) => {
+  const { exporter } = context.device;
+  if (exporter.savesOneAtMost && outputs.length > 1) return outputs;
+  const folder = await exporter.chooseFolder();
+  if (!folder) return null;
   const names = avoidTakenNames(
     outputs.map(({ name }) => name),
     await folder.takenNames(),
   );
   for (const [index, output] of outputs.entries()) {
-    throwIfCancelled(signal);
+    throwIfCancelled(context.signal);
     await folder.add({
       ...asNamedFile(output),
       name: names[index] ?? output.name,
     });
-    await changeOutputs(storedJob, [output.id], { savedTo: 'files' });
+    await noteSaved(context, output, 'files');
   }
-  return { saved: outputs.length, shared: 0 };
+  return [];
 };
 
-const saveToGallery: Saver = async ({ device, storedJob, signal }, outputs) => {
-  const { exporter } = device;
-  const gallery = (await exporter.gallery?.requestAccess())
-    ? exporter.gallery
-    : null;
-  const takes = async (file: NamedFile): Promise<boolean> => {
-    try {
-      await gallery?.add(file);
-      return gallery !== null;
-    } catch (error) {
-      if (isFailure(error, 'diskFull', 'missing')) throw error;
-      return false;
-    }
-  };
-
-  const refused: NamedFile[] = [];
+const saveToGallery: Saver = async (context, outputs) => {
+  const { gallery } = context.device.exporter;
+  if (!gallery || !(await gallery.requestAccess())) return outputs;
+  const refused: OutputFile[] = [];
   for (const output of outputs) {
-    throwIfCancelled(signal);
-    const file = asNamedFile(output);
-    if (await takes(file)) {
-      await changeOutputs(storedJob, [output.id], { savedTo: 'gallery' });
-    } else {
-      refused.push(file);
-    }
+    throwIfCancelled(context.signal);
+    const isAdded = await gallery.add(asNamedFile(output)).then(
+      () => true,
+      (error: unknown) => {
+        if (isFailure(error, 'diskFull', 'missing')) throw error;
+        return false;
+      },
+    );
+    if (isAdded) await noteSaved(context, output, 'gallery');
+    else refused.push(output);
   }
-  throwIfCancelled(signal);
-  if (refused.length > 0) await exporter.share(refused);
-  return { saved: outputs.length - refused.length, shared: refused.length };
+  return refused;
 };
 
 export const savers: Record<SavePlace, Saver> = {

@@ -49,7 +49,9 @@ export const outputFileSchema = z.object({
   /** How many covers the check found black in the stored file. */
   covered: count.default(0),
   targetMet: z.boolean().nullable(),
-  savedTo: z.enum(['none', 'gallery', 'files']),
+  /** About the least bytes at which its print can be read; absent without print. */
+  readableBytes: count.optional(),
+  savedTo: z.enum(['none', 'gallery', 'files', 'both']),
   notes: z.array(noteSchema),
 });
 

@@ -17,12 +17,20 @@ export interface Gallery {
   add(file: NamedFile): Promise<void>;
 }
 
+/**
+ * A phone's sheet does not tell of a dismissal, so there it is always `offered`.
+ * A browser whose sheet refuses the files downloads them.
+ */
+export type ShareOutcome = 'offered' | 'dismissed' | 'downloaded';
+
 export interface Exporter {
   /** Null on a device without one. */
   readonly gallery: Gallery | null;
+  /** Of several files handed to a folder, only one would be kept. */
+  readonly savesOneAtMost: boolean;
   /** Null when dismissed. */
   chooseFolder(): Promise<Folder | null>;
-  /** Resolves alike whether the user shared or dismissed the sheet. */
-  share(files: NamedFile[]): Promise<void>;
+  share(files: NamedFile[]): Promise<ShareOutcome>;
+  /** Call it within the tap, before any other wait: only then may a browser open a window. */
   open(file: NamedFile): Promise<void>;
 }
