@@ -1,35 +1,85 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Image } from 'expo-image';
-import type { DraftAction } from '@/engine/model/record';
-import type { ChosenSettings, OwnSettings } from '@/engine/model/settings';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { DraftJob } from '@/atoms/draft';
+import { space } from '@/constants';
+import type { OwnSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
-import { useFileLink } from '@/hooks/useFileLink';
+import { usePalette } from '@/hooks/usePalette';
+import { Notice } from '../Notice';
+import { Caption } from './Caption';
+import { FoundNotice } from './FoundNotice';
+import { Overlays } from './Overlays';
+import { Pager } from './Pager';
+import { PreviewProblems } from './PreviewProblems';
+import { Slide } from './Slide';
+import { usePreviewed } from './usePreviewed';
 
-export interface ResultPreviewProps {
-  items: SourceImage[];
-  action: DraftAction;
-  settings: ChosenSettings;
+interface Props extends DraftJob {
   itemId: string | undefined;
   onShow(itemId: string): void;
   onRemedy(itemId: string, change: OwnSettings): void;
 }
 
-const Picture = ({ item }: { item: SourceImage }): ReactNode => (
-  <Image
-    source={useFileLink(item.thumbnail)}
-    contentFit="contain"
-    accessibilityLabel=""
-    style={styles.fill}
-  />
-);
-
-export const ResultPreview = ({
+const Pane = ({
+  shown,
   items,
-  itemId,
-}: ResultPreviewProps): ReactNode => {
-  const item = items.find(({ id }) => id === itemId) ?? items[0];
-  return <View style={styles.fill}>{item && <Picture item={item} />}</View>;
+  action,
+  settings,
+  onShow,
+  onRemedy,
+}: Props & { shown: SourceImage }): ReactNode => {
+  const palette = usePalette();
+  const job = { items, action, settings };
+  const { page, outOfDate, error } = usePreviewed(job, shown);
+  const made = page.find(({ item }) => item.id === shown.id);
+  const index = items.indexOf(shown);
+  const onIndex = (place: number): void => onShow((items[place] ?? shown).id);
+
+  return (
+    <View style={styles.pane}>
+      <View style={[styles.stage, { backgroundColor: palette.surface }]}>
+        <Pager {...{ items, index, onIndex }}>
+          {(item) => (
+            <Slide
+              {...{ item, settings, outOfDate }}
+              page={item === shown ? page : []}
+            />
+          )}
+        </Pager>
+        <Overlays item={shown} {...{ made, outOfDate }} />
+      </View>
+      <Caption {...{ job, index, made, outOfDate, onIndex }} />
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.notices}
+        contentContainerStyle={styles.noticeList}
+      >
+        {error && <Notice tone="danger" message={error} />}
+        {made && (
+          <PreviewProblems
+            {...{ job, made }}
+            onRemedy={(change) => onRemedy(shown.id, change)}
+          />
+        )}
+        {action === 'clean' && (
+          <FoundNotice item={shown} privacy={settings.privacy} />
+        )}
+      </ScrollView>
+    </View>
+  );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+/** The file that Process would save, for each picture of the selection. */
+export const ResultPreview = (props: Props): ReactNode => {
+  const { items, itemId } = props;
+  const shown = items.find(({ id }) => id === itemId) ?? items[0];
+  return shown && <Pane {...props} shown={shown} />;
+};
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  stage: { flex: 1, minHeight: 96 },
+  notices: { flexGrow: 0, flexShrink: 1 },
+  noticeList: { gap: space.xs, paddingHorizontal: space.md },
+});

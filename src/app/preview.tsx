@@ -1,0 +1,1 @@
+export { PreviewCompareScreen as default } from '@/components/ResultPreview/PreviewCompareScreen';

@@ -1,0 +1,71 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { DraftJob } from '@/atoms/draft';
+import { jobManager } from '@/atoms/jobs';
+import { prefsAtom } from '@/atoms/prefs';
+import type { Previewed } from '@/atoms/resultPreview';
+import { isFailure, reasonOf } from '@/engine/failure';
+import { outputOf } from '@/engine/model/outputs';
+import type { SourceImage } from '@/engine/model/sourceItem';
+import { picturesPerPage } from '@/engine/pdf/layout';
+import { recipeKey } from '@/engine/recipe/recipe';
+
+export interface PreviewState {
+  /** The last that was made of this picture, with the others on its page. */
+  page: Previewed[];
+  outOfDate: boolean;
+  error?: string;
+}
+
+interface Made extends Omit<PreviewState, 'outOfDate'> {
+  key: string;
+}
+
+const pageAround = (
+  { items, settings }: DraftJob,
+  shown: SourceImage,
+): SourceImage[] => {
+  const count = outputOf(settings).paged ? picturesPerPage(settings) : 1;
+  const first = Math.floor(items.indexOf(shown) / count) * count;
+  return items.slice(first, first + count);
+};
+
+/** Makes what Process would make of the shown picture, again at each change. */
+export const usePreviewed = (
+  job: DraftJob,
+  shown: SourceImage,
+): PreviewState => {
+  const { namePattern } = useAtomValue(prefsAtom);
+  const wanted = pageAround(job, shown).map((item) => ({
+    item,
+    recipe: jobManager.recipeOf(job, item, job.settings, namePattern),
+  }));
+  const key = wanted.map(({ recipe }) => recipeKey(recipe)).join();
+  const [made, setMade] = useState<Made>({ key: '', page: [] });
+
+  const make = useEffectEvent(async (signal: AbortSignal): Promise<void> => {
+    const page: Previewed[] = [];
+    for (const { item, recipe } of wanted) {
+      const result = await jobManager.previews.make(recipe);
+      if (signal.aborted) return;
+      page.push({ item, recipe, result });
+    }
+    setMade({ key, page });
+  });
+  useEffect(() => {
+    const overtaken = new AbortController();
+    make(overtaken.signal).catch((error: unknown) => {
+      if (overtaken.signal.aborted || isFailure(error, 'cancelled')) return;
+      setMade({ key, page: [], error: reasonOf(error) });
+    });
+    return () => overtaken.abort();
+  }, [key]);
+
+  const outOfDate = made.key !== key;
+  const hasShown = made.page.some(({ item }) => item.id === shown.id);
+  return {
+    page: hasShown ? made.page : [],
+    outOfDate,
+    error: outOfDate ? undefined : made.error,
+  };
+};
