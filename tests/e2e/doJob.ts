@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { App } from './pages/app';
 import { placesOf, selectFiles } from './selectFiles';
 import { watchGap } from './watchGap';
+import { readPreview, watchPreview } from './watchPreview';
 
 const blankItem = {
   error: null,
@@ -42,14 +43,36 @@ const wholeTargetMet = async (app: App, warnings: string[]) => {
   return (await app.results.totals.getByText('Target met').isVisible()) || null;
 };
 
-const makeFiles = async (
-  app: App,
-  { out, preset, settings = {} },
-  selected,
-) => {
+/** The preview leaves out the files that were skipped or refused. */
+const chooseOwnPresets = async (app: App, { files, edits = [] }, selected) => {
+  if (!edits.some((edit) => edit?.preset)) return;
+  const items = await selected();
+  for (const [index, place] of placesOf(files, items).entries()) {
+    const preset = edits[index]?.preset;
+    if (!preset || place < 0) continue;
+    const { source, refused } = items[place];
+    if (refused)
+      throw new Error(`${source} was refused, so it takes no preset.`);
+    const before = items.slice(0, place).filter((item) => !item.refused);
+    await app.settings.choosePresetFor(before.length, preset);
+  }
+};
+
+const firstPreview = async (app: App, previews) => {
+  await app.settings.show(0);
+  const shown = await readPreview(app.page);
+  return shown && { ...shown, ms: await previews.lastMs() };
+};
+
+const makeFiles = async (app: App, job, selected, previews) => {
+  const { out, preset, settings = {}, waitForPreview } = job;
   await app.button('Continue').click();
   if (preset) await app.settings.choosePreset(preset);
   await app.settings.fill(settings);
+  await chooseOwnPresets(app, job, selected);
+  const previewed = waitForPreview && {
+    preview: await firstPreview(app, previews),
+  };
   const packed = await app.settings.packs();
   const ms = await app.process();
   const status = await app.results.status();
@@ -65,15 +88,15 @@ const makeFiles = async (
     if (!packed) row.output = outputs[index];
     row.targetMet = wholeMet ?? row.targetMet;
   }
-  return { status, ms, rows, outputs, warnings };
+  return { status, ms, ...previewed, rows, outputs, warnings };
 };
 
-const finish = async (app: App, job, selected) => {
+const finish = async (app: App, job, selected, previews) => {
   if (await app.button('Continue').isDisabled())
     return readRefusals(app, selected);
   return job.action === 'ocr'
     ? readText(app, job.out)
-    : makeFiles(app, job, selected);
+    : makeFiles(app, job, selected, previews);
 };
 
 /** Does a job through the screens, from Home to saved files, and says what they showed. */
@@ -81,20 +104,27 @@ export const doJob = async (app: App, job) => {
   const { files, out } = job;
   mkdirSync(out, { recursive: true });
   const gapAfter = await watchGap(app.page);
+  const previews = await watchPreview(app.page);
   const selection = await selectFiles(app, job);
   const { pickMs } = selection;
-  const { rows, ...outcome } = await finish(app, job, selection.selected);
+  const { rows, ...outcome } = await finish(
+    app,
+    job,
+    selection.selected,
+    previews,
+  );
   const selected = await selection.selected();
   const places = placesOf(files, selected);
   const skipped = files
     .filter((_, index) => places[index] < 0)
     .map((file) => path.basename(file));
 
-  const items = selected.map(({ source, ...seen }, order) => ({
+  const items = selected.map(({ source, refused, ...seen }, order) => ({
     source,
     ...blankItem,
     ...seen,
     ...rows[order],
   }));
-  return { ...outcome, pickMs, ...(await gapAfter(pickMs)), skipped, items };
+  const gap = await gapAfter(pickMs, await previews.stop());
+  return { ...outcome, pickMs, ...gap, skipped, items };
 };

@@ -29,10 +29,13 @@ const scan = async (app: App, { files, preset, settings = {} }) => {
   };
 };
 
-const pick = async (app: App, { action, files, edits }) => {
+const pick = async (app: App, { action, files, edits, straightenAll }) => {
   if (!tiles[action]) throw new Error(`Unknown action: ${action}`);
   const early =
-    files.length <= batchLimit && action !== 'ocr' && !edits?.some(Boolean);
+    files.length <= batchLimit &&
+    action !== 'ocr' &&
+    !edits?.some(Boolean) &&
+    !straightenAll;
   let pickMs = await app.pick(files.slice(0, batchLimit), tiles[action], {
     early,
   });
@@ -43,9 +46,10 @@ const pick = async (app: App, { action, files, edits }) => {
   const tilesSeen = await app.selection.watchItems();
   let items;
   const selected = async () =>
-    (items ??= await tilesSeen()).map(({ name, hadGps }) => ({
+    (items ??= await tilesSeen()).map(({ name, hadGps, refused }) => ({
       source: name,
       hadGps,
+      refused,
     }));
   return { pickMs, selected };
 };
@@ -61,9 +65,10 @@ export const placesOf = (files: string[], selected) => {
 /** Before the settings, so the crop is free; an exact size then takes its largest centred part. */
 const edit = async (app: App, edits, places: number[]) => {
   for (const [index, wanted] of edits.entries()) {
-    if (!wanted || !(places[index] >= 0)) continue;
+    const { preset, ...inEditor } = wanted ?? {};
+    if (Object.keys(inEditor).length === 0 || !(places[index] >= 0)) continue;
     await app.selection.edit(places[index]);
-    await new Editor(app.page).apply(wanted);
+    await new Editor(app.page).apply(inEditor);
   }
 };
 
@@ -76,5 +81,6 @@ export const selectFiles = async (app: App, job) => {
   if (job.edits?.some(Boolean)) {
     await edit(app, job.edits, placesOf(job.files, await selection.selected()));
   }
+  if (job.straightenAll) await app.selection.straightenAll();
   return selection;
 };

@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
 
+/** The time that these spans cover between `from` and `to`, overlaps counted once. */
+const covered = (spans, from: number, to: number) => {
+  let [total, reached] = [0, from];
+  for (const { start, end = to } of spans.toSorted(
+    (a, b) => a.start - b.start,
+  )) {
+    const until = Math.min(end, to);
+    total += Math.max(0, until - Math.max(start, reached));
+    reached = Math.max(reached, until);
+  }
+  return Math.round(total);
+};
+
 /**
  * Times what lies between `pickMs` and `ms`: the driver's taps, during which the
- * app may go on reading the files.
+ * app may go on reading the files, and make previews that the job then uses.
  */
 export const watchGap = async (page: Page) => {
   // No function in here may have a name, as tsx would wrap it in a helper that the page lacks.
@@ -32,7 +45,7 @@ export const watchGap = async (page: Page) => {
     );
     return times;
   });
-  return async (pickMs: number) => {
+  return async (pickMs: number, previewSpans) => {
     const {
       picked,
       pressed,
@@ -41,11 +54,11 @@ export const watchGap = async (page: Page) => {
       stop.abort();
       return times;
     });
-    const until = (time) =>
-      picked && pressed ? Math.max(0, Math.round(time - picked - pickMs)) : 0;
+    if (!picked || !pressed) return { gapMs: 0, gapReadingMs: 0 };
+    const inGap = (spans) => covered(spans, picked + pickMs, pressed);
     return {
-      gapMs: until(pressed),
-      gapReadingMs: until(Math.min(read, pressed)),
+      gapMs: inGap([{ start: picked }]),
+      gapReadingMs: inGap([{ start: picked, end: read }, ...previewSpans]),
     };
   };
 };

@@ -4,6 +4,8 @@ import { Selection } from './selection';
 import { Settings } from './settings';
 import { TextResult } from './text';
 
+const longestJobMs = 600_000;
+
 export class App extends Screen {
   readonly selection = new Selection(this.page);
   readonly settings = new Settings(this.page);
@@ -58,9 +60,14 @@ export class App extends Screen {
         return { refusal, ms: Math.round(performance.now() - times.pressed) };
       },
       [clock, refused, shown],
-      { timeout: 0 },
+      { timeout: longestJobMs },
     );
-    const [seen] = await Promise.all([outcome, this.button(button).click()]);
+    const ended = outcome.catch((cause) => {
+      throw new Error(`No results came after ${button} was pressed.`, {
+        cause,
+      });
+    });
+    const [seen] = await Promise.all([ended, this.button(button).click()]);
     const { ms, refusal } = await seen.jsonValue();
     if (refusal) throw new Error(refusal);
     return ms;
