@@ -2,6 +2,7 @@ import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
 import { probeSide } from '../compress/autoSize';
 import { qualities } from '../compress/qualities';
+import { isEdited } from '../model/edit';
 import type { Picture, SourceImage } from '../model/sourceItem';
 import { keepOnlyPicture } from '../metadata';
 import { boundSize, longestSide } from '../picture';
@@ -20,7 +21,7 @@ export const makeThumbnail = async (
   pathFor: (extension: string) => string,
   examine?: (decoded: Raster) => Promise<void>,
 ): Promise<Thumbnail> => {
-  const { codec, files } = device;
+  const { codec, files, pixelWorker } = device;
   const size = boundSize(picture, probeSide);
   const decoded = await loadPicture(
     device,
@@ -30,9 +31,14 @@ export const makeThumbnail = async (
       wideGamut: false,
     },
   );
-  const transparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
+  const mayBeTransparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
 
   const store = async (raster: Raster): Promise<Thumbnail> => {
+    // An edit can leave out all that was clear.
+    const transparent =
+      mayBeTransparent &&
+      (!isEdited(picture) ||
+        (await pixelWorker.apply(raster, 'usesAlpha', undefined)));
     const jpeg = await codec.encode(raster, 'jpeg', qualities.auto);
     const thumbnail = pathFor(transparent ? 'thumb.png' : 'thumb.jpg');
     await files.write(
