@@ -160,12 +160,12 @@ describe('Clean says what it could not keep', () => {
 });
 
 describe('advice on small text', async () => {
-  const page = await textScreen({ width: 1500, height: 2000, lineHeight: 20 })
+  const page = await textScreen({ height: 1000, lineHeight: 12 })
     .jpeg()
     .toBuffer();
 
   test('needs no decode of its own', async () => {
-    const { image, device } = await runOne(page, { targetKB: 15 });
+    const { image, device } = await runOne(page, { targetKB: 10 });
     expect(image.notes).toEqual(['textTooSmall']);
     expect(device.calls.decode).toHaveLength(1);
   });
@@ -173,7 +173,7 @@ describe('advice on small text', async () => {
   test('never fails a good result', async () => {
     const device = testDevice();
     device.pixelWorker.apply = () => Promise.reject(new Error('No worker.'));
-    const { image } = await runOne(page, { targetKB: 15 }, device);
+    const { image } = await runOne(page, { targetKB: 10 }, device);
     expect(image).toMatchObject({ targetMet: true, notes: [] });
   });
 });
