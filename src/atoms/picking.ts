@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { device } from '@/device';
+import type { Incoming } from '@/engine/intake/importPhoto';
 import type { DraftAction } from '@/engine/model/record';
 import { nextTurn } from '@/engine/nextTurn';
 import type { PickedFile } from '@/engine/ports';
@@ -21,11 +22,11 @@ export const pickPhotos = async (): Promise<PickedFile[]> => {
     .finally(() => (picking = false));
 };
 
-const discard = (files: PickedFile[]): Promise<unknown> =>
+export const discardPick = (files: PickedFile[]): Promise<unknown> =>
   Promise.all(files.map((file) => file.discard()));
 
 /** Adds a pick to the selection, and says what was left out of it. */
-export const addPick = async (picked: PickedFile[]): Promise<void> => {
+export const addPick = async (picked: Incoming[]): Promise<void> => {
   if (picked.length === 0) return;
   const { draft } = jobManager;
   if (!draft.current) await draft.open('compress');
@@ -41,7 +42,7 @@ export const addPick = async (picked: PickedFile[]): Promise<void> => {
 
   const [skipped] = await Promise.all([
     draft.add(picked.slice(0, batchLimit)),
-    discard(extra),
+    discardPick(extra),
   ]);
   if (skipped.length === 0) return;
   const names = listOf(skipped.map(({ name }) => name ?? 'a file'));
@@ -55,7 +56,7 @@ export const receiveFiles = async (
   action: DraftAction = 'compress',
 ): Promise<void> => {
   if (picked.length === 0) return;
-  if (!(await beginSelection(action))) return void (await discard(picked));
+  if (!(await beginSelection(action))) return void (await discardPick(picked));
   const added = addPick(picked);
   // Lets the first files reach the storage before the next screen is drawn.
   await Promise.race([added, nextTurn()]);

@@ -6,7 +6,9 @@ import { expect, test } from './fixtures';
 
 const faultsOn = async (page) => {
   // Sheets slide in, and contrast is judged where they come to rest.
-  await page.waitForTimeout(700);
+  for (const sheet of await page.getByRole('dialog').all()) {
+    await sheet.getByRole('button', { name: 'Close' }).click({ trial: true });
+  }
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const { violations } = await window.axe.run();
@@ -44,13 +46,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
             onDisk('empty.jpg', ''),
           ]),
         () => app.button(/^Action/).click(),
-        () => app.pill(/^Compress /).click(),
+        () =>
+          app
+            .pill(/^Compress /)
+            .click()
+            .then(() =>
+              page.getByRole('dialog').waitFor({ state: 'detached' }),
+            ),
         () => app.button('Continue').click(),
         () =>
           app.settings.fill({ mode: 'target', output: 'zip', format: 'jpeg' }),
+        () => app.settings.choosePreset('signature'),
+        ...['resize', 'format', 'output', 'privacy'].map(
+          (row) => () => app.settings.openSheet(row),
+        ),
+        () => app.settings.closeSheet(),
+        () => app.button('More presets').click(),
+        () => app.settings.closeSheet(),
+        () => app.settings.choosePreset('email'),
         () => app.process(),
         () => app.button(/^Details of a/).click(),
-        () => app.button('Close').click(),
+        () => app.settings.closeSheet(),
         () => app.results.row(0).getByRole('button').first().click(),
         () => app.button('Back').click(),
         () =>

@@ -30,7 +30,7 @@ test('check 1: three JPEGs at quality 60 come out smaller, and Save works', asyn
     });
   }
   await app.home();
-  await expect(app.jobs).toContainText(/3 JPEGs · .* saved.*Compress/);
+  await expect(app.jobs).toContainText(/3 JPEGs · .* smaller.*Compress/);
 });
 
 test('check 2: five taps take a 3 MB photo to 100 KB, and Compress remembers', async ({
@@ -55,7 +55,7 @@ test('check 2: five taps take a 3 MB photo to 100 KB, and Compress remembers', a
   await app.open();
   await app.setUp([photo]);
   await expect(app.pill('100 KB')).toBeChecked();
-  await expect(app.settings.choice('Resize', 'Auto')).toBeChecked();
+  await expect(app.settings.row('resize')).toContainText('Auto');
 });
 
 test('check 3: a tiny 4000 px file meets 10 KB, or says how near it came', async ({
@@ -75,7 +75,7 @@ test('check 3: a tiny 4000 px file meets 10 KB, or says how near it came', async
     app.text(`Couldn't reach 10 KB; smallest is ${smallest} KB`),
   ).toBeVisible();
 
-  await app.button('Retry with Auto').click();
+  await app.button(/^Shrink below/).click();
   await expect(app.results.row(0)).toContainText('Target met');
   const [met] = await app.results.save(scratchFolder(), 1);
   expect(statSync(met).size).toBeLessThanOrEqual(10_000);
@@ -90,6 +90,7 @@ test('check 10: transparency stays in WebP, and turns white in JPEG with a warni
 
   await app.home();
   await app.setUp([png], { format: 'keep' });
+  await app.settings.openSheet('format');
   await expect(app.button('Use JPEG')).toBeVisible();
   await app.settings.fill({ format: 'jpeg' });
 
@@ -147,7 +148,7 @@ test('fields take numbers as typed, and say inline what is wrong', async ({
 }) => {
   await app.setUp(await photosOnDisk(1), { mode: 'target', targetKB: 'lots' });
   await expect(app.process()).rejects.toThrow(
-    'Enter a number from 10 to 10,000 KB.',
+    'Enter a number from 10 KB to 10 MB.',
   );
 
   await app.settings.fill({
@@ -157,6 +158,7 @@ test('fields take numbers as typed, and say inline what is wrong', async ({
   });
   await app.button('Back').click();
   await app.button('Continue').click();
+  await app.settings.openSheet('resize');
   await expect(app.field('Width (px)')).toHaveValue('300 px');
   await app.settings.fill({ height: 300 });
   await app.process();

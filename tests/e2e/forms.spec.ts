@@ -16,8 +16,8 @@ const offCentre = async () => {
   return onDisk('me.jpg', await sharp(Buffer.from(svg)).jpeg().toBuffer());
 };
 
-const saveFramedInSevenTaps = async (app, preset: string) => {
-  // A drag ends in a click too, but on no control.
+/** Counts the taps on controls from here on. A drag ends in a click too, but on none. */
+const countTaps = async (app) => {
   const taps = await app.page.evaluateHandle(() => {
     const seen = [];
     const note = ({ target }) =>
@@ -25,14 +25,19 @@ const saveFramedInSevenTaps = async (app, preset: string) => {
     addEventListener('click', note, true);
     return seen;
   });
+  return async () => (await taps.jsonValue()).length;
+};
+
+const saveFramedInSevenTaps = async (app, preset: string) => {
+  const taps = await countTaps(app);
   await app.pick([await offCentre()]);
   await app.button('Continue').click();
   await app.settings.preset(preset).click();
-  await app.tap(app.settings.preview);
+  await app.settings.edit();
   await new Editor(app.page).apply({ crop: [2 / 3, 0, 1 / 3, 1] });
   await app.process();
   const [saved] = await app.results.save(scratchFolder(), 1);
-  expect(await taps.jsonValue()).toHaveLength(7);
+  expect(await taps()).toBe(7);
   const [red, , blue] = await colourAt(saved, 5, 100);
   expect([red > 240, blue < 15]).toEqual([true, true]);
   return readFileSync(saved);
@@ -61,33 +66,89 @@ test('seven taps do it with a saved preset, after a restart', async ({
   await assertFormFile(await saveFramedInSevenTaps(app, '<b>Exam</b>'), rule);
 });
 
-test('presets, the preview and the size stand above the fold', async ({
+test('eight taps save a form’s photo and its signature, and Use again brings both rules back', async ({
   app,
 }) => {
+  const taps = await countTaps(app);
   await app.setUp(await photosOnDisk(2));
-  await expect(app.pill('Target size')).toBeChecked();
   await app.settings.choosePreset('formPhoto');
-  await expect(app.settings.preview).toContainText('200 × 230');
-  for (const part of [
-    app.settings.preset('Form photo'),
-    app.settings.preview,
-    app.field('At least (KB)'),
-    app.pill('50 KB'),
-  ]) {
-    await expect(part).toBeInViewport({ ratio: 1 });
-  }
+  await app.settings.show(1);
+  await app.settings.reach(true);
+  await app.settings.choosePreset('signature');
+  const saveBoth = async () => {
+    await app.process();
+    const [photo, signature] = await app.results.save(scratchFolder(), 2);
+    await assertFormFile(readFileSync(photo), {
+      width: 200,
+      height: 230,
+      minKB: 20,
+      targetKB: 50,
+    });
+    await assertFormFile(readFileSync(signature), {
+      width: 140,
+      height: 60,
+      minKB: 10,
+      targetKB: 20,
+    });
+  };
+  await saveBoth();
+  expect(await taps()).toBe(8);
+
+  await app.button('Use again').click();
+  await app.button(/^The same pictures/).click();
+  await app.button('Continue').click();
+  await saveBoth();
 });
 
-test("the preview gives a preset's size while the ink is still being looked for", async ({
-  app,
-  context,
-}) => {
-  await context.route(/opencv/, () => {});
-  await app.open();
+test('five taps save a photo at 100 KB', async ({ app }) => {
+  const taps = await countTaps(app);
   await app.setUp(await photosOnDisk(1));
-  await expect(app.settings.preview).toContainText('Up to');
-  await app.settings.choosePreset('signature');
-  await expect(app.settings.preview).toContainText('140 × 60');
+  await expect(app.pill('100 KB')).toBeInViewport({ ratio: 1 });
+  await app.pill('100 KB').click();
+  await app.process();
+  const [saved] = await app.results.save(scratchFolder(), 1);
+  expect(await taps()).toBe(5);
+  expect(readFileSync(saved).length).toBeLessThanOrEqual(100_000);
+});
+
+test('the picture, the presets, the size and every value are in view, and a sheet leaves the picture', async ({
+  app,
+  page,
+}) => {
+  const { settings } = app;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.setUp(await photosOnDisk(2));
+  const rows = ['resize', 'format', 'output', 'privacy'];
+  for (const part of [
+    settings.preview,
+    settings.preset('Email'),
+    settings.preset('Free up space'),
+    app.field('At least'),
+    app.pill('200 KB'),
+    ...rows.map((row) => settings.row(row)),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  expect((await settings.preview.boundingBox()).height).toBeGreaterThan(290);
+
+  await settings.choosePreset('passportPrint');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await settings.openSheet('resize');
+  await expect(app.field('DPI')).toBeInViewport({ ratio: 1 });
+  await expect(settings.preview).toBeInViewport({ ratio: 0.99 });
+  await app.button('Close').click({ trial: true });
+  const { y, height } = await settings.preview.boundingBox();
+  expect((await settings.sheet.boundingBox()).y).toBeGreaterThanOrEqual(
+    y + height,
+  );
+});
+
+test('35 and 45, and then mm, is 35 by 45 mm', async ({ app }) => {
+  await app.setUp(await photosOnDisk(1), { width: 35, height: 45 });
+  await app.settings.fill({ unit: 'mm' });
+  await expect(app.settings.row('resize')).toContainText(
+    '35 × 45 mm · 300 dpi',
+  );
 });
 
 test('a new job has no exact size until Last used is tapped, and Reset takes it off', async ({
@@ -97,14 +158,14 @@ test('a new job has no exact size until Last used is tapped, and Reset takes it 
   await run(app, 'compress', files, {}, { preset: 'visaSquare' });
   await app.home();
   await app.setUp(files);
-  const auto = app.settings.choice('Resize', 'Auto');
-  await expect(auto).toBeChecked();
+  const resize = app.settings.row('resize');
+  await expect(resize).toContainText('Auto');
   await app.settings.preset('Last used').click();
-  await expect(app.field('Width (px)')).toHaveValue('600');
-  await expect(app.field('At least (KB)')).toHaveValue('54');
+  await expect(resize).toContainText('600 × 600 px');
+  await expect(app.field('At least')).toHaveValue('54');
   await app.button('Reset settings').click();
-  await expect(auto).toBeChecked();
-  await expect(app.field('At least (KB)')).toHaveValue('');
+  await expect(resize).toContainText('Auto');
+  await expect(app.field('At least')).toHaveValue('');
 });
 
 test('an impossible pair is refused beside the minimum, until either number gives way', async ({
@@ -112,7 +173,7 @@ test('an impossible pair is refused beside the minimum, until either number give
 }) => {
   await app.setUp(await photosOnDisk(1), { targetKB: 50, minKB: 50 });
   await expect(app.process()).rejects.toThrow('Choose 48 KB or less');
-  await expect(app.field('At least (KB)')).toBeFocused();
+  await expect(app.field('At least')).toBeFocused();
   await app.pill('100 KB').click();
   await expect(app.page.getByTestId('field-error')).toHaveCount(0);
 });
@@ -121,9 +182,11 @@ test('a whole size typed into Width fills both fields, in its unit', async ({
   app,
 }) => {
   await app.setUp(await photosOnDisk(1), { resize: 'exact' });
+  await app.settings.openSheet('resize');
   await app.field(/^Width/).pressSequentially('3,5x4,5 cm');
   await app.field('DPI').fill('200');
   await expect(app.field('Width (mm)')).toHaveValue('3,5 cm');
+  await app.settings.closeSheet();
   await app.process();
   const [saved] = await app.results.save(scratchFolder(), 1);
   await assertFormFile(readFileSync(saved), {
@@ -138,7 +201,7 @@ test('typing replaces a field’s number, although the page is too busy for its 
   page,
 }) => {
   await app.setUp(await photosOnDisk(1), {});
-  const limit = app.field('Each photo at most (KB)');
+  const limit = app.field('At most');
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   await limit.click();
@@ -181,7 +244,9 @@ test('Keep’s offer converts only the PNGs that it makes smaller', async ({
     onDisk('other.webp', await photo.webp().toBuffer()),
   ];
   await app.setUp(files, { quality: 75, format: 'keep' });
+  await app.settings.openSheet('format');
   await app.button('Use JPEG').click();
+  await app.settings.closeSheet();
   await app.process();
   const saved = await app.results.save(scratchFolder(), 3);
   expect(saved.map((file) => file.split('.').pop())).toEqual([

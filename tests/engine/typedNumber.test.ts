@@ -34,14 +34,14 @@ test.each([
 });
 
 test.each([
-  ['', 'Enter a number from 10 to 10,000 KB.'],
-  ['lots', 'Enter a number from 10 to 10,000 KB.'],
-  ['1e3', 'Enter a number from 10 to 10,000 KB.'],
-  ['-50', 'Enter a number from 10 to 10,000 KB.'],
-  ['100 px', 'Enter a number from 10 to 10,000 KB.'],
-  ['5constructor', 'Enter a number from 10 to 10,000 KB.'],
-  ['9', 'Choose from 10 to 10,000 KB.'],
-  ['10,001', 'Choose from 10 to 10,000 KB.'],
+  ['', 'Enter a number from 10 KB to 10 MB.'],
+  ['lots', 'Enter a number from 10 KB to 10 MB.'],
+  ['1e3', 'Enter a number from 10 KB to 10 MB.'],
+  ['-50', 'Enter a number from 10 KB to 10 MB.'],
+  ['100 px', 'Enter a number from 10 KB to 10 MB.'],
+  ['5constructor', 'Enter a number from 10 KB to 10 MB.'],
+  ['9', 'Choose from 10 KB to 10 MB.'],
+  ['10,001', 'Choose from 10 KB to 10 MB.'],
   ['99.5', 'Use a whole number of KB.'],
 ])('says what is wrong with %j', (typed, message) => {
   expect(readTypedNumber(typed, targetKB)).toBe(message);

@@ -104,14 +104,14 @@ test('3: a tiny 4000 px file says how near it came to 10 KB, and Auto meets it',
     .jpeg({ quality: 4 })
     .toBuffer();
   await setUp([{ name: 'tiny.jpg', bytes }], 'Target size', 'None');
-  fireEvent.changeText(screen.getByLabelText(/at most \(KB\)/), '10');
+  fireEvent.changeText(screen.getByLabelText('At most'), '10');
   await processJob();
 
   const [missed] = await saveToGallery();
   const smallest = Math.round(missed.bytes.length / 1000);
   await sees(`Couldn't reach 10 KB; smallest is ${smallest} KB`);
 
-  await press('Retry with Auto');
+  await press(/^Shrink below/);
   await sees('Target met');
   const [, met] = await saveToGallery();
   expect(met.bytes.length).toBeLessThanOrEqual(10_000);

@@ -2,17 +2,24 @@ import { router, useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { discardDraft, draftAtom } from '@/atoms/draft';
-import { selectionWords } from '@/helpers/words';
+import { countOf, selectionWords } from '@/helpers/words';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
+export const unreadWords = (unread: number): string =>
+  `Reading was interrupted, so pick ${countOf(unread, 'photo')} again.`;
+
 const Waiting = (): ReactNode => {
-  const items = useAtomValue(draftAtom)?.items ?? [];
-  if (items.length === 0) return null;
+  const { items = [], unread = 0 } = useAtomValue(draftAtom) ?? {};
+  const sentences = [
+    items.length > 0 && `You have ${selectionWords(items)} selected.`,
+    unread > 0 && unreadWords(unread),
+  ].filter(Boolean);
+  if (sentences.length === 0) return null;
   return (
     <Notice
-      tone="accent"
-      message={`You have ${selectionWords(items)} selected.`}
+      tone={unread > 0 ? 'warning' : 'accent'}
+      message={sentences.join(' ')}
     >
       <Button
         kind="quiet"

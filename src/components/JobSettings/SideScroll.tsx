@@ -1,22 +1,21 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { space } from '@/constants';
 
 /** One row that scrolls out to the screen's edges. */
 export const SideScroll = ({
-  children,
   style,
-}: Pick<ScrollViewProps, 'children' | 'style'>): ReactNode => (
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={[styles.bleed, style]}
     contentContainerStyle={styles.content}
-  >
-    {children}
-  </ScrollView>
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -17,6 +17,8 @@ import { makeThumbnail } from './thumbnail';
 export type Incoming = PickedFile & {
   kind?: SourceItem['kind'];
   edit?: PictureEdit;
+  /** What Reset returns to. For a new scan, that is its first edit. */
+  asKept?: PictureEdit | null;
   ownFields?: ChangedFields;
 };
 
@@ -25,7 +27,7 @@ const keptPicture = async (
   picked: PickedFile,
   pathFor: (extension: string) => string,
   edit: PictureEdit,
-): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order'>> => {
+): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order' | 'asKept'>> => {
   const yieldToUi = createPacer(new AbortController().signal);
   const { uri, bytes, image } = await keepSource(
     device,
@@ -56,7 +58,6 @@ const keptPicture = async (
     mime: `image/${facts.format}`,
     bytes: bytes.length,
     pictureBytes: image.pictureBytes(),
-    asKept: null,
     own: {},
     revised: {},
     gone: false,
@@ -74,6 +75,7 @@ export const importPhoto = async (
   picked: Incoming,
 ): Promise<SourceItem | null> => {
   const { kind = 'photo', edit = noEdit } = picked;
+  const { asKept = kind === 'scan' ? edit : null } = picked;
   const id = device.newId();
   const item = { id, kind, name: picked.name, order: 0 } as const;
   const written: string[] = [];
@@ -83,7 +85,8 @@ export const importPhoto = async (
     return path;
   };
   try {
-    return { ...item, ...(await keptPicture(device, picked, pathFor, edit)) };
+    const picture = await keptPicture(device, picked, pathFor, edit);
+    return { ...item, ...picture, asKept };
   } catch (error) {
     await picked.discard();
     for (const path of written) await device.files.remove(path);

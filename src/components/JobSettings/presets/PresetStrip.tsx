@@ -1,5 +1,7 @@
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { radius, space } from '@/constants';
 import { useChoiceLook } from '@/hooks/useChoiceLook';
 import { usePalette } from '@/hooks/usePalette';
@@ -17,14 +19,29 @@ export const PresetStrip = (): ReactNode => {
   const lookOf = useChoiceLook();
   const presets = usePresets();
   const plain = { backgroundColor: palette.surface, borderColor: palette.line };
+  const scroller = useRef<ScrollView>(null);
+  const [places, setPlaces] = useState<Record<string, number>>({});
+  const chosenAt = places[presets.find(({ chosen }) => chosen)?.id ?? ''];
+  // The chosen one may lie off the screen, as after a tap in the full list.
+  useEffect(() => {
+    if (chosenAt === undefined) return;
+    scroller.current?.scrollTo({ x: Math.max(0, chosenAt - space.xl) });
+  }, [chosenAt]);
   return (
     <Row style={styles.strip}>
-      <SideScroll style={styles.scroll}>
-        <Row role="radiogroup" aria-label="Presets">
+      <SideScroll ref={scroller} style={styles.scroll}>
+        <Row
+          key={presets.map(({ id, name }) => id + name).join()}
+          role="radiogroup"
+          aria-label="Presets"
+        >
           {presets.map((preset) => (
             <PresetChoiceButton
               key={preset.id}
               preset={preset}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setPlaces((all) => ({ ...all, [preset.id]: layout.x }))
+              }
               style={[styles.chip, preset.chosen ? lookOf(true) : plain]}
             >
               <Icon name={preset.icon} size={18} />
