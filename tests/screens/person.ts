@@ -41,11 +41,15 @@ export const inSheet = async (row: Words, work: () => Promise<unknown>) => {
   await closeSheet();
 };
 
+/** Without a layout a sheet never slides, so this reports the end of its slide. */
 export const closeSheet = async () => {
-  await press('Close');
-  await waitFor(() =>
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull(),
+  const close = (await screen.findAllByRole('button', { name: 'Close' })).at(
+    -1,
   );
+  await act(async () => fireEvent.press(close));
+  let sheet = close;
+  while (!sheet.props.$modal) sheet = sheet.parent;
+  await act(async () => sheet.props.onClose());
 };
 
 /** On the settings, through the row that holds the pill. */
