@@ -63,12 +63,14 @@ export const settleColours = (
   colours: Shade[],
   rounds: number,
 ): Shade[] => {
-  if (rounds === 0) return colours;
-  const groups = colours.map((): Shade[] => []);
-  assignShades(shades, colours).places.forEach((place, id) => {
-    const shade = shades[id];
-    if (shade) groups[place]?.push(shade);
-  });
-  const used = groups.filter((members) => members.length > 0);
-  return settleColours(shades, used.map(centreOf), rounds - 1);
+  let settled = colours;
+  for (let round = 0; round < rounds; round++) {
+    const groups = settled.map((): Shade[] => []);
+    assignShades(shades, settled).places.forEach((place, id) => {
+      const shade = shades[id];
+      if (shade) groups[place]?.push(shade);
+    });
+    settled = groups.filter((members) => members.length > 0).map(centreOf);
+  }
+  return settled;
 };
