@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Line } from 'react-native-svg';
+import { headInFrame } from '@/engine/compress/aroundHead';
 import { shrinkToRatio } from '@/engine/crop/rects';
 import type { Rect, Size } from '@/engine/picture';
 
@@ -10,9 +11,7 @@ interface Props {
   shape: Size;
 }
 
-/** In shares of the frame's height: a head of two thirds suits most photo rules. */
-const crown = 0.1;
-const chin = 0.77;
+const { crown, chin } = headInFrame;
 const headRatio = 0.74;
 
 // A dark line under the light one shows on any picture.

@@ -42,7 +42,7 @@ export const useEdit = (
   };
   // New settings frame the picture afresh, which must start from the latest crop.
   const [stagedFor, setStagedFor] = useState(settings);
-  if (stagedFor !== settings) {
+  if (JSON.stringify(stagedFor) !== JSON.stringify(settings)) {
     setStagedFor(settings);
     stage(edit);
   }

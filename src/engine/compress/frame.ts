@@ -17,14 +17,21 @@ export interface Frame {
   subject: ChosenSettings['subject'];
 }
 
+/** Forms ask for a small upright or square photo, whoever typed its size. */
+const suitsPortrait = ({ width, height }: Size): boolean =>
+  width <= 700 && width <= height && height <= 1.5 * width;
+
 export const frameOf = (settings: ChosenSettings): Frame => {
-  const { resize, longestPx, lockRatio, fit, subject } = settings;
+  const { resize, longestPx, lockRatio, subject } = settings;
   const box = exactSize(settings);
+  const fit = box && !lockRatio ? settings.fit : 'inside';
+  const isFormPhoto =
+    box && fit === 'crop' && subject === 'any' && suitsPortrait(box);
   return {
     box,
     longestSide: resize === 'longest' ? longestPx : null,
-    fit: box && !lockRatio ? fit : 'inside',
-    subject: box ? subject : 'any',
+    fit,
+    subject: isFormPhoto ? 'portrait' : box ? subject : 'any',
   };
 };
 

@@ -4,12 +4,12 @@ import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
-import { clamp } from '../units';
-import { aroundInk, personAcross } from './findSubject';
+import { aroundHead } from './aroundHead';
+import { aroundInk, headIn } from './findSubject';
 import { frameFor } from './frame';
 import type { Frame, Framing } from './frame';
 
-const searchSides = { signature: 1000, portrait: 400 };
+const searchSides = { signature: 1000, portrait: 400, any: 400 };
 
 /** How a picture will be framed. Rendering and the editor both ask here. */
 export const framingOf = async (
@@ -19,7 +19,11 @@ export const framingOf = async (
 ): Promise<Framing> => {
   const { subject } = frame;
   const plain = frameFor(item, frame);
-  if (subject === 'any' || item.edit.crop) return plain;
+  const { width, height } = plain.shown;
+  const hasChoice =
+    subject === 'signature' ||
+    (frame.fit === 'crop' && (subject === 'portrait' || width * height < 0.99));
+  if (!hasChoice || item.edit.crop) return plain;
 
   const search = async <Found>(
     find: (raster: Raster) => Promise<Found>,
@@ -32,9 +36,13 @@ export const framingOf = async (
     const ink = await search((raster) => aroundInk(device.vision, raster));
     return frameFor(item, frame, ink);
   }
-  const { width } = plain.shown;
-  if (width > 0.99) return plain;
-  const middle = await search((raster) => personAcross(device.codec, raster));
-  const shown = { ...plain.shown, x: clamp(middle - width / 2, 0, 1 - width) };
+  const head = await search((raster) => headIn(device, raster));
+  if (!head) return plain;
+  const shown = aroundHead(
+    head,
+    plain,
+    item,
+    head.sure && subject === 'portrait',
+  );
   return { ...plain, region: shown, shown };
 };

@@ -58,11 +58,11 @@ const sameCorners = (a: Corners, b: Corners): boolean =>
 export const withCrop = (
   edit: PictureEdit,
   turned: Rect,
-  { subject }: CropRules,
+  { shape, subject }: CropRules,
 ): PictureEdit => {
-  // A signature without a crop would be framed around its ink again.
-  if (isWhole(turned) && subject !== 'signature')
-    return { ...edit, crop: null };
+  // Without a crop, it would be framed around its ink or its head again.
+  const isFramed = subject === 'signature' || shape !== null;
+  if (isWhole(turned) && !isFramed) return { ...edit, crop: null };
   return { ...edit, crop: rotateRect(turned, (360 - edit.rotation) % 360) };
 };
 

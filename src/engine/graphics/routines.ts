@@ -1,5 +1,6 @@
 'worklet';
 
+import { findHead } from '../compress/findHead';
 import { judgeCover } from '../cover/judgeCover';
 import type {
   RoutineName,
@@ -22,7 +23,14 @@ const byName: {
     pixels: Pixels,
     request: RoutineRequest<Name>,
   ) => RoutineResult<Name>;
-} = { indexColours, judgeCover, measureText, surveyPalettes, usesAlpha };
+} = {
+  findHead,
+  indexColours,
+  judgeCover,
+  measureText,
+  surveyPalettes,
+  usesAlpha,
+};
 
 export const applyRoutine = <Name extends RoutineName>(
   pixels: Pixels,

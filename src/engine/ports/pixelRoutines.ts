@@ -1,4 +1,4 @@
-import type { Point, Size } from '../picture';
+import type { Point, Rect, Size } from '../picture';
 
 export interface IndexedPicture extends Size {
   depth: number;
@@ -34,6 +34,7 @@ export interface TextMeasure {
 
 /** What each routine is asked, beside the pixels, and what it answers. */
 interface Routines {
+  findHead: [undefined, (Rect & { sure: boolean }) | null];
   indexColours: [colours: number | 'blackAndWhite', IndexedPicture];
   judgeCover: [outline: Point[], 'solid' | 'shows' | 'tooSmall'];
   measureText: [undefined, TextMeasure];
