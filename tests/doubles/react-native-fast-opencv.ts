@@ -40,6 +40,7 @@ const creators = {
 
 const differentInJs = {
   convertTo: (image, ...rest) => image.convertTo(...rest),
+  copyTo: (image, ...rest) => image.copyTo(...rest),
   findContours: (image, curves, ...rest) =>
     cv.findContours(image, curves, stored(keep(new cv.Mat())), ...rest),
 };

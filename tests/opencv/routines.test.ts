@@ -7,7 +7,13 @@ import { createVision } from '@/engine/vision';
 import { scratchFolder } from '../support/diskFiles';
 import { nodeVision, rasterFromSharp } from '../support/nodeVision';
 import { cornerError, deskScene } from '../support/pageScenes';
-import { shadedPage, signedSheet } from '../support/paperScenes';
+import {
+  person,
+  photographed,
+  print,
+  shadedPage,
+  signedSheet,
+} from '../support/paperScenes';
 import { phoneRoutines } from './phoneRoutines';
 
 const { editParcel, findInParcel } = await phoneRoutines();
@@ -109,12 +115,29 @@ describe.each([
   ['grey', (image) => image.removeAlpha().toColourspace('b-w')],
   ['RGBA', (image) => image.ensureAlpha()],
 ])('%s paper matches the browser', (_, convert) => {
-  test.each(['white', 'bw'])('when made %s', async (look) => {
-    const parcel = await parcelOf(convert(shadedPage()).png());
-    const source = await rasterFromSharp(sharp(parcel.path));
-    const expected = await nodeVision().cleanPaper(source, look);
+  const withPhoto = () => photographed(print('#999', 400, 12) + person);
+  const asLook = (look) => (vision, picture) =>
+    vision.cleanPaper(picture, look);
+  const asSignature = (vision, picture) =>
+    vision.cleanSignature(picture, { width: 140, height: 60 });
 
-    const file = await phone.cleanPaper(parcel, look);
+  test.each([
+    ['made white', shadedPage, asLook('white')],
+    ['made black and white', shadedPage, asLook('bw')],
+    ['made white around a photo', withPhoto, asLook('white')],
+    ['made black and white around a photo', withPhoto, asLook('bw')],
+    [
+      'made a signature',
+      () =>
+        signedSheet().extract({ left: 130, top: 240, width: 330, height: 120 }),
+      asSignature,
+    ],
+  ])('when %s', async (_, scene, clean) => {
+    const parcel = await parcelOf(convert(scene()).png());
+    const source = await rasterFromSharp(sharp(parcel.path));
+    const expected = await clean(nodeVision(), source);
+
+    const file = await clean(phone, parcel);
 
     const { data } = await rasterFromSharp(sharp(file));
     const apart = data.filter(

@@ -104,9 +104,10 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
     dilate: morphology(MORPH_DILATE),
     erode: morphology(MORPH_ERODE),
     darken: (image, other) => cv.invoke('min', image, other, image),
+    overlay: (image, other, mask) => cv.invoke('copyTo', other, image, mask),
     threshold: (image, bar) => cv.invoke('compare', image, bar, image, CMP_GT),
     shrink: resize(INTER_AREA),
-    enlarge: resize(INTER_LINEAR),
+    interpolate: resize(INTER_LINEAR),
     blacken: (image, { x, y, width, height }) =>
       cv.invoke(
         'rectangle',
@@ -162,7 +163,9 @@ export const bindFastOpenCv = (cv: OpenCVModel): OpenCv<Mat> => {
         ),
       ),
     samples: (image) => cv.matToBuffer(image, 'uint8').buffer,
-    fromSamples: (samples, { width, height }) =>
-      cv.bufferToMat('uint8', height, width, 3, samples),
+    fromSamples(samples, { width, height }) {
+      const planes = samples.length > width * height ? 3 : 1;
+      return cv.bufferToMat('uint8', height, width, planes, samples);
+    },
   };
 };

@@ -4,6 +4,7 @@ import { applyEdit, type Edit } from '@/engine/vision/edit';
 import type { OpenCv, Picture } from '@/engine/vision/openCv';
 import { find, type Found, type Search } from '@/engine/vision/search';
 import type { Pixels } from './pixels';
+import { blend, divide } from './plainFilters';
 
 export type OpenCvJs = typeof Library;
 type Mat = Library.Mat;
@@ -51,9 +52,8 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
     },
     invert: (image) => cv.bitwise_not(image, image),
     multiply: (image, factor) => cv.multiply(image, factor, image, 1 / 255),
-    divide: (image, divisor) => cv.divide(image, divisor, image, 255),
-    blend: (image, weight, other, otherWeight, offset) =>
-      cv.addWeighted(image, weight, other, otherWeight, offset, image),
+    divide,
+    blend,
     blur: (image, side) =>
       made((result) => cv.GaussianBlur(image, result, square(side), 0)),
     median: (image, side) =>
@@ -62,9 +62,10 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
     dilate: morphology(cv.MORPH_DILATE),
     erode: morphology(cv.MORPH_ERODE),
     darken: (image, other) => cv.min(image, other, image),
+    overlay: (image, other, mask) => other.copyTo(image, mask),
     threshold: (image, bar) => cv.compare(image, bar, image, cv.CMP_GT),
     shrink: resize(cv.INTER_AREA),
-    enlarge: resize(cv.INTER_LINEAR),
+    interpolate: resize(cv.INTER_LINEAR),
     blacken: (image, { x, y, width, height }) =>
       cv.rectangle(
         image,
@@ -126,8 +127,10 @@ const bind = (cv: OpenCvJs, own: Own): OpenCv<Mat> => {
       );
     },
     samples: (image) => image.data,
-    fromSamples: (samples, { width, height }) =>
-      own(cv.matFromArray(height, width, cv.CV_8UC3, samples)),
+    fromSamples(samples, { width, height }) {
+      const type = samples.length > width * height ? cv.CV_8UC3 : cv.CV_8UC1;
+      return own(cv.matFromArray(height, width, type, samples));
+    },
   };
 };
 

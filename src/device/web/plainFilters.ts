@@ -1,3 +1,4 @@
+// opencv.js has no SIMD and rounds each level through a call, so these are several times quicker.
 import type { Size } from '@/engine/picture';
 import type { SharpenTools } from '@/engine/vision/sharpen';
 
@@ -37,13 +38,20 @@ const blur = ({ data, width, height }: Rgba): Rgba => {
   return { data: new Uint8ClampedArray(result.buffer), width, height };
 };
 
-const blend: SharpenTools<Rgba>['blend'] = (
-  { data },
-  weight,
-  { data: other },
-  otherWeight,
-  offset,
-) => {
+type Levels = Uint8Array | Uint8ClampedArray;
+
+/** The same bytes, so that what is written to them stops at 0 and 255. */
+const clamped = ({ buffer, byteOffset, length }: Levels) =>
+  new Uint8ClampedArray(buffer, byteOffset, length);
+
+export const blend = (
+  image: { data: Levels },
+  weight: number,
+  second: { data: Levels },
+  otherWeight: number,
+  offset: number,
+): void => {
+  const [data, other] = [clamped(image.data), clamped(second.data)];
   const fixed = (value: number) => Math.round(value * 4096) | 0;
   const [a, b, c] = [fixed(weight), fixed(otherWeight), fixed(offset + 0.5)];
   for (let at = 0; at < data.length; at++) {
@@ -52,8 +60,21 @@ const blend: SharpenTools<Rgba>['blend'] = (
   }
 };
 
-/**
- * The two calls that sharpening needs. opencv.js has no SIMD and takes seconds
- * to load, so these are quicker, and every codec worker can run them.
- */
+// Dividing by zero gives zero, as in OpenCV.
+const reciprocals = new Int32Array(256).map((_, level) =>
+  level === 0 ? 0 : Math.round((255 * 4096) / level),
+);
+
+export const divide = (
+  image: { data: Levels },
+  { data: divisor }: { data: Levels },
+): void => {
+  const data = clamped(image.data);
+  for (let at = 0; at < data.length; at++) {
+    const factor = reciprocals[divisor[at] ?? 0] ?? 0;
+    data[at] = (Math.imul(data[at] ?? 0, factor) + 2048) >> 12;
+  }
+};
+
+/** All that sharpening needs, so every codec worker can do it without loading OpenCV. */
 export const plainFilters: SharpenTools<Rgba> = { blur, blend };

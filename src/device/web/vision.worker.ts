@@ -4,6 +4,7 @@ import type { Search } from '@/engine/vision/search';
 import './failureTransfer';
 import { editPixels, findInPixels, type OpenCvJs } from './opencvBinding';
 import { handOver, type Pixels } from './pixels';
+import { siteFolder } from './siteFolder';
 
 declare const importScripts: (url: string) => void;
 declare const cv: OpenCvJs & { then(onReady: () => void): void };
@@ -13,7 +14,7 @@ let loading: Promise<void> | undefined;
 // `cv` resolves to itself for ever, so it cannot be awaited.
 const load = () => {
   if (!loading) {
-    importScripts('/vendor/opencv.js');
+    importScripts(`${siteFolder}/vendor/opencv.js`);
     loading = new Promise((resolve) => cv.then(() => resolve()));
   }
   return loading;

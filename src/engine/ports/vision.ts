@@ -16,11 +16,13 @@ export interface Vision {
   /** A light unsharp mask; transparency is kept. */
   sharpen(raster: Raster): Promise<Raster>;
   /**
-   * Takes shadows and tint off a page, and gives an opaque picture. `white`
-   * keeps colours. `bw` gives only black and white pixels, so it comes after
-   * any resizing.
+   * Takes shadows and tint off a page and darkens its ink, and gives an opaque
+   * picture. `white` keeps colours, and leaves a picture with no print as it
+   * is. `bw` gives only black and white pixels, so it comes after any resizing.
    */
   cleanPaper(raster: Raster, look: 'white' | 'bw'): Promise<Raster>;
+  /** Dark strokes in their own hue on white, at this size however small. */
+  cleanSignature(raster: Raster, size: Size): Promise<Raster>;
   /** The tight box around a signature, in fractions; null on blank paper. */
   findInk(raster: Raster): Promise<Rect | null>;
   /** Centres the picture on opaque white of this size, which must hold it. */

@@ -1,6 +1,6 @@
 import { shownSize } from '../compress/frame';
 import type { Framing } from '../compress/frame';
-import { longestSide, sameSize } from '../picture';
+import { longestSide, sameSize, scaleSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 import { consume } from '../raster/consume';
@@ -8,6 +8,7 @@ import { croppedFurther } from '../raster/croppedFurther';
 import { loadPicture } from '../raster/loadPicture';
 import type { Recipe } from '../recipe/recipe';
 import { scaleToJudge } from './advice';
+import { cleaned } from './cleaned';
 
 export interface Wanted {
   framing: Framing;
@@ -17,8 +18,10 @@ export interface Wanted {
   maxScale: number;
 }
 
-// Paper is cleaned where strokes are a few pixels wide.
-const pageSide = 2200;
+// Paper is told from ink where strokes are still a pixel or two wide.
+const leastPageSide = 800;
+// A cleaned page weighs less than its photo, so a limit affords it more pixels.
+const cleanedHeadroom = 1.4;
 
 /** The slack keeps a rounded short side from enlarging a panorama's long one. */
 const scaleToFill = (picture: Size, size: Size): number => {
@@ -40,23 +43,24 @@ export const loadShown = async (
 ): Promise<Raster> => {
   const picture = croppedFurther(recipe.picture, framing.shown);
   const inner = shownSize(framing, size);
-  // One-bit pages are cleaned in each pass, at their final size.
-  const look = recipe.kind.coder === 'bilevel' ? 'original' : recipe.paper;
+  const exact = needsExactSize(recipe);
+  const isCleaned = recipe.paper !== 'original';
+  const fill =
+    scaleToFill(picture, inner) * (isCleaned && !exact ? cleanedHeadroom : 1);
   const forLaterSteps = Math.max(
     scaleToJudge(recipe, size),
-    recipe.paper === 'original' ? 0 : pageSide / longestSide(picture),
+    isCleaned ? leastPageSide / longestSide(picture) : 0,
   );
+  const scale = Math.min(Math.max(fill, forLaterSteps), maxScale);
   const raster = await loadPicture(device, picture, {
-    scale: Math.min(
-      Math.max(scaleToFill(picture, inner), forLaterSteps),
-      maxScale,
-    ),
+    scale,
     wideGamut: recipe.wideGamut,
-    size: needsExactSize(recipe) && forLaterSteps === 0 ? inner : undefined,
+    size: exact && forLaterSteps === 0 ? inner : undefined,
   });
-  return look === 'original'
-    ? raster
-    : consume(raster, (page) => device.vision.cleanPaper(page, look));
+  return cleaned(device, recipe, raster, {
+    needed: scaleSize(picture, scale),
+    inner,
+  });
 };
 
 /** The shown part at the output's size, on white where it does not fill it. May be `shown` itself. */

@@ -5,6 +5,7 @@ import { flatten } from './flatten';
 import type { OpenCv, Picture } from './openCv';
 import { pad } from './pad';
 import { blackAndWhite } from './paper/blackAndWhite';
+import { signature } from './paper/signature';
 import { whitePaper } from './paper/whitePaper';
 import { sharpen } from './sharpen';
 
@@ -12,7 +13,7 @@ import { sharpen } from './sharpen';
 export type Edit =
   | { kind: 'flatten' | 'sharpen' | 'whitePaper' | 'blackAndWhite' }
   | { kind: 'cover'; boxes: Rect[]; lossless: boolean }
-  | { kind: 'pad'; size: Size }
+  | { kind: 'pad' | 'signature'; size: Size }
   | { kind: 'warp'; from: Corners; to: Corners; size: Size };
 
 /** May draw over the picture that it is given. */
@@ -33,6 +34,8 @@ export const applyEdit = <Image>(
       return whitePaper(cv, picture);
     case 'blackAndWhite':
       return blackAndWhite(cv, picture);
+    case 'signature':
+      return signature(cv, picture, edit.size);
     case 'pad':
       return pad(cv, picture, edit.size);
     case 'warp':

@@ -65,6 +65,8 @@ export const createVision = (
     },
     cleanPaper: (raster, look) =>
       apply(raster, { kind: look === 'bw' ? 'blackAndWhite' : 'whitePaper' }),
+    cleanSignature: (raster, { width, height }) =>
+      apply(raster, { kind: 'signature', size: { width, height } }),
     pad: (raster, { width, height }) =>
       apply(raster, { kind: 'pad', size: { width, height } }),
     detectPage: (raster) => find(raster, 'page', detectionSide),

@@ -38,12 +38,14 @@ export interface OpenCv<Image> {
   erode(image: Image, side: number): Image;
   /** Keeps the lower level of the two at each pixel. */
   darken(image: Image, other: Image): void;
+  /** Takes the other's pixels wherever the mask is not zero. */
+  overlay(image: Image, other: Image, mask: Image): void;
   /** 255 where the image is above the bar, and 0 elsewhere. */
   threshold(image: Image, bar: Image): void;
   /** Averages the pixels that each new one covers. */
   shrink(image: Image, size: Size): Image;
-  /** Bilinear. */
-  enlarge(image: Image, size: Size): Image;
+  /** Bilinear. To a smaller size it picks pixels, so strokes and grain keep their levels. */
+  interpolate(image: Image, size: Size): Image;
   /** Fills a box of whole pixels with opaque black. */
   blacken(image: Image, box: Rect): void;
   /** Adds white on each side. */
@@ -56,7 +58,7 @@ export interface OpenCv<Image> {
   warp(image: Image, from: Corners, to: Corners, size: Size): Image;
   /** Rows of interleaved planes, valid until another image is made. */
   samples(image: Image): Uint8Array;
-  /** Three interleaved planes. */
+  /** One plane, or three interleaved. */
   fromSamples(samples: Uint8Array, size: Size): Image;
 }
 

@@ -22,7 +22,6 @@ describe('white paper', async () => {
     ['shadow', [255, 255, 255], 0],
     ['blueInk', [32, 48, 176], 30],
     ['redInk', [192, 32, 32], 30],
-    ['pencil', [170, 170, 170], 30],
     ['greenPhoto', [74, 154, 80], 20],
     ['darkPanel', [85, 85, 85], 20],
   ])('shows the %s as it was printed', (spot, colour, slack) => {
@@ -30,6 +29,9 @@ describe('white paper', async () => {
       expect(Math.abs(level - colour[plane])).toBeLessThanOrEqual(slack),
     );
   });
+
+  test('darkens a pencil line beside bold ink', () =>
+    expect(Math.max(...at(spots.pencil))).toBeLessThan(100));
 
   test('leaves a picture without paper as it is', async () => {
     const landscape = () =>

@@ -6,6 +6,8 @@ import { reachesFrame, neighboursOf, regionsOf } from './regions';
 /** A small colour picture with the print wiped away. */
 export interface Tones extends Size {
   samples: Uint8Array;
+  /** Not zero in the cells that it was wiped from. */
+  strokes: Uint8Array;
 }
 
 interface Tone {
@@ -19,6 +21,10 @@ const evenness = 0.035;
 /** Shade is lit by the sky or the room, so the deeper it is, the more its tint differs. */
 const tintSlack = 0.13;
 const deepestShade = 0.3;
+/** A cell with print on it counts as this many more. */
+const printWeight = 20;
+const whitePaper: Tone = { light: 255, tints: [1, 1] };
+const paleTint = 0.3;
 
 const toneOf = ({ samples }: Tones, cells: number[]): Tone => {
   let [first, green, last] = [1, 1, 1];
@@ -48,21 +54,31 @@ const isEven = (tones: Tones, cell: number): boolean => {
   return true;
 };
 
+export interface Paper {
+  /** 255 in each cell that shows bare paper. */
+  bare: Uint8Array;
+  /** The cells of its main stretch, without those in shade. */
+  sheet: number[];
+  isPale: boolean;
+}
+
 /**
- * Marks the cells that show bare paper. The largest bright even region is
- * paper, and so is one of its tint that reaches the frame, as a shadow does.
- * Photos and printed panels lie inside the margins or have a colour.
+ * The even region that is large, bright and printed on is paper, and so is one
+ * of its tint that reaches the frame, as a shadow does. Photos and printed
+ * panels lie inside the margins or have a colour.
  */
-export const barePaper = (tones: Tones): Uint8Array => {
+export const barePaper = (tones: Tones): Paper => {
   const bare = new Uint8Array(tones.width * tones.height);
   const regions = regionsOf(tones, (cell) => isEven(tones, cell))
     .map((cells) => {
       const tone = toneOf(tones, cells);
-      return { cells, tone, weight: cells.length * tone.light ** 4 };
+      const marks = cells.filter((cell) => tones.strokes[cell]).length;
+      const weight = (cells.length + printWeight * marks) * tone.light ** 4;
+      return { cells, tone, weight };
     })
     .sort((a, b) => b.weight - a.weight);
-  const paper = regions[0]?.tone;
-  if (!paper) return bare;
+  if (!regions[0]) return { bare, sheet: [], isPale: false };
+  const { tone: paper, cells: sheet } = regions[0];
   for (const { cells, tone } of regions) {
     const isPaper =
       tone === paper ||
@@ -77,21 +93,9 @@ export const barePaper = (tones: Tones): Uint8Array => {
             tone.light > 0.9 * paper.light));
     if (!isPaper) continue;
     for (const cell of cells) {
-      if (isShadeOf(tone, toneOf(tones, [cell]), 2 * tintSlack)) bare[cell] = 1;
+      if (isShadeOf(tone, toneOf(tones, [cell]), 2 * tintSlack))
+        bare[cell] = 255;
     }
   }
-  return bare;
-};
-
-/** A wall or a sky is even too, but is seldom both this large and this pale. */
-export const looksLikePage = (tones: Tones, bare: Uint8Array): boolean => {
-  const cells: number[] = [];
-  bare.forEach((isBare, cell) => isBare && cells.push(cell));
-  const share = cells.length / bare.length;
-  const isPale = isShadeOf(
-    { light: 0, tints: [1, 1] },
-    toneOf(tones, cells),
-    0.3,
-  );
-  return share > (isPale ? 0.12 : 0.5);
+  return { bare, sheet, isPale: isShadeOf(whitePaper, paper, paleTint) };
 };

@@ -3,20 +3,23 @@
 import type { Rect, Size } from '../../picture';
 import type { OpenCv, Picture } from '../openCv';
 import { barePaper, type Tones } from './barePaper';
+import { darkOnLight } from './darkOnLight';
 import { mainMarks } from './mainMarks';
 import { tonesOf } from './paperLight';
-import { colourPlanes, oddShare } from './planes';
+import { darkestPlane, oddShare } from './planes';
 import { reachesFrame, regionsOf } from './regions';
 
 /** Wider than a marker's stroke, and narrower than a desk or a shadow. */
 const strokeShare = 0.03;
-const faintestInk = 36;
+/** Added to black, or the noise of a deep shadow would pass for ink. */
+const glow = 40;
+const faintestInk = 30;
 /** Ruled lines, creases and show-through are fainter than this share of the ink. */
 const inkShare = 0.45;
 
 /** The desk: all that is not paper and can be reached from the frame. */
 const surroundOf = (tones: Tones): number[] => {
-  const bare = barePaper(tones);
+  const { bare } = barePaper(tones);
   return regionsOf(tones, (cell) => !bare[cell])
     .filter(
       (cells) => cells.length > bare.length / 50 && reachesFrame(cells, tones),
@@ -24,29 +27,19 @@ const surroundOf = (tones: Tones): number[] => {
     .flat();
 };
 
-/** How much darker than its ground each pixel is, in its darkest colour. */
-const darknessOf = <Image>(
-  cv: OpenCv<Image>,
-  planes: Image[],
-  size: Size,
-): Image => {
-  const colour = cv.blur(cv.merge(planes), 3);
-  cv.divide(colour, cv.close(colour, oddShare(size, strokeShare)));
-  const darkness = cv.split(colour).reduce((darkest, plane) => {
-    cv.darken(darkest, plane);
-    return darkest;
-  });
-  cv.invert(darkness);
-  return darkness;
-};
-
 export const findInk = <Image>(
   cv: OpenCv<Image>,
   picture: Picture<Image>,
 ): Rect | null => {
-  const planes = colourPlanes(cv, picture);
-  const tones = tonesOf(cv, cv.merge(planes), picture);
-  const darkness = darknessOf(cv, planes, picture);
+  const colour = darkOnLight(cv, picture);
+  const marks = cv.blur(colour, 3);
+  const wiped = cv.close(marks, oddShare(picture, strokeShare));
+  const tones = tonesOf(cv, wiped, picture);
+  for (const image of [marks, wiped])
+    cv.blend(image, 1 - glow / 255, image, 0, glow);
+  cv.divide(marks, wiped);
+  const darkness = darkestPlane(cv, marks);
+  cv.invert(darkness);
   // Each cell takes about its darkest pixel, so a fine line counts in full.
   const cellSide = oddShare(picture, 1 / Math.sqrt(tones.width * tones.height));
   const cells = cv

@@ -2,14 +2,17 @@
 
 import type { Size } from '../../picture';
 import type { OpenCv } from '../openCv';
-import { barePaper, looksLikePage, type Tones } from './barePaper';
-import { oddShare, within } from './planes';
+import type { Tones } from './barePaper';
+import { dimmestPaper } from './levels';
+import { greyOf, levelsOf, oddShare, within } from './planes';
 import { spreadOver } from './spreadOver';
 
-const printSide = 720;
+const printSide = 360;
 const toneSide = 180;
 /** Wider than a heading's strokes. */
 const printShare = 0.015;
+/** A stroke is darker than this share of its ground. */
+const strokeLevel = 0.85;
 /** How many cells a shadow's edge may span. */
 const edgeReach = 4;
 
@@ -19,30 +22,27 @@ export const tonesOf = <Image>(
   size: Size,
 ): Tones => {
   const [small, grid] = [within(size, printSide), within(size, toneSide)];
-  const wiped = cv.close(cv.shrink(colour, small), oddShare(small, printShare));
-  const samples = cv.samples(cv.median(cv.shrink(wiped, grid), 3)).slice();
-  return { ...grid, samples };
+  const printed = cv.shrink(colour, small);
+  const wiped = cv.close(printed, oddShare(small, printShare));
+  const samples = levelsOf(cv, cv.median(cv.interpolate(wiped, grid), 3));
+  cv.blend(printed, -1, wiped, strokeLevel, -4);
+  const strokes = cv.interpolate(greyOf(cv, cv.split(printed)), grid);
+  return { ...grid, samples, strokes: levelsOf(cv, strokes) };
 };
 
-/**
- * What the sheet would look like with nothing on it, as a small picture. Null
- * for a picture that shows no page.
- */
+/** What the sheet would look like with nothing on it, cell by cell. */
 export const paperLight = <Image>(
   cv: OpenCv<Image>,
-  colour: Image,
-  size: Size,
-): Image | null => {
-  const tones = tonesOf(cv, colour, size);
-  const bare = barePaper(tones);
-  if (!looksLikePage(tones, bare)) return null;
+  tones: Tones,
+  bare: Uint8Array,
+): Uint8Array => {
   const { levels, distances } = spreadOver(tones, bare);
-  const spread = cv.fromSamples(levels, tones);
-  const copyOf = (image: Image) => cv.samples(image).slice();
-  const darkest = copyOf(cv.erode(spread, 2 * edgeReach + 1));
-  const lightest = copyOf(cv.dilate(spread, 2 * edgeReach + 1));
+  const lit = levels.map((level) => Math.max(dimmestPaper, level));
+  const spread = cv.fromSamples(lit, tones);
+  const darkest = levelsOf(cv, cv.erode(spread, 2 * edgeReach + 1));
+  const lightest = levelsOf(cv, cv.dilate(spread, 2 * edgeReach + 1));
   // A tone between those of the paper on each side is a shadow's edge.
-  const light = copyOf(cv.blur(spread, 21)).map((smooth, at) =>
+  return levelsOf(cv, cv.blur(spread, 21)).map((smooth, at) =>
     (distances[Math.floor(at / 3)] ?? 0) > edgeReach
       ? smooth
       : Math.min(
@@ -50,5 +50,4 @@ export const paperLight = <Image>(
           lightest[at] ?? 0,
         ),
   );
-  return cv.fromSamples(light, tones);
 };

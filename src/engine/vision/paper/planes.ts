@@ -35,3 +35,13 @@ export const greyOf = <Image>(cv: OpenCv<Image>, planes: Image[]): Image => {
   cv.blend(grey, 0.5, green, 0.5, 0);
   return grey;
 };
+
+/** At each pixel its darkest colour, in which pale ink of any hue shows best. */
+export const darkestPlane = <Image>(cv: OpenCv<Image>, image: Image): Image =>
+  cv.split(image).reduce((darkest, plane) => {
+    cv.darken(darkest, plane);
+    return darkest;
+  });
+
+export const levelsOf = <Image>(cv: OpenCv<Image>, image: Image): Uint8Array =>
+  cv.samples(image).slice();

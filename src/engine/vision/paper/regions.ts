@@ -38,11 +38,39 @@ export const regionsOf = (
 };
 
 /** Loosely, since a scan often has a sliver of desk or glare along a side. */
-export const reachesFrame = (
+export const isAtFrame = (cell: number, { width, height }: Size): boolean => {
+  const [x, y] = [cell % width, Math.floor(cell / width)];
+  return Math.min(x, y, width - 1 - x, height - 1 - y) < frameCells;
+};
+
+export const reachesFrame = (cells: number[], grid: Size): boolean =>
+  cells.some((cell) => isAtFrame(cell, grid));
+
+/** With the gaps in each of its rows, up to this wide. */
+export const filledIn = (
   cells: number[],
-  { width, height }: Size,
-): boolean =>
-  cells.some((cell) => {
-    const [x, y] = [cell % width, Math.floor(cell / width)];
-    return Math.min(x, y, width - 1 - x, height - 1 - y) < frameCells;
+  { width }: Size,
+  widest: number,
+): number[] => {
+  const sorted = Uint32Array.from(cells).sort();
+  const filled: number[] = [];
+  sorted.forEach((cell, at) => {
+    const next = sorted[at + 1] ?? -1;
+    const inRow =
+      next - cell <= widest &&
+      Math.floor(next / width) === Math.floor(cell / width);
+    for (let each = cell; each < (inRow ? next : cell + 1); each++)
+      filled.push(each);
   });
+  return filled;
+};
+
+/** 255 in the cells of these regions. */
+export const maskOf = (
+  regions: number[][],
+  { width, height }: Size,
+): Uint8Array => {
+  const mask = new Uint8Array(width * height);
+  for (const cells of regions) for (const cell of cells) mask[cell] = 255;
+  return mask;
+};

@@ -1,24 +1,26 @@
 'worklet';
 
 import type { OpenCv, Picture } from '../openCv';
-import { paperLight } from './paperLight';
+import { lightToRemove } from './lightToRemove';
 import { colourPlanes } from './planes';
-
-/** Grain and show-through lie above this share of the paper's light. */
-const whitePoint = 0.9;
-/** Glare lifts black ink to about this. */
-const blackPoint = 0.1;
+import { surveyPage } from './survey';
 
 export const whitePaper = <Image>(
   cv: OpenCv<Image>,
   picture: Picture<Image>,
 ): Picture<Image> => {
   const image = cv.merge(colourPlanes(cv, picture));
-  const light = paperLight(cv, image, picture);
-  if (light !== null) {
-    cv.divide(image, cv.enlarge(light, picture));
-    const gain = 1 / (whitePoint - blackPoint);
-    cv.blend(image, gain, image, 0, -255 * blackPoint * gain);
+  const page = surveyPage(cv, image, picture);
+  if (page) {
+    cv.divide(image, cv.interpolate(lightToRemove(cv, image, page), picture));
+    const depths = cv.fromSamples(page.depths, page.grid);
+    // Inverted, white is zero, so dividing stretches the ink and leaves the paper.
+    cv.invert(image);
+    cv.divide(
+      image,
+      cv.interpolate(cv.merge([depths, depths, depths]), picture),
+    );
+    cv.invert(image);
   }
   return { ...picture, image, mayBeTransparent: false };
 };

@@ -1,0 +1,23 @@
+'worklet';
+
+import { quantile } from './levels';
+
+/** In standard deviations. */
+const grainReach = 1.6;
+/** Even a clean scan has this much of it, in levels. */
+const leastGrain = 4;
+
+/**
+ * From pixels of a sheet, the standard deviation of its grain, and the level
+ * that is to become white. Ink disturbs the dark half, so the light one is read.
+ */
+export const paperGrain = (
+  levels: Uint8Array,
+): { grain: number; white: number } => {
+  const middle = quantile(levels, 0.6);
+  const grain = quantile(levels, 0.88) - middle;
+  return {
+    grain,
+    white: Math.max(1, middle - grainReach * grain - leastGrain),
+  };
+};
