@@ -9,4 +9,6 @@ export interface Encoded {
   /** Absent for PNG. */
   quality?: number;
   notes: OutputNote[];
+  /** About the least bytes at which its print can be read; absent without print. */
+  readableBytes?: number;
 }

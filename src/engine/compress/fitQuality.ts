@@ -12,15 +12,20 @@ export interface Target {
   autoQuality?: number;
 }
 
+/** Along this scale, the logarithm of a file's size rises at about that slope. */
+export const qualityAxis = (quality: number): number =>
+  Math.log(quality / (100 - quality));
+export const bytesPerQuality = 0.42;
+
 /** Tunes the quality at the size of the first pass. */
 export const fitQuality = async (target: Target, first: Pass): Promise<Pass> =>
   target.hasQuality
     ? seek(
         {
           ...qualities.search,
-          toAxis: (quality) => Math.log(quality / (100 - quality)),
+          toAxis: qualityAxis,
           fromAxis: (position) => 100 / (1 + Math.exp(-position)),
-          slope: 0.42,
+          slope: bytesPerQuality,
           // Sharpening starts below this and adds bytes, so the curve jumps here.
           stop: target.autoQuality ? undefined : qualities.enhanceBelow,
           encodeAt: (quality) => target.encode(first.size, quality),

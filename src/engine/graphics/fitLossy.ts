@@ -7,8 +7,9 @@ import { textIn } from './inspection';
 import { leastTextShare } from './legibility';
 import type { Graphic, LossyFormat } from './task';
 
-// Letters bear coarse quantising better than they bear losing pixels.
-const textQualities = { jpeg: 30, webp: 15 };
+// Letters bear coarse quantising better than they bear losing pixels, but any
+// coarser and a JPEG turns a thin coloured word grey.
+const textQualities = { jpeg: 40, webp: 15 };
 const mostlyText = 0.5;
 
 export const fitLossy = async (

@@ -1,3 +1,2 @@
 export { compressGraphic } from './compressGraphic';
 export { encodeBilevelPng } from './indexedPng';
-export { isTextTooSmall } from './legibility';

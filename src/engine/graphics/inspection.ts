@@ -40,7 +40,7 @@ const inspection = <Finding>(
 export const textIn = inspection<TextMeasure>(
   async ({ pixelWorker }, pixels, scale) => {
     const text = await pixelWorker.apply(pixels, 'measureText', undefined);
-    return { ...text, lineHeight: text.lineHeight / scale };
+    return { ...text, pitch: text.pitch / scale };
   },
 );
 

@@ -1,28 +1,30 @@
-import type { ImageFormat, Size } from '../picture';
+import type { ImageFormat } from '../picture';
 import type { Device, Raster } from '../ports';
 import { textIn } from './inspection';
 
 /** `bilevel` is pure black and white, which has no greys to hint at thin strokes. */
 type Coding = ImageFormat | 'bilevel';
 
-// Below these heights in pixels, Tesseract misses more than one word in ten.
-const leastLineHeights = { jpeg: 6.5, png: 6.5, webp: 6, bilevel: 8.3 };
-// Text that has barely shrunk is as readable as it came.
-const harmlessScale = 0.8;
-/** A photo's fences and windows can pass for a few lines of text. */
-export const leastTextShare = 0.25;
+// With fewer pixels from stroke to stroke, letters run together.
+const leastPitches = { jpeg: 2.7, webp: 2.4, png: 2.4, bilevel: 3.1 };
+// A lossy encoder smooths away fainter strokes first, so those need more pixels.
+const fullContrast = 140;
+/** Text that has barely shrunk is as readable as it came. */
+export const harmlessScale = 0.8;
+/** A photo's twigs and windows can pass for a few words. */
+export const leastTextShare = 0.3;
 
-/** Whether the raster holds text that cannot be read at this size. */
-export const isTextTooSmall = async (
+/** The least scale at which the raster's text can be read; null where none is found. It never fails. */
+export const readableScale = async (
   device: Device,
   raster: Raster,
-  size: Size,
   coding: Coding,
-): Promise<boolean> => {
-  const scale = size.height / raster.height;
-  if (scale >= harmlessScale) return false;
-  const { share, lineHeight } = await textIn(device, raster);
-  return (
-    share >= leastTextShare && lineHeight * scale < leastLineHeights[coding]
-  );
+): Promise<number | null> => {
+  const text = await textIn(device, raster).catch(() => null);
+  if (!text || text.share < leastTextShare) return null;
+  const { pitch, contrast } = text;
+  const isLossy = coding === 'jpeg' || coding === 'webp';
+  const faintness = isLossy ? Math.max(1, fullContrast / contrast) : 1;
+  const leastPitch = leastPitches[coding] * Math.sqrt(faintness);
+  return Math.min(harmlessScale, leastPitch / pitch);
 };

@@ -26,9 +26,11 @@ export interface PaletteSurvey {
 }
 
 export interface TextMeasure {
-  /** From ascender to descender, in pixels, of the usual line; 0 without text. */
-  lineHeight: number;
-  /** The share of all sharp edges that belong to lines of text. */
+  /** The usual distance in pixels from a stroke to the next; 0 without text. */
+  pitch: number;
+  /** Between the strokes and their ground, of 255. */
+  contrast: number;
+  /** The share of the picture's sharp detail that is text. */
   share: number;
 }
 

@@ -26,6 +26,9 @@ const canMake = ({ gone, error }: SourceImage): boolean => !gone && !error;
 export const takesShare = (record: JobRecord, item: SourceImage): boolean =>
   canMake(item) && sharesLimit(item, record.settings);
 
+export const sharingItems = (record: JobRecord): SourceImage[] =>
+  record.items.filter(isReadable).filter((item) => takesShare(record, item));
+
 /** The items that the output will hold, and the limit on their images together. */
 export const budgetOf = (
   record: JobRecord,

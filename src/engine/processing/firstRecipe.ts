@@ -3,7 +3,7 @@ import type { SourceImage } from '../model/sourceItem';
 import type { Recipe } from '../recipe/recipe';
 import { recipeFor } from '../recipe/recipeFor';
 import { wholeLimitOf } from './budget';
-import { sharesOf } from './fitWhole';
+import { sharesOf } from './shares';
 
 /** The recipe that a job would start this picture with. */
 export const firstRecipe = (

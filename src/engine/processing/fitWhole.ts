@@ -1,58 +1,41 @@
-import { shareBudget } from '../compress/shareBudget';
-import type { Need } from '../compress/shareBudget';
 import { isWithin, limitBetween } from '../compress/window';
 import type { SizeLimit } from '../compress/window';
 import { isFinished, unfinishedItems } from '../model/lookups';
-import type { JobRecord } from '../model/record';
-import type { SourceImage } from '../model/sourceItem';
 import { sum } from '../units';
-import { budgetOf, bytesOf, takesShare } from './budget';
+import { budgetOf, bytesOf, sharingItems, takesShare } from './budget';
 import type { JobContext } from './context';
 import { makeImages } from './makeImages';
-import { firstNeed, fixedNeed } from './needs';
+import { fixedNeed } from './needs';
+import { printNeeds } from './printNeeds';
+import { needOf, sharesOf } from './shares';
+import type { LearntNeeds } from './shares';
 
-const maxRounds = 4;
-// A search needs some width to land in.
-const narrowestWindow = 0.96;
-
-/** Each picture's share of a limit on the whole, given what is known of its need. */
-export const sharesOf = (
-  record: JobRecord,
-  limit: SizeLimit,
-  learnt = new Map<string, Need>(),
-): ((item: SourceImage) => SizeLimit) => {
-  const budget = budgetOf(record, limit);
-  const needOf = (item: SourceImage): Need =>
-    takesShare(record, item)
-      ? (learnt.get(item.id) ?? firstNeed(item, record))
-      : fixedNeed(bytesOf(record, item));
-  const shareOf = shareBudget(budget.max, budget.items.map(needOf));
-  const fullness = Math.min(budget.min / budget.max, narrowestWindow);
-  return (item) => {
-    const max = shareOf(needOf(item));
-    return { min: Math.ceil(max * fullness), max, atLeast: 0 };
-  };
-};
+const lastRound = 3;
 
 /**
- * Usually one round does it. If a file could not use or keep to its share, the
- * others are made again.
+ * Usually one round does it. Files are made again if one could not use or keep
+ * to its share, or if a page is hard to read while others have bytes to spare.
  */
 const shareOut = async (
   context: JobContext,
   limit: SizeLimit,
 ): Promise<void> => {
   const { storedJob } = context;
-  const learnt = new Map<string, Need>();
-  for (let round = 0; round < maxRounds; round++) {
+  let learnt: LearntNeeds = new Map();
+  for (let round = 0; round <= lastRound; round++) {
     const { record } = storedJob;
     const budget = budgetOf(record, limit);
-    const open = budget.items.filter((item) => takesShare(record, item));
-    const allMade = open.every((item) => isFinished(record, item));
+    const open = sharingItems(record);
     // A retry that has nothing to make leaves results that fit as they are.
     const enough = round === 0 ? 0 : budget.min;
-    if (allMade && isWithin(budget.total, { ...budget, min: enough })) return;
+    const fits =
+      open.every((item) => isFinished(record, item)) &&
+      isWithin(budget.total, { ...budget, min: enough });
+    // The last round is kept for meeting the limit.
+    const print = round < lastRound ? printNeeds(record, limit, learnt) : null;
+    if (fits && (round === 0 || !print?.worthwhile)) return;
 
+    learnt = print?.needs ?? learnt;
     const limitFor = sharesOf(record, limit, learnt);
     const off = open.filter(
       (item) =>
@@ -65,7 +48,7 @@ const shareOut = async (
     for (const item of off) {
       const bytes = bytesOf(storedJob.record, item);
       const { min, max } = limitFor(item);
-      const need = learnt.get(item.id) ?? firstNeed(item, record);
+      const need = needOf(record, item, learnt);
       if (bytes < min) learnt.set(item.id, { ...need, most: bytes });
       if (bytes > max) learnt.set(item.id, fixedNeed(bytes));
     }
@@ -78,9 +61,9 @@ const reachMinimum = async (
   limit: SizeLimit,
 ): Promise<void> => {
   const { record } = context.storedJob;
-  const { items, total, atLeast, max } = budgetOf(record, limit);
+  const { total, atLeast, max } = budgetOf(record, limit);
   if (total >= atLeast) return;
-  const open = items.filter((item) => takesShare(record, item));
+  const open = sharingItems(record);
   const openTotal = sum(open.map((item) => bytesOf(record, item)));
   await makeImages(context, open, (item) => {
     const upTo = (whole: number): number =>

@@ -20,14 +20,14 @@ export const makeImages = (
 ): Promise<void> => {
   const { device, storedJob, previews, signal } = context;
   const { job, settings } = storedJob.record;
-  const { lanes: deviceLanes, encodesWebp } = device.codec;
+  const { encodesWebp } = device.codec;
   const recipeOf = (item: SourceImage): Recipe =>
     recipeFor(item, job.action, settings, {
       share: shareFor?.(item),
       encodesWebp,
     });
   const recipes = items.map(recipeOf);
-  const lanes = lanesFor(recipes, deviceLanes);
+  const lanes = lanesFor(recipes, device.codec);
   const names = plannedNames(storedJob.record);
   const yieldToUi = createPacer(signal);
   const inLane = pLimit(lanes);

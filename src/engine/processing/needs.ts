@@ -1,4 +1,4 @@
-import { bytesPerSideSlope, probeSide } from '../compress/autoSize';
+import { bytesPerSideSlope } from '../compress/autoSize';
 import type { Need } from '../compress/shareBudget';
 import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
@@ -6,15 +6,18 @@ import { longestSide } from '../picture';
 import { recipeFor } from '../recipe/recipeFor';
 
 const smallestShare = 1000;
+const commonShortSide = 1000;
 // Short of 1, as detail is least missed where there is most of it.
 const weightPower = 0.8;
 
-/** The thumbnail's weight, had every picture the same short side. */
+/** The thumbnail's weight, had every picture the same short side, or its own if less. */
 const weightOf = (item: SourceImage): number => {
-  const elongation = longestSide(item) / Math.min(item.width, item.height);
-  const { side, bytes } = item.probe;
-  const oversize = Math.max(1, side / probeSide) ** bytesPerSideSlope;
-  return ((bytes / oversize) * elongation ** 2) ** weightPower;
+  const shortSide = Math.min(item.width, item.height);
+  const side = longestSide(item) * Math.min(1, commonShortSide / shortSide);
+  const { probe } = item;
+  return (
+    (probe.bytes * (side / probe.side) ** bytesPerSideSlope) ** weightPower
+  );
 };
 
 /** What a picture needs of a limit on the whole, before it has been tried. */

@@ -65,6 +65,7 @@ export const storeImage = async (
     targetMet: limit && !sharesLimit ? fits : null,
     savedTo: 'none',
     notes,
+    readableBytes: rendered.readableBytes,
   };
   const replaced = imageOf(storedJob.record, item);
   await storedJob.update((record) => ({

@@ -6,7 +6,7 @@ import { boundSize, longestSide, pixelCount, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device } from '../ports';
 import type { Recipe } from '../recipe/recipe';
-import { adviceOn } from './advice';
+import { adviceOn, asSeen } from './advice';
 import { likelyNeeded } from './likelyNeeded';
 import { fillFrame, loadShown } from './loadFramed';
 import { rightSize } from './rightSize';
@@ -42,20 +42,26 @@ const encodeWithin = async (
   let raster = shown;
   try {
     raster = await fillFrame(device, recipe, shown, wanted);
-    const search = searchFor(device, recipe, { raster, size }, hooks);
+    const seen = await asSeen(device, recipe, shown);
+    const search = searchFor(device, seen, { raster, size }, hooks);
     const found = await rightSize(search, recipe, framing.size);
     const ranOutOfPixels =
       found.bytes.length < (limit?.min ?? 0) &&
       !sameSize(wanted.size, size) &&
       longestSide(raster) < longestSide(size);
     if (!ranOutOfPixels) {
-      const advice = await adviceOn(device, recipe, shown, found);
+      const advice = await adviceOn(device, seen, shown, found);
       // Memory or the format, not the user, capped the size.
       const capped =
         sameSize(found.size, size) && !sameSize(size, framing.size);
       const reduced = capped ? ['reduced' as const] : [];
-      const notes = [...found.notes, ...advice, ...reduced, ...recipe.losses];
-      return { ...found, notes };
+      const notes = [
+        ...found.notes,
+        ...advice.notes,
+        ...reduced,
+        ...recipe.losses,
+      ];
+      return { ...found, ...advice, notes };
     }
   } finally {
     if (raster !== shown) raster.release();

@@ -1,6 +1,7 @@
 import { frameFor } from '../compress/frame';
 import { limits } from '../limits';
 import { pixelCount } from '../picture';
+import type { Codec } from '../ports';
 import type { Recipe } from '../recipe/recipe';
 import { clamp } from '../units';
 import { likelyNeeded } from './likelyNeeded';
@@ -15,8 +16,11 @@ const pixelsHeld = (recipe: Recipe): number => {
   return (pixelCount(needed) * whole) / pixelCount(picture);
 };
 
-/** As many photos at once as the device likes, within one huge picture's memory. */
-export const lanesFor = (recipes: Recipe[], deviceLanes: number): number => {
+/** As many photos at once as the device likes, within the pixels that it can hold. */
+export const lanesFor = (
+  recipes: Recipe[],
+  { lanes, pixelsAtOnce = limits.hugePixels }: Codec,
+): number => {
   const largest = Math.max(1, ...recipes.map(pixelsHeld));
-  return clamp(Math.floor(limits.hugePixels / largest), 1, deviceLanes);
+  return clamp(Math.floor(pixelsAtOnce / largest), 1, lanes);
 };

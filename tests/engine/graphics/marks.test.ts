@@ -48,6 +48,7 @@ test.each([
   ['dots', 'auto', 'image/png', withDots, statuses],
   ['dots', 'jpeg', 'image/jpeg', withDots, statuses],
   ['thin strokes on dark', 'auto', 'image/png', withAmounts, amounts],
+  ['thin strokes on dark', 'jpeg', 'image/jpeg', withAmounts, amounts],
 ])(
   '%s keep their hues under a tight limit: %s',
   async (_, format, mime, source, colours) => {

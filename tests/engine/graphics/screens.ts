@@ -32,3 +32,21 @@ export const pixelsOf = async (image) => {
     .toBuffer({ resolveWithObject: true });
   return { data: new Uint8Array(data), width: info.width, height: info.height };
 };
+
+/** Joined loops that wander off their lines and cross the next, `pitch` apart. */
+export const handwriting = ({ pitch = 8, ink = '#335' } = {}) => {
+  let path = '';
+  for (let y = 40; y < 860; y += pitch * 3.2) {
+    path += `M20 ${y}`;
+    for (let x = 20; x < 660; x += 2 * pitch) {
+      const rise = pitch * (1.6 + Math.sin(x * y) ** 2 * 2);
+      path += `q${pitch} ${-2 * rise} ${2 * pitch} ${pitch * 0.4 * Math.sin(x / 40 + y)}`;
+    }
+  }
+  return sharp(
+    Buffer.from(`<svg width="700" height="900">
+      <rect width="100%" height="100%" fill="#f4f1ea"/>
+      <path d="${path}" fill="none" stroke="${ink}" stroke-width="1.6"/>
+    </svg>`),
+  ).removeAlpha();
+};

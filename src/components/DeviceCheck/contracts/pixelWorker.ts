@@ -48,15 +48,15 @@ export const pixelWorkerContract = contract('Few colours', [
     },
   },
   {
-    title: 'Lines of text are measured',
+    title: 'The strokes of text are measured',
     async run({ decoded, pixelWorker }) {
       const lines = await decoded(
-        drawPng({ width: 320, height: 120 }, (x, y) =>
-          grey(y % 20 >= 8 && x % 5 < 2 ? 20 : 250),
+        drawPng({ width: 320, height: 128 }, (x, y) =>
+          grey(y % 16 >= 6 && x % 5 < 2 ? 20 : 250),
         ),
       );
       const text = await pixelWorker.apply(lines, 'measureText', undefined);
-      ensureNear([text.lineHeight, text.share], [12, 1], 0.01);
+      ensureNear([text.pitch, text.contrast, text.share], [5, 230, 1], 0.01);
     },
   },
 ]);

@@ -2,80 +2,62 @@
 
 import type { TextMeasure } from '../../ports/pixelRoutines';
 import type { Pixels } from '../pixels';
+import { quantilesOf, readTile, strokeGaps, tileSide } from './tile';
 
-const edgeContrast = 48;
-// Half of the width is looked at.
-const strips = 4;
-const lineHeights = { min: 5, max: 150 };
-// Letters cross a row this often in a stretch as long as their line is high.
-const edgesPerHeight = 1.2;
-const fewestLines = 4;
+// Of 255. Light pencil has a little more.
+const leastContrast = 24;
+// How far the ground may vary, against the contrast. Light marks on a dark
+// ground are common in photos, so those need one as flat as a screen's.
+const mostUneven = { underDark: 0.17, underLight: 0.06 };
+// A rule or a fence has strokes that run one way only.
+const fewestEachWay = 3;
+// About three words; a signature or a face has fewer.
+const fewestStrokes = 150;
+// The wider gaps lie between words and lines.
+const withinWords = 0.7;
 
-/** For each row of a strip, how often it turns from rising to falling or back. */
-const edgesByRow = (
-  { data, width, height }: Pixels,
-  left: number,
-  right: number,
-): Uint16Array => {
-  const edges = new Uint16Array(height);
-  for (let y = 0; y < height; y++) {
-    const stop = (y * width + right) * 4;
-    let at = (y * width + left) * 4 + 1;
-    let low = data[at] ?? 0;
-    let high = low;
-    let rising = 0;
-    for (let count = 0; at < stop; at += 4) {
-      const green = data[at] ?? 0;
-      if (green > high) high = green;
-      else if (green < low) low = green;
-      else continue;
-      if (high - low < edgeContrast) continue;
-      const direction = green === high ? 1 : -1;
-      if (direction !== rising) edges[y] = ++count;
-      rising = direction;
-      low = high = green;
-    }
-  }
-  return edges;
+const pitchOf = (gaps: number[]): number => {
+  const narrow = gaps.sort((a, b) => a - b).slice(0, gaps.length * withinWords);
+  return narrow.reduce((sum, gap) => sum + gap, 0) / narrow.length;
 };
 
 /**
- * Finds lines of text as bands of many edges between nearly empty rows. Narrow
- * strips keep columns, pictures and a slight skew from joining the bands.
+ * Finds text as strokes on a plain ground, square by square. It looks for no
+ * lines, so handwriting counts, and so does text at any angle.
  */
 export const measureText = (pixels: Pixels): TextMeasure => {
-  const stripWidth = Math.floor(pixels.width / strips / 2);
-  const lines: { height: number; edges: number }[] = [];
-  let allEdges = 0;
-  for (let strip = 0; strip < strips; strip++) {
-    const left = Math.floor((2 * strip + 0.5) * stripWidth);
-    const rows = edgesByRow(pixels, left, left + stripWidth);
-    let height = 0;
-    let edges = 0;
-    let busiest = 0;
-    for (let y = 0; y <= rows.length; y++) {
-      const count = rows[y] ?? 0;
-      allEdges += count;
-      if (count >= 2 && count * 8 > busiest) {
-        height++;
-        edges += count;
-        busiest = Math.max(busiest, count);
-        continue;
+  const text = { across: [] as number[], down: [] as number[], contrast: 0 };
+  // Strokes count by their strength, or a table's grain would drown a receipt.
+  const strength = { text: 0, other: 0 };
+  for (let top = 0; top + tileSide <= pixels.height; top += tileSide) {
+    for (let left = 0; left + tileSide <= pixels.width; left += tileSide) {
+      const levels = readTile(pixels, left, top);
+      const { darkest, dark, middle, light, lightest } = quantilesOf(levels);
+      const contrast = lightest - darkest;
+      if (contrast < leastContrast) continue;
+      const [across, down] = strokeGaps(
+        levels,
+        Math.max(leastContrast / 2, 0.3 * contrast),
+      );
+      const strokes = across.length + down.length;
+      const isPlain =
+        light - middle <= contrast * mostUneven.underDark ||
+        middle - dark <= contrast * mostUneven.underLight;
+      if (!isPlain) {
+        strength.other += strokes * contrast ** 2;
+      } else if (Math.min(across.length, down.length) >= fewestEachWay) {
+        strength.text += strokes * contrast ** 2;
+        text.contrast += strokes * contrast;
+        text.across.push(...across);
+        text.down.push(...down);
       }
-      const isLine =
-        height >= lineHeights.min &&
-        height <= lineHeights.max &&
-        busiest >= Math.max(6, (edgesPerHeight * stripWidth) / height);
-      if (isLine) lines.push({ height, edges });
-      height = edges = busiest = 0;
     }
   }
-  if (lines.length < fewestLines) return { lineHeight: 0, share: 0 };
-
-  const textEdges = lines.reduce((sum, { edges }) => sum + edges, 0);
-  let passed = 0;
-  const usual = lines
-    .sort((a, b) => a.height - b.height)
-    .find(({ edges }) => (passed += edges) * 2 >= textEdges);
-  return { lineHeight: usual?.height ?? 0, share: textEdges / allEdges };
+  const strokes = text.across.length + text.down.length;
+  if (strokes < fewestStrokes) return { pitch: 0, contrast: 0, share: 0 };
+  return {
+    pitch: Math.min(pitchOf(text.across), pitchOf(text.down)),
+    contrast: text.contrast / strokes,
+    share: strength.text / (strength.text + strength.other),
+  };
 };
