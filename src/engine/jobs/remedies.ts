@@ -25,8 +25,10 @@ interface Case extends Outcome {
   settings: ChosenSettings;
 }
 
-// At the lowest quality, nearly every picture's JPEG takes less than this a pixel.
-const leastJpegBytes = 0.05;
+/** The most that the lightest JPEG weighs: a photo's by its PNG, a screenshot's by its pixels. */
+const lightestJpeg = (png: Outcome): number =>
+  Math.max(png.bytes / 4, 0.035 * pixelCount(png));
+
 // Bytes fall at least this fast against the side, on log scales.
 const gentlestSlope = 1.3;
 // Leaves the search some bytes to spend on quality.
@@ -52,7 +54,7 @@ const offers: Record<Problem, (one: Case) => (Remedy | false)[]> = {
     one.mime === 'image/png' &&
       !one.item.transparent &&
       !outputOf(one.settings).paged &&
-      (one.limit ?? 0) >= leastJpegBytes * pixelCount(one) && {
+      (one.limit ?? 0) >= lightestJpeg(one) && {
         kind: 'jpeg',
         change: { format: 'jpeg' },
       },
