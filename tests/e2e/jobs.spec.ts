@@ -76,6 +76,7 @@ test('Use again brings the same sources and settings, and the first job keeps it
     longestPx: 100,
   });
   await app.button('Use again').click();
+  await app.button(/^The same pictures/).click();
   await app.button('Continue').click();
   await app.process();
   await expect(app.results.row(1)).toContainText(/photo 2_small.*100 × 75/);

@@ -36,7 +36,7 @@ export const ResultRow = (props: ResultFootProps): ReactNode => {
           </Label>
           {own !== null && (
             <Label small tone="muted">
-              Made with {own}
+              Settings: {own}
             </Label>
           )}
           <ResultChips {...props} />

@@ -28,8 +28,8 @@ export const madeWithWords = (record: JobRecord): string => {
   const own = presentResults(record).map(({ item }) => ownWords(record, item));
   const [shared, other] = new Set(own);
   if (other === undefined)
-    return `Made with ${shared ?? wordsFor(record, record.settings)}`;
-  if (!own.includes(null)) return 'Each made with its own settings';
+    return `Settings: ${shared ?? wordsFor(record, record.settings)}`;
+  if (!own.includes(null)) return 'Each has its own settings';
   const count = own.filter((words) => words !== null).length;
-  return `Made with ${wordsFor(record, record.settings)}, but for ${count} with other settings`;
+  return `Settings: ${wordsFor(record, record.settings)} (${count} with others)`;
 };
