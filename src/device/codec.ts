@@ -37,6 +37,7 @@ const edited = (
 export const codec: Codec = {
   lanes: laneCount,
   pixelsAtOnce: phonePixels,
+  sparePixels: phonePixels / 2,
   encodesWebp: true,
   decodesHeic: Platform.OS !== 'android' || Platform.Version >= androidWithHeic,
 

@@ -11,6 +11,7 @@ const inBudget = pixelBudget(pixelsAtOnce);
 export const codec: Codec = {
   lanes: laneCount,
   pixelsAtOnce,
+  sparePixels: pixelsAtOnce / 2,
   decodesHeic: false,
   // A browser that cannot write a format gives a PNG instead.
   encodesWebp: Object.assign(document.createElement('canvas'), {

@@ -30,7 +30,7 @@ const memoryStore = () => {
 };
 
 /** A device for the engine, over sharp, opencv.js and a real folder. */
-export const testDevice = ({ lanes = 2 } = {}) => {
+export const testDevice = ({ lanes = 2, sparePixels = 0 } = {}) => {
   const files = diskFiles();
   const held = new Set();
   const calls = { decode: [], encode: [], routines: [], sharpen: 0 };
@@ -70,6 +70,7 @@ export const testDevice = ({ lanes = 2 } = {}) => {
     },
     codec: {
       lanes,
+      sparePixels,
       decodesHeic: false,
       encodesWebp: true,
       // Gives no more than was asked for, and forgives damage as libjpeg does.

@@ -1,23 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Previewed } from '@/atoms/resultPreview';
 import { radius, space, touchTarget } from '@/constants';
 import { itemLabel } from '@/engine/model/lookups';
+import type { ChosenSettings } from '@/engine/model/settings';
+import { settingsOf } from '@/engine/model/sourceItem';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 
 interface Props {
   item: SourceImage;
-  made?: Previewed;
+  settings: ChosenSettings;
   outOfDate: boolean;
 }
 
 /** What lies over the picture: its marks, and the way to the editor. */
-export const Overlays = ({ item, made, outOfDate }: Props): ReactNode => {
+export const Overlays = ({ item, settings, outOfDate }: Props): ReactNode => {
   const isUnframed =
-    made?.recipe.frame.subject === 'portrait' && item.edit.crop === null;
+    settingsOf(settings, item).subject === 'portrait' &&
+    item.edit.crop === null;
   return (
     <>
       <View style={styles.marks}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DraftJob } from '@/atoms/draft';
 import type { Previewed } from '@/atoms/resultPreview';
 import { remediesFor } from '@/engine/jobs/remedies';
@@ -72,7 +73,7 @@ export const PreviewProblems = ({ job, made, onRemedy }: Props): ReactNode => {
           kind="quiet"
           label={remedyWords(remedy.kind, [size])}
           onPress={() => onRemedy(remedy.change)}
-          style={{ maxWidth: '45%' }}
+          style={styles.remedy}
         />
       );
       return (
@@ -85,3 +86,5 @@ export const PreviewProblems = ({ job, made, onRemedy }: Props): ReactNode => {
       );
     });
 };
+
+const styles = StyleSheet.create({ remedy: { maxWidth: '40%' } });

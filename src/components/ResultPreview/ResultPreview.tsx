@@ -46,7 +46,7 @@ const Pane = ({
             />
           )}
         </Pager>
-        <Overlays item={shown} {...{ made, outOfDate }} />
+        <Overlays item={shown} {...{ settings, outOfDate }} />
       </View>
       <Caption {...{ job, index, made, outOfDate, onIndex }} />
       <ScrollView

@@ -38,7 +38,7 @@ const Page = ({ page, settings }: Props): ReactNode => {
   return sheet && placed && <PdfSheet page={sheet.page} pictures={placed} />;
 };
 
-const Picture = ({ item, page: [made] }: Props): ReactNode => {
+const Picture = ({ item, settings, page: [made] }: Props): ReactNode => {
   const shape = made?.result.size ?? item;
   const drawAt = (size: Size): ReactNode => (
     <View style={size}>
@@ -47,7 +47,7 @@ const Picture = ({ item, page: [made] }: Props): ReactNode => {
         size={size}
         mayBeTransparent={item.transparent}
       />
-      {made?.recipe.frame.subject === 'portrait' && (
+      {made && settingsOf(settings, item).subject === 'portrait' && (
         <HeadGuide box={{ x: 0, y: 0, ...size }} shape={shape} />
       )}
     </View>

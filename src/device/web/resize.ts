@@ -8,6 +8,14 @@ import { byLanczos, suitsLanczos } from './lanczos';
 // Up to here bilinear skips no pixel, and 'high' would only build unused mipmaps.
 const mostForBilinear = 1.4;
 
+/** Bilinear halving is a plain average, which is quick and as good as any. */
+const isByHalves = (from: Size, to: Size): boolean => {
+  const factor = 2 ** Math.max(0, Math.round(Math.log2(from.width / to.width)));
+  return (['width', 'height'] as const).every(
+    (side) => Math.abs(from[side] / factor - to[side]) < 1,
+  );
+};
+
 /** Some browsers skip pixels past a half, whatever quality is asked for. */
 export const halfwayTo = (from: Size, to: Size): Size => ({
   width: Math.max(to.width, Math.ceil(from.width / 2)),
@@ -21,20 +29,30 @@ const byBrowser = async (
   size: Size,
 ): Promise<Surface> => {
   const { x, y, width, height } = from;
-  const step = halfwayTo(from, size);
-  const isLast = sameSize(step, size);
   const slight = [width / size.width, height / size.height].every(
     (ratio) => ratio >= 1 && ratio <= mostForBilinear,
   );
   const image = await createImageBitmap(surface.image, x, y, width, height, {
-    resizeWidth: step.width,
-    resizeHeight: step.height,
-    resizeQuality: slight || !isLast ? 'low' : 'high',
+    resizeWidth: size.width,
+    resizeHeight: size.height,
+    resizeQuality: slight || isByHalves(from, size) ? 'low' : 'high',
   });
-  if (isLast) return { ...surface, image };
-  return replaced({ ...surface, image }, (half) =>
-    byBrowser(half, { x: 0, y: 0, ...step }, size),
-  );
+  return { ...surface, image };
+};
+
+const inSteps = async (
+  surface: Surface,
+  from: Rect,
+  size: Size,
+): Promise<Surface> => {
+  if (!isByHalves(from, size) && suitsLanczos(surface, from, size)) {
+    return byLanczos(surface, from, size);
+  }
+  const step = halfwayTo(from, size);
+  const stepped = await byBrowser(surface, from, step);
+  return sameSize(step, size)
+    ? stepped
+    : replaced(stepped, (half) => inSteps(half, { x: 0, y: 0, ...step }, size));
 };
 
 export const resized = (
@@ -49,9 +67,7 @@ export const resized = (
     width: Math.floor(width),
     height: Math.floor(height),
   };
-  const resize =
-    !sameSize(from, size) && suitsLanczos(surface, from, size)
-      ? byLanczos
-      : byBrowser;
-  return resize(surface, from, size).catch(() => Promise.reject(outOfMemory()));
+  return inSteps(surface, from, size).catch(() =>
+    Promise.reject(outOfMemory()),
+  );
 };

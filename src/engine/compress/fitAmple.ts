@@ -12,7 +12,7 @@ const screenSide = 1920;
 // Quality 75 weighs as much as a side that is longer by this.
 const sideForGoodQuality = 1.3;
 // A decoder's own reductions cost nothing, so one this near is taken as it comes.
-const nearSides = { shorter: 0.9, longer: 1.25 };
+const nearSides = { shorter: 0.8, longer: 1.25 };
 
 // Above quality 50, bytes go about as a power of JPEG's quantiser step.
 const slope = 0.7;
@@ -32,7 +32,9 @@ export const ampleSide = (picture: Size, affordable: number): number | null => {
 };
 
 export const ampleSideToDecode = (picture: Size, side: number): number =>
-  side < longestSide(picture) ? side * nearSides.shorter : side;
+  side < longestSide(picture)
+    ? Math.max(screenSide, side * nearSides.shorter)
+    : side;
 
 /** Keeps one size and searches the quality alone. Null if that size was a wrong guess. */
 export const fitAmple = async (

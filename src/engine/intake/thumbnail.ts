@@ -1,16 +1,23 @@
 import { consume } from '../raster/consume';
+import { heldDecodesOf } from '../raster/heldDecodes';
 import { loadPicture } from '../raster/loadPicture';
 import { probeSide } from '../compress/autoSize';
 import { qualities } from '../compress/qualities';
 import { isEdited } from '../model/edit';
 import type { Picture, SourceImage } from '../model/sourceItem';
 import { keepOnlyPicture } from '../metadata';
-import { boundSize, longestSide } from '../picture';
+import { boundSize, longestSide, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 
-// An eighth of most cameras' photos, which is not worth a resize.
-const longestAsDecoded = 640;
+const longestThumbnail = 640;
+
+/** Halving is the cheapest resize. */
+const thumbnailSize = (decoded: Size): Size => {
+  const side = longestSide(decoded);
+  const halvings = Math.ceil(Math.log2(side / longestThumbnail));
+  return boundSize(decoded, side / 2 ** halvings);
+};
 
 type Thumbnail = Pick<SourceImage, 'thumbnail' | 'transparent' | 'probe'>;
 
@@ -22,13 +29,13 @@ export const makeThumbnail = async (
   examine?: (decoded: Raster) => Promise<void>,
 ): Promise<Thumbnail> => {
   const { codec, files, pixelWorker } = device;
-  const size = boundSize(picture, probeSide);
+  heldDecodesOf(codec).claim(picture.uri, 'spare');
   const decoded = await loadPicture(
     device,
     { ...picture, transparent: true },
     {
-      scale: longestSide(size) / longestSide(picture),
-      wideGamut: false,
+      scale: probeSide / longestSide(picture),
+      wideGamut: picture.facts.colour === 'profiled',
     },
   );
   const mayBeTransparent = picture.facts.hasAlpha && decoded.mayBeTransparent;
@@ -53,7 +60,8 @@ export const makeThumbnail = async (
   };
   return consume(decoded, async () => {
     await examine?.(decoded);
-    return longestSide(decoded) <= longestAsDecoded
+    const size = thumbnailSize(decoded);
+    return sameSize(size, decoded)
       ? store(decoded)
       : consume(await codec.resize(decoded, size), store);
   });

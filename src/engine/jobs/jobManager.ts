@@ -59,7 +59,10 @@ export class JobManager {
       listener.onJobs,
     );
     this.previews = new ResultPreviews(device);
-    const draft = new StoredDraft(records, listener.onDraft);
+    const draft = new StoredDraft(records, (open) => {
+      listener.onDraft(open);
+      if (!open && !tasks.has({ kind: 'process' })) this.dropPreviews();
+    });
     this.draft = new DraftManager({ device, draft, tasks });
   }
 
@@ -225,9 +228,14 @@ export class JobManager {
     const task = { jobId, kind: 'process' } as const;
     const processed = this.start(task, async (job) => {
       await processJob(job, started);
-      if (!this.draft.current) await this.previews.clear();
+      if (!this.draft.current) this.dropPreviews();
     });
     this.trimAfter(processed);
+  }
+
+  /** What resists is swept at the next launch. */
+  private dropPreviews(): void {
+    this.tidied = Promise.allSettled([this.tidied, this.previews.clear()]);
   }
 
   private async export<Result>(

@@ -33,6 +33,8 @@ export interface Codec {
   readonly lanes: number;
   /** The most that they may hold together, where that is under a huge picture's. */
   readonly pixelsAtOnce?: number;
+  /** How many decoded pixels may wait in memory for their next use. */
+  readonly sparePixels: number;
   readonly decodesHeic: boolean;
   readonly encodesWebp: boolean;
   /**

@@ -3,6 +3,7 @@ import { totalBytes } from '../model/lookups';
 import { extensionOf, previewsFolder } from '../model/paths';
 import { createPacer } from '../pacer';
 import type { Device } from '../ports';
+import { heldDecodesOf } from '../raster/heldDecodes';
 import { recipeKey } from '../recipe/recipe';
 import type { Recipe } from '../recipe/recipe';
 import { renderImage } from '../render/renderImage';
@@ -61,7 +62,9 @@ export class ResultPreviews {
     return bytes?.length === preview.bytes ? { ...preview, bytes } : null;
   }
 
+  /** With the decoded sources that they were made from. */
   async clear(): Promise<void> {
+    heldDecodesOf(this.device.codec).drop();
     const made = [...this.made.keys()];
     await this.stop();
     await Promise.all(made.map((key) => this.forget(key)));
@@ -96,6 +99,7 @@ export class ResultPreviews {
     const { device } = this;
     const onPass = (): void => throwIfCancelled(signal);
     onPass();
+    heldDecodesOf(device.codec).claim(recipe.picture.uri, 'shown');
     const yieldToUi = createPacer(signal);
     const image = await renderImage(device, recipe, { onPass, yieldToUi });
     const uri = `${previewsFolder}/${device.newId()}.${extensionOf(image.format)}`;

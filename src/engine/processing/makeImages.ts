@@ -3,6 +3,7 @@ import type { SizeLimit } from '../compress/window';
 import { throwIfCancelled } from '../failure';
 import type { SourceImage } from '../model/sourceItem';
 import { createPacer } from '../pacer';
+import { heldDecodesOf } from '../raster/heldDecodes';
 import type { Recipe } from '../recipe/recipe';
 import { recipeFor } from '../recipe/recipeFor';
 import { lanesFor } from '../render/lanes';
@@ -45,7 +46,7 @@ export const makeImages = (
       onPass();
       const previewed = await previews.take(recipe);
       return previewed ?? renderImage(device, recipe, { onPass, yieldToUi });
-    });
+    }).finally(() => heldDecodesOf(device.codec).drop(item.uri));
     await storeImage(context, { item, recipe, rendered }, names, yieldToUi);
   });
 };

@@ -2,8 +2,9 @@ import { keepOnlyPicture } from '../metadata';
 import { orientSize } from '../picture';
 import type { DecodeRequest, Device, Raster } from '../ports';
 import { consume } from './consume';
+import { heldDecodesOf } from './heldDecodes';
 
-export const decodeUpright = async (
+const decodeTurned = async (
   device: Device,
   path: string,
   request: DecodeRequest,
@@ -28,3 +29,13 @@ export const decodeUpright = async (
     await files.remove(untagged);
   }
 };
+
+/** The raster may be shared, so it is released exactly once and never changed. */
+export const decodeUpright = (
+  device: Device,
+  path: string,
+  request: DecodeRequest,
+): Promise<Raster> =>
+  heldDecodesOf(device.codec).decode(path, request, (rounded) =>
+    decodeTurned(device, path, rounded),
+  );
