@@ -14,7 +14,7 @@ const ruler = async (format = 'jpeg', orientation = 1) =>
 
 const openEditor = async (app, settings = {}, file = null) => {
   await app.setUp([file ?? (await ruler())], settings);
-  await app.tap(app.settings.preview);
+  await app.settings.edit();
   return new Editor(app.page);
 };
 

@@ -56,6 +56,12 @@ const editPhoto = async (bytes) => {
   await openEditor();
 };
 
+const pageOnDesk = () => {
+  const scene =
+    '<svg width="600" height="800"><rect width="600" height="800" fill="#432"/><rect x="120" y="80" width="360" height="560" fill="#eee"/></svg>';
+  return sharp(Buffer.from(scene)).jpeg().toBuffer();
+};
+
 beforeEach(async () => {
   renderApp();
   await screen.findByRole('button', { name: 'App settings' });
@@ -144,9 +150,7 @@ test('an edit reopens as it was left, and Reset takes it off', async () => {
 });
 
 test('a page in a gallery photo is straightened by its detected corners', async () => {
-  const scene =
-    '<svg width="600" height="800"><rect width="600" height="800" fill="#432"/><rect x="120" y="80" width="360" height="560" fill="#eee"/></svg>';
-  await editPhoto(await sharp(Buffer.from(scene)).jpeg().toBuffer());
+  await editPhoto(await pageOnDesk());
   await press('Straighten');
   await sees('Drag a corner if it is off the page');
   await doAction(() => corner('Top left'), 'down');
@@ -223,4 +227,70 @@ test('Compare says so when the copy of an edited source is gone', async () => {
   await act(async () => router.push({ pathname: '/compare', params }));
   await choose(/^Before/);
   await sees(/copy of this photo was removed/);
+});
+
+const drawBox = (from, to) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('Draw box'), [
+      { ...from, numberOfPointers: 1 },
+      { ...from, numberOfPointers: 1 },
+      { ...to, numberOfPointers: 1 },
+    ]),
+  );
+
+test('a box drawn on a turned picture stays on its subject, and a screen reader moves and removes one', async () => {
+  await editPhoto();
+  await press('Rotate 90°');
+  await press('Cover');
+  // The picture, 400 by 600, then fills the stage within its margin of 24.
+  const layout = { width: 448, height: 648 };
+  fireEvent(await screen.findByTestId('cover-stage'), 'layout', {
+    nativeEvent: { layout },
+  });
+  await drawBox({ x: 124, y: 84 }, { x: 324, y: 204 });
+  const box = (name) => () => screen.findByRole('button', { name });
+  await doAction(box('Bottom right corner of box 1'), 'right', 5);
+  await box('Box 1, 25% to 85% across, 10% to 30% down')();
+  await press('Add box');
+  await doAction(box(/^Box 2/), 'remove');
+  await press('Crop');
+  await press('Rotate 90°');
+  await done();
+
+  const covers = items()[0].edit.covers.map(({ x, y, width, height }) => [
+    x,
+    y,
+    width,
+    height,
+  ]);
+  expect(covers).toEqual([near([0.1, 0.15, 0.2, 0.6])]);
+});
+
+test('what was cropped off a letter stays off when it is straightened', async () => {
+  await editPhoto(await pageOnDesk());
+  await doAction(() => corner('Bottom right'), 'up', 20);
+  await press('Straighten');
+  await press('Apply');
+  await picture();
+  await done();
+
+  // The page runs from 10% to 80% down, and the crop ends at 60%.
+  expect(items()[0].edit.corners).not.toBeNull();
+  expect(items()[0].edit.crop.height).toBeCloseTo(5 / 7, 1.5);
+});
+
+test('two quick steps of a corner both count', async () => {
+  await editPhoto(await pageOnDesk());
+  await press('Straighten');
+  await sees('Apply');
+  const handle = await corner('Top left');
+  await act(async () => {
+    for (const actionName of ['down', 'down']) {
+      fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } });
+    }
+  });
+  await press('Apply');
+  await done();
+
+  expect(items()[0].edit.corners[0].y).toBeCloseTo(0.14, 1.8);
 });

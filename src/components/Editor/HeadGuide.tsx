@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Line } from 'react-native-svg';
+import { palettes } from '@/constants';
 import { headInFrame } from '@/engine/compress/aroundHead';
 import { shrinkToRatio } from '@/engine/crop/rects';
 import type { Rect, Size } from '@/engine/picture';
@@ -14,10 +15,10 @@ interface Props {
 const { crown, chin } = headInFrame;
 const headRatio = 0.74;
 
-// A dark line under the light one shows on any picture.
+// Walls are white and hair is dark, so it takes both pens to show on any picture.
 const pens = [
-  { stroke: 'black', strokeOpacity: 0.35, strokeWidth: 4 },
-  { stroke: 'white', strokeOpacity: 1, strokeWidth: 2 },
+  { stroke: palettes.light.accentFill, strokeWidth: 5 },
+  { stroke: 'white', strokeWidth: 2 },
 ];
 
 export const HeadGuide = ({ box, shape }: Props): ReactNode => {
@@ -41,7 +42,7 @@ export const HeadGuide = ({ box, shape }: Props): ReactNode => {
       <Svg width={width} height={height}>
         {pens.map((pen) => (
           <G key={pen.stroke} fill="none" strokeLinecap="round" {...pen}>
-            <Ellipse {...{ cx, cy, rx, ry }} strokeDasharray="7 9" />
+            <Ellipse {...{ cx, cy, rx, ry }} />
             <Line x1={cx - rx - 8} x2={cx - rx + 8} y1={cy} y2={cy} />
             <Line x1={cx + rx - 8} x2={cx + rx + 8} y1={cy} y2={cy} />
           </G>

@@ -6,7 +6,7 @@ import type { Point } from '@/engine/picture';
 // A browser gives a pinch's focus from the page's corner, and phones from the view's.
 const focusIsAbsolute = Platform.OS === 'web';
 
-/** `zoomAt` is a worklet, unless the gesture is then told to run on JavaScript's thread. */
+/** `zoomAt` is a worklet, and `at` is in the view. */
 export const usePinch = (
   zoomAt: (factor: number, at: Point) => void,
 ): PinchGesture => {

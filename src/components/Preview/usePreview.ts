@@ -16,11 +16,8 @@ export interface Preview {
 }
 
 const open = async (request: PreviewRequest) => {
-  const { uri, facts, maxSide, paper } = request;
-  const asStored =
-    showsAsStored(request) &&
-    longestSide(facts) <= maxSide &&
-    paper === 'original';
+  const { uri, facts, maxSide } = request;
+  const asStored = showsAsStored(request) && longestSide(facts) <= maxSide;
   const path = asStored ? uri : await makePreview(device, request);
   const link = await device.files.link(path);
   const close = async () => {
@@ -34,18 +31,10 @@ const open = async (request: PreviewRequest) => {
 export const usePreview = (
   { uri, facts, transparent, edit }: SourceImage,
   maxSide: number,
-  paper: PreviewRequest['paper'] = 'original',
 ): Preview => {
   const [preview, setPreview] = useState<Preview>({});
   // As text, so that an equal request starts no second decode.
-  const request = JSON.stringify({
-    uri,
-    facts,
-    transparent,
-    edit,
-    maxSide,
-    paper,
-  });
+  const request = JSON.stringify({ uri, facts, transparent, edit, maxSide });
 
   useEffect(() => {
     let current = true;

@@ -1,5 +1,4 @@
 import { qualities } from '../compress/qualities';
-import type { ChosenSettings } from '../model/settings';
 import type { Picture } from '../model/sourceItem';
 import { extensionOf, previewsFolder } from '../model/paths';
 import { boundSize, longestSide } from '../picture';
@@ -11,7 +10,6 @@ import { loadPicture } from '../raster/loadPicture';
 export interface PreviewRequest extends Picture {
   transparent: boolean;
   maxSide: number;
-  paper: ChosenSettings['paper'];
 }
 
 /** The edited picture, with its longest side at `side` or more if it is that large. */
@@ -31,18 +29,15 @@ export const loadAtSide = (
  */
 export const makePreview = async (
   device: Device,
-  { maxSide, paper, ...source }: PreviewRequest,
+  { maxSide, ...source }: PreviewRequest,
 ): Promise<string> => {
-  const { codec, files, vision } = device;
+  const { codec, files } = device;
   const format = source.transparent || source.facts.lossless ? 'png' : 'jpeg';
   let raster = await loadAtSide(device, source, maxSide);
   if (longestSide(raster) > maxSide) {
     raster = await consume(raster, (large) =>
       codec.resize(large, boundSize(large, maxSide)),
     );
-  }
-  if (paper !== 'original') {
-    raster = await consume(raster, (page) => vision.cleanPaper(page, paper));
   }
   const bytes = await consume(raster, (shown) =>
     codec.encode(shown, format, qualities.visuallyLossless),

@@ -14,11 +14,14 @@ export class CoverBoard extends Screen {
     return this.page.evaluate(async () => {
       for (let frame = 0; frame < 3; frame++)
         await new Promise(requestAnimationFrame);
-      const all = (id) => [...document.querySelectorAll(`[data-testid=${id}]`)];
       const [stage, picture] = ['cover-stage', 'cover-picture'].map((id) =>
-        all(id)[0].getBoundingClientRect().toJSON(),
+        document
+          .querySelector(`[data-testid=${id}]`)
+          .getBoundingClientRect()
+          .toJSON(),
       );
-      const boxes = all('cover-box').map((box) => {
+      const drawn = document.querySelectorAll('[data-testid=cover-box]');
+      const boxes = [...drawn].map((box) => {
         const { x, y, width, height } = box.getBBox();
         return { x: stage.x + x, y: stage.y + y, width, height };
       });

@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { zoomRange } from '@/engine/cover/boardView';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import type { Corners } from '@/engine/picture';
-import { countOf } from '@/helpers/words';
 import { TransparencyBacking } from '../../TransparencyBacking';
 import { StageArea } from '../StageArea';
 import type { StageSize } from '../useStageSize';
@@ -69,11 +68,7 @@ export const CoverStage = ({
         {...zoom}
         canZoomOut={least < 0.9999}
         canZoomIn={most > 1.0001}
-        title={
-          boxes.length > 0
-            ? countOf(boxes.length, 'cover')
-            : 'Drag over what you want to hide'
-        }
+        title="Drag over what you want to hide"
         hint="Two fingers scroll and zoom"
       />
     </>

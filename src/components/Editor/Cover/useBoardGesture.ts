@@ -1,4 +1,5 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 import { usePinch } from '../usePinch';
 import type { BoardState } from './useBoard';
 
@@ -19,6 +20,9 @@ export const useBoardGesture = (act: BoardState['act']): ComposedGesture => {
     )
     .onFinalize(() => act({ type: 'release' }));
 
-  const pinch = usePinch((factor, at) => act({ type: 'zoom', factor, at }));
-  return Gesture.Simultaneous(drag, pinch.runOnJS(true));
+  const pinch = usePinch((factor, at) => {
+    'worklet';
+    scheduleOnRN(act, { type: 'zoom', factor, at });
+  });
+  return Gesture.Simultaneous(drag, pinch);
 };
