@@ -11,7 +11,7 @@ import type { OwnSettings } from '@/engine/model/settings';
 import { validFields } from '@/engine/model/settingsFields';
 import type { ChangedFields } from '@/engine/model/settingsFields';
 import { asFields, fieldsFor, withChange } from '@/engine/model/settingsForm';
-import { attempt } from '@/helpers/toasts';
+import { attempt, toast } from '@/helpers/toasts';
 import { writableFields } from './draft';
 import { jobManager } from './jobs';
 import { prefsAtom } from './prefs';
@@ -69,14 +69,21 @@ export const applyPreset = (preset: PresetChoice): void => {
   changeView({ presetId: preset.id });
 };
 
-export const dropOwnSettings = (): void =>
+export const dropOwnSettings = (): void => {
+  const { ownFields } = form().draft;
   attempt(jobManager.draft.keepOwnFields({}));
+  toast('muted', 'All now have the same settings.', {
+    label: 'Undo',
+    onPress: () => attempt(jobManager.draft.keepOwnFields(ownFields)),
+  });
+};
 
 /** The picture follows the job again, or the job its defaults. Privacy stays as it is. */
 export const resetSettings = (): void => {
   const { draft, ownerId } = form();
   const { privacy } = draft.changedFields;
   keep(ownerId, ownerId ? {} : validFields({ privacy }));
+  changeView({ presetId: undefined });
 };
 
 /** A picture that has settings of its own opens on them. */

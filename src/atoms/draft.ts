@@ -65,10 +65,6 @@ export const draftJobAtom = atom((get) => {
   return draft && jobOf(draft, get(prefsAtom));
 });
 
-export const draftSettingsAtom = atom(
-  (get) => get(draftJobAtom)?.settings ?? null,
-);
-
 export const editDraftItem = (
   itemId: string,
   edit: PictureEdit,

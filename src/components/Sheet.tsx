@@ -40,7 +40,8 @@ const ClearBackdrop = (props: BottomSheetBackdropProps): ReactNode => (
   <Backdrop {...props} opacity={0} />
 );
 
-const lowShare = 0.55;
+// A browser's keyboard takes its height off the window's.
+const leastLowHeight = 320;
 
 /** Open for as long as it is rendered. */
 export const Sheet = ({ title, onClose, low, children }: Props): ReactNode => {
@@ -75,7 +76,7 @@ export const Sheet = ({ title, onClose, low, children }: Props): ReactNode => {
       accessibilityLabel={null}
       topInset={top + space.xl}
       keyboardBlurBehavior="restore"
-      maxDynamicContentSize={low ? height * lowShare : undefined}
+      maxDynamicContentSize={low ? Math.max(height / 2, leastLowHeight) : undefined}
       backdropComponent={low ? ClearBackdrop : Backdrop}
       backgroundComponent={null}
       handleComponent={null}

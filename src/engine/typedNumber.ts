@@ -39,6 +39,7 @@ const plainText = (typed: string): string =>
     .replace(/\p{Cf}/gu, '')
     .replace(/٫/g, '.')
     .replace(/٬/g, ',')
+    .replace(/["”]|′′/g, 'in')
     .trim()
     .toLowerCase();
 
@@ -92,11 +93,13 @@ interface TypedSize {
 
 /** Both sides of a size such as `200x230` or `3.5 × 4.5 cm`; null for anything else. */
 export const splitTypedSize = (typed: string): TypedSize | null => {
-  const [, first, height] =
-    /^(\d.*?)\s*(?:[x×х*]|by)\s*(\d.*)$/.exec(plainText(typed)) ?? [];
-  if (!first || !height) return null;
-  const [, suffix] = splitSuffix(height);
-  const width = splitSuffix(first)[1] ? first : `${first} ${suffix}`.trim();
+  const [, first, second] =
+    /^(\d.*?)\s*(?:[x×х*✕]|by)\s*(\d.*)$/.exec(plainText(typed)) ?? [];
+  if (!first || !second) return null;
+  const suffix = splitSuffix(second)[1] || splitSuffix(first)[1];
+  const withUnit = (side: string): string =>
+    splitSuffix(side)[1] ? side : `${side} ${suffix}`.trim();
+  const [width, height] = [withUnit(first), withUnit(second)];
   const unit = (['px', 'mm'] as const).find(
     (unit) => suffix && multiplierOf(suffix, { unit }),
   );

@@ -94,7 +94,7 @@ test('check 10: transparency stays in WebP, and turns white in JPEG with a warni
   await expect(app.button('Use JPEG')).toBeVisible();
   await app.settings.fill({ format: 'jpeg' });
 
-  await expect(app.text('logo.png will get a white background')).toBeVisible();
+  await expect(app.text('Its transparency becomes white.')).toBeVisible();
   await app.process();
   await expect(app.results.row(0)).toContainText('White background added');
   const [jpeg] = await app.results.save(scratchFolder(), 1);

@@ -64,6 +64,8 @@ test.each([
   ['٢٠٠ × ٢٣٠', { width: '200', height: '230' }],
   ['200px X 230px', { width: '200px', height: '230px', unit: 'px' }],
   ['3.5*4.5 cm', { width: '3.5 cm', height: '4.5 cm', unit: 'mm' }],
+  ['35 mm x 45', { width: '35 mm', height: '45 mm', unit: 'mm' }],
+  ['2" ✕ 2”', { width: '2in', height: '2in', unit: 'mm' }],
   ['200 px', null],
   ['200x', null],
 ])('splits %j into its sides', (typed, size) => {

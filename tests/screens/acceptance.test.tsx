@@ -216,7 +216,7 @@ test('10: transparency stays in WebP, and turns white in JPEG with a warning', a
 
   await goHome();
   await setUp(logo, 'JPEG');
-  await sees(/logo\.png will get a white background/);
+  await sees('Its transparency becomes white.');
   await processJob();
   const [jpeg] = await saveToGallery();
   expect(jpeg.name).toBe('logo_small.jpg');

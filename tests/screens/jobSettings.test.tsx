@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { jobManager } from '@/atoms/jobs';
 import { device } from '@/device';
@@ -6,6 +5,7 @@ import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
 import { privateTags, readTags } from '../support/exiftool';
 import { assertFormFile } from '../support/formFiles';
+import { transparentPng } from '../support/photos';
 import { taggedImage } from '../support/taggedImages';
 import {
   choose,
@@ -84,7 +84,8 @@ test('Clean keeps the date alone when asked, and offers neither it nor exact pix
   await choose('Separate files');
   const [tags] = readTags([await savedFile()]);
   expect(Object.keys(tags)).toContain('ExifIFD:DateTimeOriginal');
-  expect(Object.keys(tags).join()).not.toMatch(/GPS|Make|Offset/);
+  expect(Object.keys(tags).join()).not.toMatch(/GPS|Make/);
+  expect(tags['ExifIFD:OffsetTimeOriginal']).toBe(noZone);
 });
 
 test('a form photo meets its rule', async () => {
@@ -129,8 +130,10 @@ test('WebP is neither offered nor restored where it cannot be written', async ()
     await type('Preset name', 'Web');
     await press('Save preset');
   });
-  await act(async () => router.back());
+  screen.unmount();
   jest.replaceProperty(device.codec, 'encodesWebp', false);
+  renderApp();
+  await press('Resume');
   await press('Continue');
   await inSheet('Format and paper: Auto', async () => {
     await screen.findByRole('radio', { name: 'JPEG' });
@@ -201,4 +204,10 @@ test('Use again puts a job’s settings on new photos, once its own are gone', a
   await press('Continue');
   const rule = { width: 600, height: 600, minKB: 54, targetKB: 240 };
   await assertFormFile(await savedFile(), rule);
+});
+
+test('a batch names the transparent picture that JPEG would put on white', async () => {
+  const logo = { name: 'logo.png', bytes: await transparentPng() };
+  await setUp([...(await photos(1)), logo], 'JPEG');
+  expect(await sees(/logo\.png will get a white background/)).toBeOnTheScreen();
 });

@@ -12,8 +12,8 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { useSettingsForm } from './useSettingsForm';
 
-/** Also for the pictures that the preview is not showing. */
-export const TransparencyWarning = (): ReactNode => {
+/** The preview says it only of the picture that it shows. */
+const TransparencyWarning = (): ReactNode => {
   const { items, settings } = useSettingsForm().job;
   const names = items
     .filter(({ transparent }) => transparent)
@@ -23,7 +23,7 @@ export const TransparencyWarning = (): ReactNode => {
     .map((item) => shortName(itemLabel(item)));
   const doubt = settings.convertPng ? ' if it is converted' : '';
   return (
-    names.length > 0 && (
+    items.length > 1 && names.length > 0 && (
       <Notice
         tone="warning"
         message={`JPEG has no transparency, so ${listOf(names)} will get a white background${doubt}.`}

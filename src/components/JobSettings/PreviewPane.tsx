@@ -4,16 +4,17 @@ import { applyRemedy, showPicture } from '@/atoms/changeSettings';
 import { ResultPreview } from '../ResultPreview/ResultPreview';
 import { useSettingsForm } from './useSettingsForm';
 
-const leastShare = 0.34;
+const leastPicture = 208;
+const caption = 48;
 
-/** The result takes whatever height the controls leave, and never less than a third. */
+/** The result takes whatever height the controls leave, and they scroll rather than squeeze it. */
 export const PreviewPane = (): ReactNode => {
   const { job, shownId } = useSettingsForm();
-  const { height } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       testID="preview-pane"
-      style={[styles.pane, { minHeight: height * leastShare }]}
+      style={[styles.pane, { minHeight: leastPicture + caption * fontScale }]}
     >
       <View style={StyleSheet.absoluteFill}>
         <ResultPreview

@@ -23,10 +23,10 @@ interface Props {
 export const SizeField = ({
   name,
   text,
-  switchable,
+  switchable = false,
   ...props
 }: Props): ReactNode => {
-  const inMb = text.endsWith(inMegabytes);
+  const inMb = switchable && text.endsWith(inMegabytes);
   const number = inMb ? text.slice(0, -inMegabytes.length) : text;
   const [unit, other] = inMb ? ['MB', 'KB'] : ['KB', 'MB'];
   const set = (typed: string, asMb: boolean): void =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { changeFields } from '@/atoms/changeSettings';
 import { pictureCount } from '@/engine/model/defaultFields';
 import { outputOf } from '@/engine/model/outputs';
@@ -17,17 +17,18 @@ import { useSettingsForm } from '../useSettingsForm';
 
 const PageChoices = (): ReactNode => {
   const { pageSize } = useSettingsForm().fields;
+  const { fontScale } = useWindowDimensions();
   return (
     <>
-      <Row>
-        <View style={styles.pageSize}>
+      <Row wrap>
+        <View style={[styles.part, { flexBasis: 210 * fontScale }]}>
           <FormPills
             name="pageSize"
             label="Page size"
             options={optionsOf(pageNames)}
           />
         </View>
-        <View style={styles.margin}>
+        <View style={[styles.part, { flexBasis: 104 * fontScale }]}>
           <FormNumber name="marginMm" label="Margin (mm)" />
         </View>
       </Row>
@@ -76,6 +77,5 @@ export const OutputChoices = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  pageSize: { flex: 2 },
-  margin: { flex: 1 },
+  part: { flexGrow: 1, flexShrink: 1 },
 });
