@@ -76,7 +76,9 @@ export const Sheet = ({ title, onClose, low, children }: Props): ReactNode => {
       accessibilityLabel={null}
       topInset={top + space.xl}
       keyboardBlurBehavior="restore"
-      maxDynamicContentSize={low ? Math.max(height / 2, leastLowHeight) : undefined}
+      maxDynamicContentSize={
+        low ? Math.max(height / 2, leastLowHeight) : undefined
+      }
       backdropComponent={low ? ClearBackdrop : Backdrop}
       backgroundComponent={null}
       handleComponent={null}

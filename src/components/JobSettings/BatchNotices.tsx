@@ -23,7 +23,8 @@ const TransparencyWarning = (): ReactNode => {
     .map((item) => shortName(itemLabel(item)));
   const doubt = settings.convertPng ? ' if it is converted' : '';
   return (
-    items.length > 1 && names.length > 0 && (
+    items.length > 1 &&
+    names.length > 0 && (
       <Notice
         tone="warning"
         message={`JPEG has no transparency, so ${listOf(names)} will get a white background${doubt}.`}
