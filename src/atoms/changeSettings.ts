@@ -15,7 +15,7 @@ import { attempt, toast } from '@/helpers/toasts';
 import { writableFields } from './draft';
 import { jobManager } from './jobs';
 import { prefsAtom } from './prefs';
-import { changeView, settingsFormAtom } from './settingsForm';
+import { changeView, settingsFormAtom, settingsViewAtom } from './settingsForm';
 import type { SettingsForm } from './settingsForm';
 import { store } from './store';
 
@@ -87,11 +87,11 @@ export const resetSettings = (): void => {
 };
 
 /** A picture that has settings of its own opens on them. */
-export const showPicture = (itemId: string): void =>
-  changeView({
-    itemId,
-    ...(hasOwnFields(form().draft, itemId) && { alone: true }),
-  });
+export const showPicture = (itemId: string): void => {
+  const reach = hasOwnFields(form().draft, itemId) ? 'visit' : 'job';
+  const stays = store.get(settingsViewAtom).reach === 'picture';
+  changeView(stays ? { itemId } : { itemId, reach });
+};
 
 /** For that picture alone, unless it is the whole job. */
 export const applyRemedy = (itemId: string, change: OwnSettings): void => {

@@ -16,8 +16,8 @@ export type SheetName = 'presets' | 'resize' | 'format' | 'output' | 'privacy';
 /** Where the user is on the settings screen. The settings themselves are the draft's. */
 export interface SettingsView {
   itemId?: string;
-  /** Changes reach the shown picture alone. */
-  alone?: boolean;
+  /** Whom changes reach: `picture` stays until the user leaves it, and `visit` until the next picture. */
+  reach?: 'job' | 'picture' | 'visit';
   sheet?: SheetName | null;
   /** The preset that was tapped last. */
   presetId?: string;
@@ -63,10 +63,10 @@ export interface SettingsForm {
 
 export const settingsFormAtom = atom((get): SettingsForm => {
   const [draft, job] = [workable(get(shownDraftAtom)), get(shownJobAtom)];
-  const { itemId, alone } = get(settingsViewAtom);
+  const { itemId, reach = 'job' } = get(settingsViewAtom);
   const prefs = get(prefsAtom);
   const shown = job.items.find(({ id }) => id === itemId) ?? job.items[0];
-  const ownerId = alone && shown ? shown.id : null;
+  const ownerId = reach !== 'job' && shown ? shown.id : null;
   const choices = ownerId ? choicesOf(draft, ownerId) : draft;
   const fields = fieldsFor(choices, prefs);
   return {

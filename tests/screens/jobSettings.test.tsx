@@ -211,3 +211,13 @@ test('a batch names the transparent picture that JPEG would put on white', async
   await setUp([...(await photos(1)), logo], 'JPEG');
   expect(await sees(/logo\.png will get a white background/)).toBeOnTheScreen();
 });
+
+test('passing a picture with its own settings leaves the controls on the whole job', async () => {
+  const reach = (name) => screen.getByRole('radio', { name });
+  await setUp(await photos(2), 'Only this photo', '50 KB', 'All photos');
+  await press('Next picture');
+  await press('Previous picture');
+  expect(reach('Only this photo')).toBeChecked();
+  await press('Next picture');
+  expect(reach('All photos')).toBeChecked();
+});

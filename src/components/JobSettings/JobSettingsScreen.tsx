@@ -3,8 +3,9 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import type { ComponentRef, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { showPicture } from '@/atoms/changeSettings';
 import { draftAtom } from '@/atoms/draft';
-import { settingsViewAtom } from '@/atoms/settingsForm';
+import { settingsFormAtom, settingsViewAtom } from '@/atoms/settingsForm';
 import { store } from '@/atoms/store';
 import { space } from '@/constants';
 import { actionWords } from '@/helpers/actions';
@@ -27,7 +28,11 @@ const Settings = (): ReactNode => {
   const { action } = useSettingsForm().job;
   const { sheet } = useAtomValue(settingsViewAtom);
   const scroller = useRef<ComponentRef<typeof FormScroll>>(null);
-  useEffect(() => () => store.set(settingsViewAtom, {}), []);
+  useEffect(() => {
+    const { shownId } = store.get(settingsFormAtom);
+    if (shownId) showPicture(shownId);
+    return () => store.set(settingsViewAtom, {});
+  }, []);
   // A sheet leaves room for the picture, which may have been scrolled away.
   useEffect(() => {
     if (sheet) scroller.current?.scrollTo({ y: 0 });

@@ -21,7 +21,7 @@ export const ReachSwitch = (): ReactNode => {
         [true, `Only this ${noun}`],
       ]}
       value={ownerId !== null}
-      onChange={(alone) => changeView({ alone })}
+      onChange={(alone) => changeView({ reach: alone ? 'picture' : 'job' })}
     />
   );
 };

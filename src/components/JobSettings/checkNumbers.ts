@@ -29,7 +29,7 @@ export const checkNumbers = (): boolean => {
     if (!field) continue;
     changeView({
       itemId: owner ?? shownId,
-      alone: owner !== null,
+      reach: owner ? 'visit' : 'job',
       sheet: sheetOf[field],
       typing: false,
       refused: { field },

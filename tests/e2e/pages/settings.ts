@@ -191,10 +191,11 @@ export class Settings extends Screen {
     await this.closeSheet();
   }
 
-  /** Sets what is given, passing over controls that this screen does not show. */
+  /** Sets what is given for the whole job, passing over controls that this screen does not show. */
   async fill(wanted) {
     await this.button('Process').waitFor();
     await this.closeSheet();
+    await this.reach(false);
     const settings = withImplied(wanted);
     for (const [row, names] of places) {
       const given = names.filter((name) => name in settings);

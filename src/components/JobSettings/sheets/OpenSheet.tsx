@@ -34,7 +34,7 @@ export const openSheet = (sheet: SheetName): void => {
   // A sheet rises above the keyboard only for a field of its own.
   Keyboard.dismiss();
   const forJob = sheet === 'output' || sheet === 'privacy';
-  changeView({ sheet, typing: false, ...(forJob && { alone: false }) });
+  changeView({ sheet, typing: false, ...(forJob && { reach: 'job' }) });
 };
 
 // A sheet also reports that it has closed when another has taken its place.
