@@ -30,3 +30,16 @@ test.each([
   const raster = await rasterFromSharp(sharp(file).rotate().resize(800));
   expect(await vision.detectPage(raster)).toBeNull();
 });
+
+test('a receipt with both ends out of the picture is found by its sides', async () => {
+  const file = sharp(corpusFile('reports/receipt-off-both-ends.jpg'));
+  const raster = await rasterFromSharp(file);
+  const corners = [
+    { x: 0.24, y: 0 },
+    { x: 0.745, y: 0 },
+    { x: 0.83, y: 1 },
+    { x: 0.18, y: 1 },
+  ];
+  const found = await vision.detectPage(raster);
+  expect(cornerError(found, corners, raster)).toBeLessThan(0.01);
+});

@@ -20,7 +20,7 @@ export const cornerError = (found, truth, { width, height }) =>
         ),
       ) / Math.hypot(width, height);
 
-const dice = (seed: number) => {
+export const dice = (seed: number) => {
   const throws = sample(integer({ min: 0, max: 1e6 }), {
     seed,
     numRuns: 500,

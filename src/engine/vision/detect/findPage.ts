@@ -1,12 +1,12 @@
 'worklet';
 
 import type { Corners } from '../../picture';
-import { cornersAreSound, intoFrame, mapCorners } from '../../scan/corners';
+import { cornersAreSound, mapCorners } from '../../scan/corners';
 import type { OpenCv, Picture } from '../openCv';
 import { bestQuad } from './bestQuad';
 import { bordersAlong, frameBorders } from './edgeEvidence';
-import { liesOnPrintedPaper } from './liesOnPrintedPaper';
 import { paperTones } from './paperTones';
+import { printSpots } from './printSpots';
 import { straightLines } from './straightLines';
 
 const outlineCount = 80;
@@ -26,10 +26,12 @@ export const findPage = <Image>(
   const borders = straightLines(outlines, lineCount).flatMap((line) =>
     bordersAlong(tones, line),
   );
-  const quad = bestQuad([...borders, ...frameBorders(tones)], tones);
-  if (!quad || liesOnPrintedPaper(quad, tones, cv.samples(image))) return null;
-  const corners = mapCorners(quad, ({ x, y }) =>
-    intoFrame({ x: (x + 0.5) / width, y: (y + 0.5) / height }),
-  );
+  const spots = printSpots(tones, cv.samples(image));
+  const quad = bestQuad([...borders, ...frameBorders(tones)], tones, spots);
+  if (!quad) return null;
+  const corners = mapCorners(quad, ({ x, y }) => ({
+    x: (x + 0.5) / width,
+    y: (y + 0.5) / height,
+  }));
   return cornersAreSound(corners) ? corners : null;
 };

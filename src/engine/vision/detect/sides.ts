@@ -11,10 +11,15 @@ export interface Turn extends Point {
   entersAt: number;
 }
 
+export type Turns = [Turn, Turn, Turn, Turn];
+
 export interface Side {
   length: number;
   score: number;
   isFrame: boolean;
+  /** Whether the edge goes on past the side's start and end; null out of sight. */
+  runsBack: boolean | null;
+  runsOn: boolean | null;
 }
 
 const minSine = 0.6;
@@ -25,16 +30,20 @@ const minSideSeen = 0.5;
 const gapCost = 1;
 const frameWorth = 0.4;
 /** An edge that runs on past a corner shows that the page does too. */
-const overrun = { from: 4, to: 30, cost: 2 };
+const overrun = { from: 4, to: 30, cost: 2, plainShare: 0.5 };
 
-const totalOver = (border: Border, totals: number[], a: number, b: number) => {
-  const last = totals.length - 1;
-  const first = Math.round((a - border.start) / stride);
-  const end = Math.round((b - border.start) / stride);
-  return (
-    (totals[Math.min(last, Math.max(0, end))] ?? 0) -
-    (totals[Math.min(last, Math.max(0, first))] ?? 0)
-  );
+/** The place in a border's totals, which end where the picture does. */
+const stepAt = ({ start, seen }: Border, along: number) =>
+  Math.min(seen.length - 1, Math.max(0, Math.round((along - start) / stride)));
+
+const totalOver = (border: Border, totals: number[], a: number, b: number) =>
+  (totals[stepAt(border, b)] ?? 0) - (totals[stepAt(border, a)] ?? 0);
+
+const runsOver = (border: Border, a: number, b: number) => {
+  const inSight = stride * (stepAt(border, b) - stepAt(border, a));
+  return inSight === 0
+    ? null
+    : totalOver(border, border.paper, a, b) > overrun.plainShare * inSight;
 };
 
 export const turnsFrom = (
@@ -61,17 +70,24 @@ export const sideBetween = (
 ): Side | null => {
   const length = leavesAt - entersAt;
   if (length < shortestSide) return null;
-  if (border.isFrame)
-    return { length, score: frameWorth * length, isFrame: true };
+  if (border.isFrame) {
+    const score = frameWorth * length;
+    return { length, score, isFrame: true, runsBack: false, runsOn: false };
+  }
   const seen = totalOver(border, border.seen, entersAt, leavesAt);
   if (seen < minSideSeen * length) return null;
   const paper = (a: number, b: number) => totalOver(border, border.paper, a, b);
-  const beyond =
-    paper(entersAt - overrun.to, entersAt - overrun.from) +
-    paper(leavesAt + overrun.from, leavesAt + overrun.to);
+  const before = [entersAt - overrun.to, entersAt - overrun.from] as const;
+  const after = [leavesAt + overrun.from, leavesAt + overrun.to] as const;
   const score =
     paper(entersAt, leavesAt) -
     gapCost * (length - seen) -
-    overrun.cost * beyond;
-  return { length, score, isFrame: false };
+    overrun.cost * (paper(...before) + paper(...after));
+  return {
+    length,
+    score,
+    isFrame: false,
+    runsBack: runsOver(border, ...before),
+    runsOn: runsOver(border, ...after),
+  };
 };
