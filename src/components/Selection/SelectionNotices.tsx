@@ -6,6 +6,7 @@ import type { Picker } from '@/engine/ports';
 import { attempt } from '@/helpers/toasts';
 import { useLoaded } from '@/hooks/useLoaded';
 import { Button } from '../Button';
+import { unreadWords } from '../Home/DraftNotice';
 import { Notice } from '../Notice';
 
 const accessIsLimited = (picker: Picker): Promise<boolean> =>
@@ -23,6 +24,9 @@ export const SelectionNotices = ({ draft }: { draft: Draft }): ReactNode => {
             onPress={() => attempt(device.picker.manageAccess())}
           />
         </Notice>
+      )}
+      {draft.unread > 0 && (
+        <Notice tone="warning" message={unreadWords(draft.unread)} />
       )}
       {draft.items.map(
         (item, order) =>

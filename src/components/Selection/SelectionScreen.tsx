@@ -5,13 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { draftAtom } from '@/atoms/draft';
-import { prefsAtom } from '@/atoms/prefs';
 import { processDraft } from '@/atoms/processing';
-import { store } from '@/atoms/store';
 import { space } from '@/constants';
 import type { Draft } from '@/engine/model/draft';
 import { isReadable, totalBytes } from '@/engine/model/lookups';
-import { settingsFor } from '@/engine/model/settingsForm';
 import { formatBytes } from '@/engine/units';
 import { openJob } from '@/helpers/openJob';
 import { attempt } from '@/helpers/toasts';
@@ -26,11 +23,12 @@ import { ActionChooser } from './ActionChooser';
 import { AddButtons } from './AddButtons';
 import { ItemGrid } from './ItemGrid';
 import { SelectionNotices } from './SelectionNotices';
+import { StraightenAll } from './StraightenAll';
 
 const proceed = async (draft: Draft): Promise<void> => {
   if (draft.action !== 'ocr') return router.navigate('/job-settings');
   // Reading text has no settings to ask for.
-  const id = await processDraft(settingsFor(draft, store.get(prefsAtom)));
+  const id = await processDraft();
   if (id) openJob(id);
 };
 
@@ -75,12 +73,14 @@ export const SelectionScreen = (): ReactNode => {
           <ProgressBar label="Reading photos" fraction={items.length / total} />
         )}
         {items.length > 0 && (
-          <Label small tone="muted">
-            {formatBytes(totalBytes(items))}
-            {items.length > 1
-              ? ' in all. Tap to edit; hold and drag to reorder.'
-              : '. Tap to crop, rotate or straighten.'}
-          </Label>
+          <StraightenAll draft={draft}>
+            <Label small tone="muted">
+              {formatBytes(totalBytes(items))}
+              {items.length > 1
+                ? ' in all. Tap to edit; hold and drag to reorder.'
+                : '. Tap to crop, rotate or straighten.'}
+            </Label>
+          </StraightenAll>
         )}
         <ItemGrid draft={draft} scroller={scroller} />
       </Animated.ScrollView>

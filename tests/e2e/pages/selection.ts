@@ -1,5 +1,8 @@
 import { Screen } from './screen';
 
+/** Milliseconds, ample for this many pictures on a busy machine. */
+const patience = (count: number) => 60_000 + 10_000 * count;
+
 export class Selection extends Screen {
   readonly tiles = this.page.getByTestId('item');
 
@@ -10,7 +13,7 @@ export class Selection extends Screen {
    */
   async pickWith(button: string, files, { early = false } = {}) {
     const clock = await this.handOver(button, files);
-    const read = await this.page.waitForFunction(
+    const reading = this.page.waitForFunction(
       ([times, early]) => {
         const open = '[data-testid=continue]:not([aria-disabled=true])';
         const ready = `[data-testid=selection-read]${early ? `, ${open}` : ''}`;
@@ -21,8 +24,13 @@ export class Selection extends Screen {
         );
       },
       [clock, early],
-      { timeout: 0 },
+      { timeout: patience(files.length) },
     );
+    const read = await reading.catch(async (cause) => {
+      const alerts = await this.page.getByRole('alert').allTextContents();
+      const message = ['The picked files did not reach Selection.', ...alerts];
+      throw new Error(message.join(' '), { cause });
+    });
     return (await read.jsonValue()).ms;
   }
 
@@ -44,9 +52,24 @@ export class Selection extends Screen {
     return clock;
   }
 
-  edit(index: number) {
+  async edit(index: number) {
     const place = this.page.getByText(String(index + 1), { exact: true });
-    return this.tap(this.tiles.getByTestId('picture').filter({ has: place }));
+    const tile = this.tiles.filter({ has: place });
+    if ((await tile.textContent()).includes('Unreadable')) {
+      throw new Error(`File ${index + 1} was refused, so it cannot be edited.`);
+    }
+    await this.tap(tile.getByTestId('picture'));
+  }
+
+  /** Waits until it has ended. With nothing left to straighten, it does nothing. */
+  async straightenAll() {
+    await this.settled();
+    const button = this.button('Straighten all');
+    if (await button.isDisabled()) return;
+    await button.click();
+    await this.text(/^(Straightened \d|No page edges found)/).waitFor({
+      timeout: patience(await this.tiles.count()),
+    });
   }
 
   settled() {
@@ -87,6 +110,7 @@ export class Selection extends Screen {
                 .getAttribute('aria-label')
                 .replace(/^Edit \d+: /, ''),
               hadGps: tile.textContent.includes('Location'),
+              refused: tile.textContent.includes('Unreadable'),
             };
           })
           .sort((a, b) => a.place - b.place);
@@ -105,6 +129,7 @@ export class Selection extends Screen {
     const { mouse } = this.page;
     const dragged = await this.tiles.nth(from).elementHandle();
     const picture = await dragged.$('[data-testid=picture]');
+    const displaced = await this.tiles.nth(to).elementHandle();
     // The grid ignores a hold until it has placed its cells, just after it appears.
     await this.page.waitForFunction(
       (tile) =>
@@ -114,17 +139,35 @@ export class Selection extends Screen {
     );
     await dragged.hover();
     const [start, end] = [await centre(from), await centre(to)];
+    const [held, target] = await Promise.all(
+      [dragged, displaced].map((tile) => tile.boundingBox()),
+    );
+    const until = (state, values) =>
+      this.page.waitForFunction(state, values).catch((cause) => {
+        const message = `Tile ${from + 1} does not move to place ${to + 1}.`;
+        throw new Error(message, { cause });
+      });
     await mouse.move(...start);
     await mouse.down();
-    await this.page.waitForTimeout(700);
+    // A lifted tile grows, and the one under it makes way.
+    await until(
+      ([tile, { width }]) => tile.getBoundingClientRect().width > width + 2,
+      [dragged, held],
+    );
     await mouse.move(...end, { steps: 20 });
-    await this.page.waitForTimeout(400);
+    await until(
+      ([tile, was]) => {
+        const { x, y } = tile.getBoundingClientRect();
+        return Math.hypot(x - was.x, y - was.y) > was.width / 2;
+      },
+      [displaced, target],
+    );
     await mouse.up();
-    await this.page.waitForTimeout(1000);
-    const label = await picture.getAttribute('aria-label');
-    if (!label.startsWith(`Edit ${to + 1}:`)) {
-      throw new Error(`Tile ${from + 1} does not move to place ${to + 1}.`);
-    }
+    await until(
+      ([picture, label]) => picture.ariaLabel.startsWith(label),
+      [picture, `Edit ${to + 1}:`],
+    );
+    await dragged.waitForElementState('stable');
   }
 
   async choose(action: string) {
