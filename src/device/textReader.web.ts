@@ -3,27 +3,29 @@ import type { Worker } from 'tesseract.js';
 import { undecodable } from '@/engine/failure';
 import type { TextReader } from '@/engine/ports';
 import { fileAt } from './web/opfs';
+import { siteFolder } from './web/siteFolder';
 import { recogniseText, textLanguages } from './web/textRecognition';
 import { withTurnablePage } from './web/turnablePage';
 
-const folder = '/vendor/tesseract';
+const folder = `${siteFolder}/vendor/tesseract`;
 
 const start = async () => {
   const { createWorker, OEM } = await import('tesseract.js');
-  return createWorker(textLanguages, OEM.LSTM_ONLY, {
-    workerPath: `${folder}/quietWorker.js`,
-    corePath: folder,
-    langPath: folder,
-    workerBlobURL: false,
-    cacheMethod: 'none',
-    // The failed call rejects; without a handler it would also throw uncaught.
-    errorHandler: () => undefined,
+  return new Promise<Worker>((resolve, reject) => {
+    createWorker(textLanguages, OEM.LSTM_ONLY, {
+      workerPath: `${folder}/quietWorker.js`,
+      corePath: folder,
+      langPath: folder,
+      workerBlobURL: false,
+      cacheMethod: 'none',
+      // createWorker never settles when the language data fails to load.
+      errorHandler: reject,
+    }).then(resolve, reject);
   });
 };
 
 let starting: Promise<Worker> | undefined;
 
-// createWorker never settles when the language data fails to load.
 const worker = () =>
   (starting ??= pTimeout(start(), { milliseconds: 60_000 }).catch(() => {
     starting = undefined;

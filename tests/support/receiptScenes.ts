@@ -65,7 +65,7 @@ export const receiptScene = async (seed: number, lines: number) => {
       ${text(lines + 1, width / 2, 'middle', 'Thank you')}
     </g>`,
   );
-  return { jpeg, items };
+  return { jpeg, items, shape: width / height };
 };
 
 /** The items whose price is not on their line of the text. */

@@ -13,6 +13,7 @@ import { attempt, toast } from '@/helpers/toasts';
 import { useLoaded } from '@/hooks/useLoaded';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { PageText } from './PageText';
 
@@ -87,6 +88,12 @@ export const TextResult = ({
         contentContainerStyle={styles.content}
       >
         {children}
+        {/\d/.test(all) && (
+          <Notice
+            tone="muted"
+            message="Figures can be misread. Check them against the picture."
+          />
+        )}
         {pages.map((page) => (
           <PageText key={page.item.id} {...page} />
         ))}

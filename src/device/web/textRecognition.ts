@@ -5,6 +5,7 @@ import {
   sureCharacters,
 } from '@/engine/scan/legibleText';
 import { mayBeTable, pageText } from '@/engine/scan/pageText';
+import { isSurePrice, oddFigures, readsBetter } from '@/engine/scan/prices';
 import type { TextLine } from '@/engine/scan/textRows';
 import { textTurns, type SmallPicture } from '@/engine/scan/textTurns';
 
@@ -19,7 +20,11 @@ export interface TurnablePage {
 /** A word goes to the next model only while it is doubtful, so the order counts. */
 export const textLanguages = ['por', 'spa', 'fra', 'deu', 'eng'];
 
-const layouts = { columns: '3' as PSM.AUTO, rows: '6' as PSM.SINGLE_BLOCK };
+const layouts = {
+  columns: '3' as PSM.AUTO,
+  rows: '6' as PSM.SINGLE_BLOCK,
+  line: '7' as PSM.SINGLE_LINE,
+};
 
 const parameters = {
   // Sauvola's local threshold, which copes with a shadow across the page.
@@ -28,7 +33,11 @@ const parameters = {
 };
 
 const lineOf = ({ words, baseline, rowAttributes }: Line): TextLine => ({
-  text: words.map(({ text }) => text).join(' '),
+  // A sliver of the desk beside the paper reads as a bar.
+  text: words
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/^\| | \|$/g, ''),
   start: { x: baseline.x0, y: baseline.y0 },
   end: { x: baseline.x1, y: baseline.y1 },
   height: rowAttributes.rowHeight,
@@ -45,11 +54,13 @@ const read = async (worker: Worker, image: Image, layout: PSM) => {
     paragraphs.flatMap(({ lines }) => lines),
   );
   const words = found.flat().flatMap(({ words }) => words);
-  const blocks = found.map((lines) => lines.map(lineOf));
-  return { image, blocks, words, sure: sureCharacters(words) };
+  return { image, found, words, sure: sureCharacters(words) };
 };
 
 type Reading = Awaited<ReturnType<typeof read>>;
+
+const blocksOf = ({ found }: Reading) =>
+  found.map((lines) => lines.map(lineOf));
 
 /** Tesseract reads only level text, so the page is turned until it reads well. */
 const readUpright = async (
@@ -57,9 +68,13 @@ const readUpright = async (
   page: TurnablePage,
 ): Promise<Reading | null> => {
   let best: Reading | null = null;
+  const blank = new Set<number>();
   for (const turn of textTurns(page.small)) {
+    // Where no line was found, none is found upside down.
+    if (blank.has(turn - 180)) continue;
     const image = await page.turnedBy(turn);
     const reading = await read(worker, image, layouts.columns);
+    if (reading.words.length === 0) blank.add(turn);
     // Each further turn is another chance for leaves to pass as letters.
     const toBeat = Math.max(best?.sure ?? 0, turn === 0 ? 0 : 8);
     if (isLegible(reading.words) && reading.sure > toBeat) best = reading;
@@ -68,15 +83,37 @@ const readUpright = async (
   return best;
 };
 
+/** Each costs a pass over the picture. */
+const mostReadAgain = 20;
+const wordMargin = 6;
+
+/** Tesseract misjudges a figure at the far end of a long gap, and gets it right alone. */
+const mendPrices = async (worker: Worker, { image, words }: Reading) => {
+  await worker.setParameters({ tessedit_pageseg_mode: layouts.line });
+  for (const word of oddFigures(words).slice(0, mostReadAgain)) {
+    const { x0, y0, x1, y1 } = word.bbox;
+    const left = Math.max(0, x0 - wordMargin);
+    const top = Math.max(0, y0 - wordMargin);
+    const width = x1 + wordMargin - left;
+    const height = y1 + wordMargin - top;
+    const rectangle = { left, top, width, height };
+    const { data } = await worker.recognize(image, { rectangle });
+    const again = { text: data.text.trim(), confidence: data.confidence };
+    if (isSurePrice(again)) word.text = again.text;
+  }
+};
+
 export const recogniseText = async (
   worker: Worker,
   page: TurnablePage,
 ): Promise<string> => {
   const best = await readUpright(worker, page);
   if (!best) return '';
-  // A narrow column of prices is easily taken for a line of sideways text.
-  const byRows = mayBeTable(best.blocks)
+  // A narrow column of prices is easily taken for sideways text, or a picture.
+  const byRows = mayBeTable(blocksOf(best))
     ? await read(worker, best.image, layouts.rows)
     : best;
-  return pageText((byRows.sure > best.sure ? byRows : best).blocks);
+  const chosen = readsBetter(byRows.words, best.words) ? byRows : best;
+  await mendPrices(worker, chosen);
+  return pageText(blocksOf(chosen));
 };

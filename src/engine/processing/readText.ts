@@ -1,39 +1,12 @@
 import dayjs from 'dayjs';
 import { strToU8 } from 'fflate';
-import { consume } from '../raster/consume';
-import { loadPicture } from '../raster/loadPicture';
-import { passEncoder } from '../compress/passEncoder';
-import { qualities } from '../compress/qualities';
 import { copyIsGone, isFailure, reasonOf, throwIfCancelled } from '../failure';
-import { boundSize, longestSide } from '../picture';
-import type { Device } from '../ports';
 import { isReadable, textOf } from '../model/lookups';
 import { jobFile } from '../model/paths';
 import type { OcrResult } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import type { JobContext } from './context';
-
-// About 250 dpi across an A4 page; more only slows the reader.
-const readingSide = 3000;
-
-const pageJpeg = async (
-  device: Device,
-  item: SourceImage,
-): Promise<Uint8Array> => {
-  const size = boundSize(item, readingSide);
-  const scale = longestSide(size) / longestSide(item);
-  const picture = await loadPicture(device, item, { scale, wideGamut: false });
-  return consume(picture, async (decoded) => {
-    const { encode, release } = passEncoder(device, decoded, {
-      format: 'jpeg',
-      enhance: false,
-    });
-    const pass = await encode(size, qualities.visuallyLossless).finally(
-      release,
-    );
-    return pass.bytes;
-  });
-};
+import { pictureText } from './pictureText';
 
 /** Reads one page from its source, never from a compressed copy, and records it. */
 export const readText = async (
@@ -45,14 +18,13 @@ export const readText = async (
   const id = device.newId();
   const page = jobFile(storedJob.record.job.id, id, 'jpg');
   const uri = jobFile(storedJob.record.job.id, id, 'txt');
-  let text: string;
-  try {
-    await files.write(page, await pageJpeg(device, item));
-    text = (await textReader.read(page)).trim();
-  } finally {
-    await files.remove(page);
-  }
-  throwIfCancelled(signal);
+  const text = await pictureText(device, item, async (jpeg) => {
+    throwIfCancelled(signal);
+    await files.write(page, jpeg);
+    const found = await textReader.read(page);
+    throwIfCancelled(signal);
+    return found.trim();
+  }).finally(() => files.remove(page));
   await files.write(uri, strToU8(text));
   const result: OcrResult = {
     id,

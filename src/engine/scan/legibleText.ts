@@ -22,8 +22,14 @@ const isSure = (words: RecognisedWord[], count: number, share: number) =>
  * Leaves and fur read as a few doubtful letters, which count as no text. On a
  * real page doubtful words stay, since a gap is harder to notice than a typo.
  */
-export const isLegible = (words: RecognisedWord[]): boolean =>
-  isSure(words, 2, 0.2);
+export const isLegible = (words: RecognisedWord[]): boolean => {
+  // Leaves give sure letters too, but seldom three in a row.
+  const long = words.filter((word) => characterCount([word]) >= 3);
+  return (
+    isSure(words, 2, 1) ||
+    sureCharacters(long) >= Math.max(3, 0.2 * characterCount(words))
+  );
+};
 
 /** Too good to have come from a page that is turned the wrong way. */
 export const isWellRead = (words: RecognisedWord[]): boolean =>

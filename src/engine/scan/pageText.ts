@@ -48,12 +48,17 @@ export const pageText = (blocks: TextLine[][]): string => {
     .join('\n');
 };
 
-/** Scraps of columns, and no columns of prose: the page may read better by rows. */
+/**
+ * A reading by columns can lose a column of prices without a trace, so only
+ * plain prose is taken to be no table.
+ */
 export const mayBeTable = (blocks: TextLine[][]): boolean => {
   const lines = blocks.flat();
   const scraps = lines.filter((line) => letterCount(line) <= 4);
+  const sentences = lines.filter((line) => letterCount(line) > 35);
   const proseRows = rowsOf(placeLines(lines)).filter(
     (row) => row.filter((line) => letterCount(line) > 15).length > 1,
   );
-  return scraps.length >= 3 && proseRows.length < 3;
+  const isProse = scraps.length < 3 && 2 * sentences.length > lines.length;
+  return !isProse && proseRows.length < 3;
 };

@@ -1,6 +1,8 @@
 // Tesseract reads in ML Kit's place, in a process of its own.
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { Platform } from 'react-native';
+import sharp from 'sharp';
 import { placeOf } from '../../phone/disk';
 import { nativeError } from '../../phone/phone';
 
@@ -46,6 +48,11 @@ const TextRecognition = {
   async recognize(uri: string) {
     const failure = nativeError('Text Recognition', 'Text recognition failed');
     if (!uri.startsWith('file://')) throw failure;
+    const { width, height } = await sharp(placeOf(uri))
+      .metadata()
+      .catch(() => Promise.reject(failure));
+    if (Platform.OS === 'android' && Math.min(width, height) < 32)
+      throw failure;
     const { stdout } = await promisify(execFile)(process.execPath, [
       '-e',
       reader,

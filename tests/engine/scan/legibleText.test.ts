@@ -7,6 +7,7 @@ test.each([
   ['accented letters', { çà: 96 }, true],
   ['nothing', {}, false],
   ['specks', { '|': 93, a: 88 }, false],
+  ['sure scraps', { A: 91, Z: 86, ee: 90, FAR: 67, megs: 32 }, false],
   ['texture', { wink: 39, ee: 85, BREEpo: 19 }, false],
 ])('%s is legible or not', (_, words, expected) => {
   const recognised = Object.entries(words).map(([text, confidence]) => ({

@@ -15,7 +15,7 @@ test.each([0, 8, -20, 90, 180])(
   async (degrees) => {
     const page = await printedRows(receiptRows).png().toBuffer();
     const turned = sharp(page).rotate(degrees, { background: 'white' });
-    expect(await reader.read(turned)).toBe(receiptText);
+    expect(await reader.read(await turned.png().toBuffer())).toBe(receiptText);
   },
 );
 
@@ -25,5 +25,6 @@ test.each([
   'El niño comió en la estación.',
   'A informação não está disponível.',
 ])('accents are kept in "%s"', async (line) => {
-  expect(await reader.read(printedRows([line]))).toBe(line);
+  const page = await printedRows([line]).png().toBuffer();
+  expect(await reader.read(page)).toBe(line);
 });

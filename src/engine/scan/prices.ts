@@ -1,0 +1,29 @@
+import { sureCharacters, type RecognisedWord } from './legibleText';
+
+const pricesIn = (words: RecognisedWord[], marks = '.,'): RecognisedWord[] => {
+  const price = new RegExp(`\\d[${marks}]\\d\\d\\D*$`);
+  return words.filter(({ text }) => price.test(text));
+};
+
+/** Prices are few characters, so they count first: a lost column never wins. */
+export const readsBetter = (
+  words: RecognisedWord[],
+  than: RecognisedWord[],
+): boolean =>
+  (pricesIn(words).length - pricesIn(than).length ||
+    sureCharacters(words) - sureCharacters(than)) > 0;
+
+/** Figures that are nearly in the form of the page's prices, such as 25:52 or 14.949. */
+export const oddFigures = <Word extends RecognisedWord>(
+  words: Word[],
+): Word[] => {
+  const [points, commas] = [pricesIn(words, '.'), pricesIn(words, ',')];
+  const usual = points.length < commas.length ? commas : points;
+  if (usual.length === 0) return [];
+  return words.filter(
+    (word) => /^\D?\d+[.,:]+\d+\D?$/.test(word.text) && !usual.includes(word),
+  );
+};
+
+export const isSurePrice = (word: RecognisedWord): boolean =>
+  pricesIn([word]).length > 0 && sureCharacters([word]) > 0;

@@ -1,0 +1,58 @@
+import sharp from 'sharp';
+import { afterAll, expect, test } from 'vitest';
+import { oddFigures, readsBetter } from '@/engine/scan/prices';
+import { nodeTextReader } from '../../support/nodeTextReader';
+import { pricesMissed, receiptScene } from '../../support/receiptScenes';
+
+const reader = await nodeTextReader();
+afterAll(reader.close);
+
+const wordsOf = (text) =>
+  text.split(' ').map((text) => ({ text, confidence: 95 }));
+
+const readDrawn = async (shapes) => {
+  const svg = `<svg width="800" height="600" font-size="30" font-family="DejaVu Sans">
+    <rect width="800" height="600" fill="#432"/>${shapes}</svg>`;
+  return reader.read(await sharp(Buffer.from(svg)).png().toBuffer());
+};
+
+test('95% of prices are right, on short, long and faded receipts', async () => {
+  const missed = [];
+  for (const [seed, lines] of [
+    [0, 3],
+    [1, 30],
+    [2, 7],
+  ]) {
+    const { jpeg, items } = await receiptScene(seed, lines);
+    missed.push(...pricesMissed(await reader.read(jpeg), items));
+  }
+  expect(missed.length).toBeLessThanOrEqual(2);
+});
+
+test.each([8, 0])(
+  'text beside a page tilted by %i° is kept',
+  async (degrees) => {
+    const text = await readDrawn(`
+    <text x="200" y="70" fill="#fff">Keep for taxes</text>
+    <g transform="rotate(${degrees} 400 350)">
+      <rect x="180" y="180" width="440" height="340" fill="#eee"/>
+      <text x="230" y="300">Total 12.50</text>
+    </g>`);
+    expect(text.split('\n').sort()).toEqual(['Keep for taxes', 'Total 12.50']);
+  },
+);
+
+test('a reading with more letters and fewer prices loses', () => {
+  const [whole, lost] = ['Tea 1.20 Bun 2.10', 'Corner Bakery Tea Bun'];
+  expect(readsBetter(wordsOf(whole), wordsOf(lost))).toBe(true);
+  expect(readsBetter(wordsOf(lost), wordsOf(whole))).toBe(false);
+});
+
+test.each([
+  ['$1.20 2.10 25:52 14.949 4,20 365 1,998.00', '25:52 14.949 4,20'],
+  ['1,20 2,10 4.20', '4.20'],
+  ['Open 9:30 to 17:00', ''],
+])('the figures to read again in "%s"', (page, odd) => {
+  const found = oddFigures(wordsOf(page));
+  expect(found.map(({ text }) => text).join(' ')).toBe(odd);
+});
