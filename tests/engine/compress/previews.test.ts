@@ -6,19 +6,11 @@ import { builtInPresets } from '@/engine/model/presets';
 import { settingsFor } from '@/engine/model/settingsForm';
 import { openJobManager, select, settingsOf } from '../../support/jobs';
 import { photoJpeg } from '../../support/photos';
+import { eachKindOfPicture } from '../../support/previewKinds';
 import { testDevice } from '../../support/testDevice';
-import { textScreen } from '../graphics/screens';
 
+const pictures = await eachKindOfPicture();
 const photo = await photoJpeg({ width: 640, height: 480 });
-const pictures = {
-  photo,
-  screenshot: await textScreen({ height: 500 }).png().toBuffer(),
-  transparent: await sharp(photo)
-    .resize(200)
-    .ensureAlpha(0.5)
-    .webp()
-    .toBuffer(),
-};
 
 const selectionOf = async (sources, action = 'compress') => {
   const device = testDevice();
