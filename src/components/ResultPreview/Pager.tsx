@@ -46,6 +46,7 @@ export const Pager = <Item extends { id: string }>({
       <FlatList
         ref={list}
         testID="preview-pager"
+        focusable
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
