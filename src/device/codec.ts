@@ -6,8 +6,8 @@ import { existing, fileAt } from './cacheFolders';
 import { decodedSize, decodeFile } from './decodeFile';
 import { encodeRef } from './encodeRef';
 import { cropTo, scaleTo, turnUpright } from './imageEdits';
-import { inLane, laneCount } from './lanes';
-import { phonePixels } from './pixelBudget';
+import { inLane } from './lanes';
+import { phoneLanes, phonePixels } from './pixelBudget';
 import { rasterOf, refOf, renderRef } from './rasters';
 import { isTransparent } from './transparency';
 
@@ -35,7 +35,7 @@ const edited = (
   );
 
 export const codec: Codec = {
-  lanes: laneCount,
+  lanes: phoneLanes,
   pixelsAtOnce: phonePixels,
   sparePixels: phonePixels / 2,
   encodesWebp: true,

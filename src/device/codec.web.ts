@@ -1,6 +1,6 @@
 import { limits } from '@/engine/limits';
 import type { Codec } from '@/engine/ports';
-import { phonePixels, pixelBudget } from './pixelBudget';
+import { phoneLanes, phonePixels, pixelBudget } from './pixelBudget';
 import { decodedSize, hasImageFrames } from './web/decodedSize';
 import { homeOf, laneCount, makeRaster } from './web/rasters';
 
@@ -9,7 +9,7 @@ const pixelsAtOnce = hasImageFrames ? limits.hugePixels : phonePixels;
 const inBudget = pixelBudget(pixelsAtOnce);
 
 export const codec: Codec = {
-  lanes: laneCount,
+  lanes: hasImageFrames ? laneCount : phoneLanes,
   pixelsAtOnce,
   sparePixels: pixelsAtOnce / 2,
   decodesHeic: false,

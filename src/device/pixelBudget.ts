@@ -5,6 +5,9 @@ type Budget = <Result>(
   work: () => Promise<Result>,
 ) => Promise<Result>;
 
+/** One photo's native work overlaps the other's JavaScript. */
+export const phoneLanes = 2;
+
 /** Two of a phone's usual 12 MP photos, or one of 24 MP. */
 export const phonePixels = 26_000_000;
 
