@@ -37,6 +37,9 @@ test('a plain host serves a job, its reload, and what a Home Screen needs', asyn
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
   await page.reload();
   await expect(app.results.row(0)).toBeVisible();
+  // This browser has no share sheet.
+  expect(await app.download('Share', 1)).toHaveLength(1);
+  await expect(app.text(/^Downloaded instead/)).toBeVisible();
 
   const devtools = await context.newCDPSession(page);
   const { url, errors, data } = await devtools.send('Page.getAppManifest');

@@ -8,6 +8,7 @@ import * as totals from '@/components/Results/Totals';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { pauseEncoderAfter } from '../phone/pauseEncoder';
 import { isAndroid, phone } from '../phone/phone';
+import { flatPicture } from '../phone/pictures';
 import { renderApp } from '../phone/renderApp';
 import { privateTags } from '../support/exiftool';
 import { lookDifference, photoJpeg } from '../support/photos';
@@ -67,6 +68,18 @@ test('a denied gallery falls back to Share, and a screen reader hears why', asyn
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(why);
   expect(sharedNames()).toEqual([['photo 1_small.jpg']]);
   expect(phone.gallery).toEqual([]);
+});
+
+test('a padded result leads with the folder, says why, and can still go to the gallery', async () => {
+  const bytes = await flatPicture(400, 460).jpeg().toBuffer();
+  renderApp();
+  await setUp([{ name: 'me.jpg', bytes }], /^Form photo/);
+  await processJob();
+
+  await sees(/^Upload from a folder/);
+  const [inFolder] = await saveToFolder();
+  expect(inFolder.bytes.length).toBeGreaterThanOrEqual(20_000);
+  expect(await saveToGallery()).toEqual([inFolder]);
 });
 
 test('several photos share one sheet, and clearing the history deletes every copy', async () => {
