@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
+import pTimeout from 'p-timeout';
 import { device } from '@/device';
 import type { Incoming } from '@/engine/intake/importPhoto';
 import type { DraftAction } from '@/engine/model/record';
-import { nextTurn } from '@/engine/nextTurn';
 import type { PickedFile } from '@/engine/ports';
 import { toast } from '@/helpers/toasts';
 import { countOf, listOf } from '@/helpers/words';
@@ -10,6 +10,8 @@ import { jobManager } from './jobs';
 import { beginSelection } from './newSelection';
 import { prefsAtom } from './prefs';
 import { store } from './store';
+
+const headStartMs = 100;
 
 let picking = false;
 
@@ -58,8 +60,8 @@ export const receiveFiles = async (
   if (picked.length === 0) return;
   if (!(await beginSelection(action))) return void (await discardPick(picked));
   const added = addPick(picked);
-  // Lets the first files reach the storage before the next screen is drawn.
-  await Promise.race([added, nextTurn()]);
+  // The first files reach the codec, which then works while the next screen is drawn.
+  await pTimeout(added, { milliseconds: headStartMs, message: false });
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/selection');
   await added;

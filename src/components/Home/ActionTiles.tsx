@@ -11,11 +11,15 @@ import { Heading } from '../Heading';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { Tappable } from '../Tappable';
+import { loadNextScreens } from './loadNextScreens';
 
 const actions = ['compress', 'clean', 'scan', 'pdf'] as const;
 
 const begin = async (action: (typeof actions)[number]): Promise<void> => {
-  if (action !== 'scan') return receiveFiles(await pickPhotos(), action);
+  if (action !== 'scan') {
+    const [picked] = await Promise.all([pickPhotos(), loadNextScreens()]);
+    return receiveFiles(picked, action);
+  }
   if (await beginSelection('pdf')) router.navigate('/scanner');
 };
 

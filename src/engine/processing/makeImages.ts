@@ -11,6 +11,7 @@ import { renderImage } from '../render/renderImage';
 import { forEachItem } from './context';
 import type { JobContext } from './context';
 import { plannedNames } from './imageNames';
+import type { PlannedNames } from './imageNames';
 import { storeImage } from './storeImage';
 
 /** Makes, writes, checks and records each of these items. A preview spares the making. */
@@ -29,7 +30,7 @@ export const makeImages = (
     });
   const recipes = items.map(recipeOf);
   const lanes = lanesFor(recipes, device.codec);
-  const names = plannedNames(storedJob.record);
+  let names: PlannedNames | undefined;
   const yieldToUi = createPacer(signal);
   const inLane = pLimit(lanes);
   if (recipes.length > 0) previews.stopUnlessAmong(recipes);
@@ -47,6 +48,8 @@ export const makeImages = (
       const previewed = await previews.take(recipe);
       return previewed ?? renderImage(device, recipe, { onPass, yieldToUi });
     }).finally(() => heldDecodesOf(device.codec).drop(item.uri));
+    // Not sooner, so that the codec is at work meanwhile.
+    names ??= plannedNames(storedJob.record);
     await storeImage(context, { item, recipe, rendered }, names, yieldToUi);
   });
 };

@@ -118,7 +118,8 @@ export class DraftManager {
     const items = this.current.items.map((item) =>
       isReadable(item) ? { ...item, own: ownOf(item.id) } : item,
     );
-    this.context.draft.show({ ...this.current, items });
+    // No screen shows these, so none is drawn again.
+    this.context.draft.current = { ...this.current, items };
   }
 
   remove(itemId: string): Promise<void> {
