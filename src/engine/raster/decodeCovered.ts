@@ -1,13 +1,21 @@
 import { limits } from '../limits';
 import { pixelCount, sameSize } from '../picture';
-import type { Rect, Size } from '../picture';
+import type { ImageFacts, Rect, Size } from '../picture';
 import type { DecodeRequest, Device, Raster } from '../ports';
 import { consume } from './consume';
 import { decodeUpright } from './decodeUpright';
 
-// How far a decoder smears a pixel: a JPEG's block at half size, the lobes of
-// a resampling, or colour that was stored at a lower resolution.
-const smear = 3;
+// In decoded pixels: the lobes of a resampling, or colour stored at a lower resolution.
+const leastSmear = 3;
+// A reduced decode spreads each of the source's pixels over its block.
+const jpegBlock = 8;
+
+/** How far what lies under a cover can have spread from it. */
+const smearIn = (decoded: Size, source: ImageFacts): number => {
+  if (sameSize(decoded, source)) return source.lossless ? 0 : leastSmear;
+  const block = Math.floor((jpegBlock * decoded.width) / source.width);
+  return Math.max(leastSmear, block);
+};
 
 /** Every pixel that the cover touches, and `margin` more on each side. */
 const boxOf = (cover: Rect, { width, height }: Size, margin: number): Rect => {
@@ -31,18 +39,16 @@ export const decodeCovered = async (
   covers: Rect[],
 ): Promise<Raster> => {
   if (covers.length === 0) return decodeUpright(device, path, request);
-  const { facts, atLeast } = request;
+  const { facts } = request;
   const { width, height, lossless } = facts;
-  // A milder reduction than a half smears further, and saves little.
-  const whole =
-    (lossless || 2 * atLeast.width > width + 1) &&
-    pixelCount(facts) <= limits.hugePixels;
+  // Decoders reduce these in ways of their own, and save little by it.
+  const whole = lossless && pixelCount(facts) <= limits.hugePixels;
   const decoded = await decodeUpright(
     device,
     path,
     whole ? { ...request, atLeast: { width, height } } : request,
   );
-  const margin = lossless && sameSize(decoded, facts) ? 0 : smear;
+  const margin = smearIn(decoded, facts);
   const boxes = covers.map((cover) => boxOf(cover, decoded, margin));
   return consume(decoded, () => device.vision.cover(decoded, boxes, lossless));
 };
