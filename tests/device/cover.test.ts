@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { device } from '@/device';
 import { phone } from '../phone/phone';
 import { coverCase, leaksOf } from '../support/coverCases';

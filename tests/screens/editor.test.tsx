@@ -11,6 +11,7 @@ import { jobManager, jobsAtom } from '@/atoms/jobs';
 import { store } from '@/atoms/store';
 import { device } from '@/device';
 import { noEdit } from '@/engine/model/edit';
+import { heldDecodesOf } from '@/engine/raster/heldDecodes';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
@@ -69,6 +70,8 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await waitFor(() => expect(cacheFiles().join()).not.toMatch(/previews/));
+  // An open selection holds its decoded pixels on purpose.
+  heldDecodesOf(device.codec).drop();
   await leavesNothingBehind();
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { orderedImages } from '@/engine/model/lookups';
 import { sourceFor } from './coveredSource';
 import { openJobManager, processDraft } from './jobs';

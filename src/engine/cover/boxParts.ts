@@ -10,7 +10,7 @@ export type BoxPart = 'start' | 'body' | 'end';
 // small box free to be moved, and the line below free for the next box.
 const handle = { offset: 10, reach: 22 };
 const thinnestToTouch = 16;
-const thinnest = 4;
+const thinnest = 2;
 
 /** Of a box in any units. */
 export const pointOf = (box: Rect, part: BoxPart): Point =>

@@ -52,7 +52,8 @@ export class CoverBoard extends Screen {
   /** Zooms and scrolls until a part fills most of the stage, and gives its corners there. */
   async bringIntoView([x, y, width, height]: Box) {
     const { mouse, keyboard } = this.page;
-    let { stage, picture } = await this.places();
+    const { stage, ...first } = await this.places();
+    let { picture } = first;
     const middle = [stage.x + stage.width / 2, stage.y + stage.height / 2];
     const factor =
       0.7 *
