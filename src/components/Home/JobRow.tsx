@@ -62,7 +62,12 @@ export const JobRow = ({ record }: { record: JobRecord }): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: space.xs,
+  },
   words: { flex: 1 },
-  chips: { gap: space.xs },
+  chips: { gap: space.xs, marginTop: 2 },
 });

@@ -1,5 +1,6 @@
 import { sizeOf } from '../model/lookups';
 import type { JobRecord } from '../model/record';
+import { remedyKinds } from '../model/remedy';
 import type { Problem } from '../model/remedy';
 import { vainRetries } from '../model/retries';
 import { settingsOf } from '../model/sourceItem';
@@ -70,5 +71,5 @@ export const retryOffers = (
       offers.set(kind, offer);
     }
   }
-  return [...offers.values()];
+  return remedyKinds.flatMap((kind) => offers.get(kind) ?? []);
 };

@@ -7,19 +7,20 @@ const problemSchema = z.enum([
   'lostTransparency',
 ]);
 
-const remedySchema = z.enum([
-  'jpeg',
-  'shrink',
-  'png',
-  'enlarge',
-  'bw',
+/** The least loss first. */
+export const remedyKinds = [
   'transparent',
-]);
+  'enlarge',
+  'png',
+  'jpeg',
+  'bw',
+  'shrink',
+] as const;
 
 /** A retry, as the result that it set out to replace remembers it. */
 export const retrySchema = z.object({
   problem: problemSchema,
-  remedy: remedySchema,
+  remedy: z.enum(remedyKinds),
   /** The picture's `revised` before it. */
   earlier: ownSettingsSchema,
 });
