@@ -18,8 +18,6 @@ export const FlipType = { Vertical: 'vertical', Horizontal: 'horizontal' };
 class ImageRef extends NativeImage {
   async saveAsync({ format = 'jpeg', compress = 1, base64 = false } = {}) {
     const { pixels, width, height } = this;
-    const { at, until } = phone.encoderPause;
-    if (phone.encodes.length >= at) await until;
     const extension = format === 'jpeg' ? '.jpg' : `.${format}`;
     const place = temporaryPlace('ImageManipulator', extension);
     const bytes = await encodePixels(pixels, format, compress).catch(() => {

@@ -42,7 +42,7 @@ const freshState = () => ({
   /** The largest picture that fits in memory. */
   memoryPixels: Infinity,
   /** See `pauseEncoderAfter`. */
-  encoderPause: { at: Infinity, until: Promise.resolve() },
+  jobPause: { after: Infinity, until: Promise.resolve() },
 
   // What happened.
   gallery: [] as Seen[],

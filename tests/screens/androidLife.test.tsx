@@ -92,7 +92,7 @@ if (isAndroid) {
     const resume = pauseEncoderAfter(1);
     await press('Process');
     await sees('1/3');
-    const job = screen.getPathname();
+    const job = screen.getPathnameWithParams();
     recreateActivity();
     await sees('Recent jobs');
     router.navigate(job);

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import sharp from 'sharp';
+import { jobManager } from '@/atoms/jobs';
 import * as totals from '@/components/Results/Totals';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { pauseEncoderAfter } from '../phone/pauseEncoder';
@@ -37,6 +38,9 @@ const compress = async (count: number) => {
 
 const sharedNames = () =>
   phone.shared.map((sheet) => sheet.map(({ name }) => name));
+
+// While it waits, it holds its decoded pictures.
+const dropSelection = () => act(() => jobManager.clear());
 
 afterEach(leavesNothingBehind);
 
@@ -189,6 +193,7 @@ if (isAndroid) {
     await choose('PDF');
     await pressAndroidBack();
     expect(screen).toHavePathname('/');
+    await dropSelection();
   });
 } else {
   test('limited photo access offers "Manage access"', async () => {
@@ -198,5 +203,6 @@ if (isAndroid) {
 
     await press('Manage access');
     expect(phone.prompts).toEqual(['manageAccess']);
+    await dropSelection();
   });
 }
