@@ -21,13 +21,14 @@ export const FormNumber = ({
   onLeave,
   ...props
 }: Props): ReactNode => {
-  const { fields } = useSettingsForm();
+  const { fields, problems } = useSettingsForm();
   const problemOf = useShownProblem();
   const { refused } = useAtomValue(settingsViewAtom);
   const input = useRef<TextInput>(null);
+  const refusal = refused?.field === name && problems.has(name) && refused;
   useEffect(() => {
-    if (refused?.field === name) input.current?.focus();
-  }, [refused, name]);
+    if (refusal) input.current?.focus();
+  }, [refusal]);
 
   return (
     <Field
