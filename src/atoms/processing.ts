@@ -1,4 +1,3 @@
-import type { ChosenSettings } from '@/engine/model/settings';
 import { prefsAfter } from '@/engine/model/settingsForm';
 import { nextTurn } from '@/engine/nextTurn';
 import { draftJobAtom } from './draft';
@@ -10,9 +9,7 @@ import { store } from './store';
  * Turns the selection into a job, and gives its id. Null for the second tap of a
  * double tap; rejects, and keeps the selection, if the job is refused.
  */
-export const processDraft = async (
-  _settings?: ChosenSettings,
-): Promise<string | null> => {
+export const processDraft = async (): Promise<string | null> => {
   const { draft } = jobManager;
   const wasReading = Boolean(draft.current?.arriving);
   await draft.settled();

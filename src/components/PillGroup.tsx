@@ -1,11 +1,10 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants';
 import { useChoiceLook } from '@/hooks/useChoiceLook';
 import { Label } from './Label';
+import { Radio } from './Radio';
 import { Row } from './Row';
-import { Tappable } from './Tappable';
 
 export interface PillGroupProps<Value> {
   label: string;
@@ -29,20 +28,16 @@ export const PillGroup = <Value,>({
       {options.map(([option, name]) => {
         const chosen = option === value;
         return (
-          <Tappable
+          <Radio
             key={name}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => {
-              void selectionAsync();
-              onChange(option);
-            }}
+            chosen={chosen}
+            onPress={() => onChange(option)}
             style={[styles.pill, fill && styles.filling, lookOf(chosen)]}
           >
             <Label strong small tone={chosen ? 'accent' : 'text'}>
               {name}
             </Label>
-          </Tappable>
+          </Radio>
         );
       })}
     </Row>

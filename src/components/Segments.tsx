@@ -1,12 +1,11 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants';
 import { useChoiceLook } from '@/hooks/useChoiceLook';
 import { usePalette } from '@/hooks/usePalette';
 import { Label } from './Label';
+import { Radio } from './Radio';
 import { Row } from './Row';
-import { Tappable } from './Tappable';
 
 export interface SegmentsProps<Value> {
   label: string;
@@ -34,21 +33,17 @@ export const Segments = <Value,>({
       {options.map(([option, name, spoken]) => {
         const chosen = option === value;
         return (
-          <Tappable
+          <Radio
             key={name}
-            role="radio"
-            aria-checked={chosen}
+            chosen={chosen}
             aria-label={spoken}
-            onPress={() => {
-              void selectionAsync();
-              if (!chosen) onChange(option);
-            }}
+            onPress={() => !chosen && onChange(option)}
             style={[styles.segment, chosen && lookOf(true)]}
           >
             <Label strong small tone={chosen ? 'accent' : 'muted'}>
               {name}
             </Label>
-          </Tappable>
+          </Radio>
         );
       })}
     </Row>

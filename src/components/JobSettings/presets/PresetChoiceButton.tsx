@@ -1,8 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { applyPreset } from '@/atoms/changeSettings';
 import { changeView } from '@/atoms/settingsForm';
-import { Tappable } from '../../Tappable';
+import { Radio } from '../../Radio';
 import type { TappableProps } from '../../Tappable';
 import type { OfferedPreset } from './usePresets';
 
@@ -11,12 +10,10 @@ export const PresetChoiceButton = ({
   preset,
   ...props
 }: TappableProps & { preset: OfferedPreset }): ReactNode => (
-  <Tappable
-    role="radio"
-    aria-checked={preset.chosen}
+  <Radio
+    chosen={preset.chosen}
     aria-label={`${preset.name}, ${preset.summary}`}
     onPress={() => {
-      void selectionAsync();
       applyPreset(preset);
       changeView({ sheet: null });
     }}

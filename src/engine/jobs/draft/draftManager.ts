@@ -14,7 +14,7 @@ import { editItem } from './editItem';
 import { removeDraft, removeItem } from './removals';
 import type { Removal } from './removals';
 import { interrupted } from './storedDraft';
-import type { DraftContext, OpenDraft } from './storedDraft';
+import type { DraftContext } from './storedDraft';
 
 const asMissing = ({
   id,
@@ -34,7 +34,7 @@ export class DraftManager {
 
   constructor(private readonly context: DraftContext) {}
 
-  get current(): OpenDraft | null {
+  get current(): Draft | null {
     return this.context.draft.current;
   }
 
