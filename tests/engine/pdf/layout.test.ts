@@ -1,4 +1,12 @@
-import fc from 'fast-check';
+import {
+  array,
+  assert,
+  constantFrom,
+  integer,
+  option,
+  property,
+  record,
+} from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { layOutPages } from '@/engine/pdf/layout';
 
@@ -54,15 +62,15 @@ describe('laying out pages', () => {
   });
 
   it('shows every picture whole, in its shape, apart and in order', () => {
-    const side = fc.integer({ min: 200, max: 4000 });
-    const dpi = fc.option(fc.integer({ min: 50, max: 1200 }), { freq: 2 });
-    const pictures = fc.array(fc.record({ width: side, height: side, dpi }), {
+    const side = integer({ min: 200, max: 4000 });
+    const dpi = option(integer({ min: 50, max: 1200 }), { freq: 2 });
+    const pictures = array(record({ width: side, height: side, dpi }), {
       maxLength: 9,
     });
-    const settings = fc.record({
-      pageSize: fc.constantFrom('a4', 'letter'),
-      marginMm: fc.integer({ min: 0, max: 20 }),
-      perPage: fc.constantFrom(1, 2, 4),
+    const settings = record({
+      pageSize: constantFrom('a4', 'letter'),
+      marginMm: integer({ min: 0, max: 20 }),
+      perPage: constantFrom(1, 2, 4),
     });
     const holds = (pictures, settings) => {
       const pages = layOutPages(pictures, settings);
@@ -88,6 +96,6 @@ describe('laying out pages', () => {
             expect(later.x > x + width || later.y > y + height).toBe(true);
         });
     };
-    fc.assert(fc.property(pictures, settings, holds));
+    assert(property(pictures, settings, holds));
   });
 });
