@@ -1,7 +1,7 @@
 import { imageOf, sizeOf } from '../model/lookups';
 import type { OutputFile } from '../model/outputFile';
 import type { JobRecord } from '../model/record';
-import type { Problem } from '../model/remedy';
+import type { Retry } from '../model/remedy';
 import { pendingRetry } from '../model/retries';
 import type { SourceImage } from '../model/sourceItem';
 import type { Size } from '../picture';
@@ -11,11 +11,12 @@ interface Attempt extends Pick<OutputFile, 'bytes' | 'notes'> {
   fits: boolean;
 }
 
-// Black and white needs this much more height than greys to read as well.
-const clearlyLarger = 1.3;
+/** The growth from which text reads better. Black and white has no greys to help it. */
+const leastGrowth = (remedy: Retry['remedy']): number =>
+  remedy === 'bw' ? 1.3 : 1.1;
 
 const improves = (
-  problem: Problem,
+  { problem, remedy }: Retry,
   { bytes, notes, size, fits }: Attempt,
   earlier: OutputFile,
 ): boolean => {
@@ -23,7 +24,7 @@ const improves = (
   return (
     problem !== 'textTooSmall' ||
     !notes.includes('textTooSmall') ||
-    size.height >= clearlyLarger * sizeOf(earlier).height
+    size.height >= leastGrowth(remedy) * sizeOf(earlier).height
   );
 };
 
@@ -39,7 +40,7 @@ export const keepEarlier = (
   const earlier = imageOf(record, item);
   const retry = pendingRetry(earlier);
   if (!earlier || earlier.gone || !retry) return null;
-  if (improves(retry.problem, attempt, earlier)) return null;
+  if (improves(retry, attempt, earlier)) return null;
   return {
     items: record.items.map((other) =>
       other.id === item.id ? { ...item, revised: retry.earlier } : other,
