@@ -78,3 +78,8 @@ test('95% of prices are right on seeded receipts of 3 to 30 lines', async () => 
   console.log(`${all.length - missed.length} of ${all.length} prices right`);
   expect(missed.length / all.length).toBeLessThanOrEqual(0.05);
 }, 600_000);
+
+test('light amounts on a dark screenshot are read', async () => {
+  const text = await read(corpusFile('reports/amounts-dark.png'));
+  expect(text).toContain('paper number silver button 471.46');
+});

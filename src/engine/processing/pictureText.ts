@@ -1,16 +1,14 @@
-import { qualities } from '../compress/qualities';
 import type { SourceImage } from '../model/sourceItem';
-import { boundSize, longestSide, sameSize } from '../picture';
+import { boundSize, longestSide } from '../picture';
 import type { Corners } from '../picture';
-import type { Device, Raster } from '../ports';
+import type { Device } from '../ports';
 import { consume } from '../raster/consume';
 import { loadPicture } from '../raster/loadPicture';
 import { boxesOver } from '../scan/boxesOver';
+import { rasterReader, type ReadJpeg } from './rasterReader';
 
 // About 250 dpi across an A4 page; more only slows the reader.
 const readingSide = 3000;
-// ML Kit on Android refuses a picture with a shorter side.
-const leastSide = 32;
 
 const isSquareOn = ([a, b, c, d]: Corners): boolean =>
   [a.y - b.y, b.x - c.x, c.y - d.y, d.x - a.x].every(
@@ -26,21 +24,10 @@ const holdsAsMuch = (text: string, other: string): boolean =>
 export const pictureText = async (
   device: Device,
   item: SourceImage,
-  readJpeg: (jpeg: Uint8Array) => Promise<string>,
+  readJpeg: ReadJpeg,
 ): Promise<string> => {
-  const { codec, vision } = device;
-  const read = async (raster: Raster): Promise<string> => {
-    const width = Math.max(leastSide, raster.width);
-    const height = Math.max(leastSide, raster.height);
-    return raster.mayBeTransparent || !sameSize(raster, { width, height })
-      ? consume(await vision.pad(raster, { width, height }), read)
-      : readJpeg(
-          await codec.encode(raster, 'jpeg', qualities.visuallyLossless),
-        );
-  };
-  const readPaper = async (raster: Raster): Promise<string> =>
-    consume(await vision.cleanPaper(raster, 'white'), read);
-
+  const { vision } = device;
+  const { read, readPaper } = rasterReader(device, readJpeg);
   const size = boundSize(item, readingSide);
   const scale = longestSide(size) / longestSide(item);
   const options = { scale, size, wideGamut: false };

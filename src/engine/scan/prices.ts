@@ -13,7 +13,7 @@ export const readsBetter = (
   (pricesIn(words).length - pricesIn(than).length ||
     sureCharacters(words) - sureCharacters(than)) > 0;
 
-/** Figures that are nearly in the form of the page's prices, such as 25:52 or 14.949. */
+/** Figures that are nearly in the form of the page's prices, such as 25:52, 14.949 or 3525. */
 export const oddFigures = <Word extends RecognisedWord>(
   words: Word[],
 ): Word[] => {
@@ -21,7 +21,8 @@ export const oddFigures = <Word extends RecognisedWord>(
   const usual = points.length < commas.length ? commas : points;
   if (usual.length === 0) return [];
   return words.filter(
-    (word) => /^\D?\d+[.,:]+\d+\D?$/.test(word.text) && !usual.includes(word),
+    (word) =>
+      /^\D?\d[\d.,:]{1,5}\d\D?$/.test(word.text) && !usual.includes(word),
   );
 };
 

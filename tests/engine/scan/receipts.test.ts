@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { oddFigures, readsBetter } from '@/engine/scan/prices';
 import { nodeTextReader } from '../../support/nodeTextReader';
 import { pricesMissed, receiptScene } from '../../support/receiptScenes';
+import { printedRows } from '../../support/textScenes';
 
 const reader = await nodeTextReader();
 afterAll(reader.close);
@@ -42,6 +43,14 @@ test.each([8, 0])(
   },
 );
 
+test("a whole number at the picture's very edge is not made a price", async () => {
+  const rows = await printedRows(['Whole milk\t1.49', 'Points\t3525'])
+    .extract({ left: 0, top: 0, width: 863, height: 124 })
+    .png()
+    .toBuffer();
+  expect(await reader.read(rows)).toBe('Whole milk 1.49\nPoints 3525');
+});
+
 test('a reading with more letters and fewer prices loses', () => {
   const [whole, lost] = ['Tea 1.20 Bun 2.10', 'Corner Bakery Tea Bun'];
   expect(readsBetter(wordsOf(whole), wordsOf(lost))).toBe(true);
@@ -49,7 +58,7 @@ test('a reading with more letters and fewer prices loses', () => {
 });
 
 test.each([
-  ['$1.20 2.10 25:52 14.949 4,20 365 1,998.00', '25:52 14.949 4,20'],
+  ['$1.20 2.10 25:52 14.949 4,20 3525 12 1,998.00', '25:52 14.949 4,20 3525'],
   ['1,20 2,10 4.20', '4.20'],
   ['Open 9:30 to 17:00', ''],
 ])('the figures to read again in "%s"', (page, odd) => {
