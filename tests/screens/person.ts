@@ -86,10 +86,6 @@ export const setUp = async (files: Seen[], ...pills: string[]) => {
   for (const pill of pills) await choose(pill);
 };
 
-/** The shown picture is made, and Process will not encode it again. */
-export const seesPreview = () =>
-  waitFor(() => expect(screen.getByTestId('preview-caption')).not.toBeBusy());
-
 export const processJob = async () => {
   await press('Process');
   await screen.findByTestId('totals');

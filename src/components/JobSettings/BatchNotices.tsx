@@ -10,6 +10,7 @@ import { settingsOf } from '@/engine/model/sourceItem';
 import { listOf, shortName } from '@/helpers/words';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { pictureNoun } from './settingsWords';
 import { useSettingsForm } from './useSettingsForm';
 
 /** The preview says it only of the picture that it shows. */
@@ -37,7 +38,7 @@ const OwnSettingsNotice = (): ReactNode => {
   const { draft, job, ownerId } = useSettingsForm();
   const { length } = job.items.filter(({ id }) => hasOwnFields(draft, id));
   if (ownerId || length === 0) return null;
-  const { noun } = outputOf(job.settings);
+  const noun = pictureNoun(job.settings);
   const who =
     length === 1 ? `1 ${noun} has its` : `${length} ${noun}s have their`;
   return (

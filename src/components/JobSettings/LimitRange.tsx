@@ -20,13 +20,18 @@ export const limitOf = ({
   isShare: ownerId !== null && targetScope === 'whole',
 });
 
-const mostLabel = ({ draft, fields, ownerId }: SettingsForm): string => {
+const mostLabel = ({
+  draft,
+  fields,
+  settings,
+  ownerId,
+}: SettingsForm): string => {
   const { bundle, paged } = outputOf(fields);
   if (ownerId) return 'At most';
   if (fields.targetScope === 'whole') {
     return `${bundle ? outputNames[fields.output] : 'Total'} at most`;
   }
-  if (paged) return 'Page at most';
+  if (paged && settings.perPage === 1) return 'Page at most';
   return pictureCount(draft) > 1 || bundle ? 'Each at most' : 'At most';
 };
 

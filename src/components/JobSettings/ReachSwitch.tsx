@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { changeView } from '@/atoms/settingsForm';
 import { pictureCount } from '@/engine/model/defaultFields';
-import { outputOf } from '@/engine/model/outputs';
 import { hasOwnFields } from '@/engine/model/ownFields';
 import { Segments } from '../Segments';
+import { pictureNoun } from './settingsWords';
 import { useSettingsForm } from './useSettingsForm';
 
 /** Whether the controls below it set the whole job or the shown picture alone. */
@@ -12,7 +12,7 @@ export const ReachSwitch = (): ReactNode => {
   if (!shownId) return null;
   const isOwn = ownerId !== null || hasOwnFields(draft, shownId);
   if (pictureCount(draft) === 1 && !isOwn) return null;
-  const { noun } = outputOf(job.settings);
+  const noun = pictureNoun(job.settings);
   return (
     <Segments
       label="Settings for"

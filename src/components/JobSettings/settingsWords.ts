@@ -38,12 +38,16 @@ export const optionsOf = <Value extends string>(
   names: Record<Value, string>,
 ): [Value, string][] => Object.entries(names) as [Value, string][];
 
+/** A picture is no page where a page holds several. */
+export const pictureNoun = (settings: ChosenSettings): string =>
+  settings.perPage > 1 ? 'picture' : outputOf(settings).noun;
+
 export const scopeNames = (
-  settings: Pick<ChosenSettings, 'output'>,
+  settings: ChosenSettings,
 ): Record<ChosenSettings['targetScope'], string> => {
-  const { noun, bundle } = outputOf(settings);
+  const { bundle } = outputOf(settings);
   return {
-    each: `Each ${noun}`,
+    each: `Each ${pictureNoun(settings)}`,
     whole: bundle ? `Whole ${outputNames[settings.output]}` : 'All together',
   };
 };

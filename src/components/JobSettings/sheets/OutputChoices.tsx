@@ -45,7 +45,7 @@ const PageChoices = (): ReactNode => {
 };
 
 export const OutputChoices = (): ReactNode => {
-  const { draft, fields } = useSettingsForm();
+  const { draft, fields, settings } = useSettingsForm();
   const { bundle, paged } = outputOf(fields);
   const hasWhole =
     bundle !== null ||
@@ -68,7 +68,7 @@ export const OutputChoices = (): ReactNode => {
           <FormPills
             name="targetScope"
             label="Limit applies to"
-            options={optionsOf(scopeNames(fields))}
+            options={optionsOf(scopeNames(settings))}
           />
         </>
       )}
