@@ -26,6 +26,6 @@ export const indexColours = (
     depth,
     palette: palette.colours.map(rgbaOf),
     data: deflateRows(rows, stride),
-    lossless: runs.exact && palette.colours.length === shades.length,
+    lossless: runs.exact && palette.error === 0,
   };
 };

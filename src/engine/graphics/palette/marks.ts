@@ -18,8 +18,9 @@ interface Sector {
   weight: number;
 }
 
+// A mean's alpha is 255 only once it is rounded.
 const isBlack = ({ light, alpha }: Shade): boolean =>
-  light === 0 && alpha === 255;
+  light === 0 && Math.round(alpha) === 255;
 
 /**
  * The shades that a palette must stand for, however few pixels have them: solid
