@@ -6,7 +6,7 @@ import { textIn } from './inspection';
 type Coding = ImageFormat | 'bilevel';
 
 // With fewer pixels from stroke to stroke, letters run together.
-const leastPitches = { jpeg: 2.7, webp: 2.4, png: 2.4, bilevel: 3.1 };
+const leastPitches = { jpeg: 2, webp: 1.8, png: 1.8, bilevel: 2.3 };
 // A lossy encoder smooths away fainter strokes first, so those need more pixels.
 const fullContrast = 140;
 /** Text that has barely shrunk is as readable as it came. */

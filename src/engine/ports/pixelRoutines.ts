@@ -26,7 +26,7 @@ export interface PaletteSurvey {
 }
 
 export interface TextMeasure {
-  /** The usual distance in pixels from a stroke to the next; 0 without text. */
+  /** The distance in pixels between its closer strokes; 0 without text. */
   pitch: number;
   /** Between the strokes and their ground, of 255. */
   contrast: number;

@@ -33,8 +33,9 @@ export const pixelsOf = async (image) => {
   return { data: new Uint8Array(data), width: info.width, height: info.height };
 };
 
-/** Joined loops that wander off their lines and cross the next, `pitch` apart. */
-export const handwriting = ({ pitch = 8, ink = '#335' } = {}) => {
+/** Joined loops that wander off their lines and cross the next. */
+export const handwriting = () => {
+  const pitch = 11;
   let path = '';
   for (let y = 40; y < 860; y += pitch * 3.2) {
     path += `M20 ${y}`;
@@ -46,7 +47,7 @@ export const handwriting = ({ pitch = 8, ink = '#335' } = {}) => {
   return sharp(
     Buffer.from(`<svg width="700" height="900">
       <rect width="100%" height="100%" fill="#f4f1ea"/>
-      <path d="${path}" fill="none" stroke="${ink}" stroke-width="1.6"/>
+      <path d="${path}" fill="none" stroke="#335" stroke-width="1.6"/>
     </svg>`),
   ).removeAlpha();
 };

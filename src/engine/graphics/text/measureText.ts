@@ -13,11 +13,11 @@ const mostUneven = { underDark: 0.17, underLight: 0.06 };
 const fewestEachWay = 3;
 // About three words; a signature or a face has fewer.
 const fewestStrokes = 150;
-// The wider gaps lie between words and lines.
-const withinWords = 0.7;
+// The closest strokes are the first to run together, and handwriting has many.
+const closestPart = 0.2;
 
 const pitchOf = (gaps: number[]): number => {
-  const narrow = gaps.sort((a, b) => a - b).slice(0, gaps.length * withinWords);
+  const narrow = gaps.sort((a, b) => a - b).slice(0, gaps.length * closestPart);
   return narrow.reduce((sum, gap) => sum + gap, 0) / narrow.length;
 };
 
