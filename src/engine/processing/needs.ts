@@ -4,16 +4,20 @@ import type { JobRecord } from '../model/record';
 import type { SourceImage } from '../model/sourceItem';
 import { longestSide } from '../picture';
 import { recipeFor } from '../recipe/recipeFor';
+import { clamp } from '../units';
 
 const smallestShare = 1000;
-const commonShortSide = 1000;
+// A larger picture is shrunk anyway, and a tiny one costs little to leave whole.
+const shortSides = { min: 300, max: 1000 };
 // Short of 1, as detail is least missed where there is most of it.
 const weightPower = 0.8;
 
-/** The thumbnail's weight, had every picture the same short side, or its own if less. */
+/** What the thumbnail would weigh at the picture's own size, within those bounds. */
 const weightOf = (item: SourceImage): number => {
   const shortSide = Math.min(item.width, item.height);
-  const side = longestSide(item) * Math.min(1, commonShortSide / shortSide);
+  const side =
+    (longestSide(item) * clamp(shortSide, shortSides.min, shortSides.max)) /
+    shortSide;
   const { probe } = item;
   return (
     (probe.bytes * (side / probe.side) ** bytesPerSideSlope) ** weightPower
