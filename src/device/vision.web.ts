@@ -1,18 +1,10 @@
-import { wrap, type Remote } from 'comlink';
 import type { Vision } from '@/engine/ports';
 import { createVision } from '@/engine/vision';
 import type { Found } from '@/engine/vision/search';
 import { codec } from './codec.web';
 import { handOver } from './web/pixels';
 import { homeOf, makeRaster, pixelsOf, rasterFromPixels } from './web/rasters';
-import type { VisionWorker } from './web/vision.worker';
-
-let started: Remote<VisionWorker> | undefined;
-
-const worker = () =>
-  (started ??= wrap<VisionWorker>(
-    new Worker(new URL('./web/vision.worker', window.location.href)),
-  ));
+import { withVisionWorker } from './web/visionPool';
 
 export const vision: Vision = createVision(
   {
@@ -25,13 +17,16 @@ export const vision: Vision = createVision(
         const { lane, id } = homeOf(raster);
         return makeRaster((home) => home.sharpenOpaque(id), lane);
       }
-      const pixels = handOver(await pixelsOf(raster));
-      return rasterFromPixels(await worker().applyEdit(pixels, edit));
+      const edited = await withVisionWorker(async (worker) =>
+        worker.applyEdit(handOver(await pixelsOf(raster)), edit),
+      );
+      return rasterFromPixels(edited);
     },
-    async find(raster, kind) {
-      const pixels = handOver(await pixelsOf(raster));
-      return (await worker().find(pixels, kind)) as Found[typeof kind];
-    },
+    find: (raster, kind) =>
+      withVisionWorker(async (worker) => {
+        const found = await worker.find(handOver(await pixelsOf(raster)), kind);
+        return found as Found[typeof kind];
+      }),
   },
   codec,
 );

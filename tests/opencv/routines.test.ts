@@ -51,6 +51,8 @@ const corners = [
 ];
 const edits = {
   flatten: (vision, picture) => vision.flatten(picture),
+  cover: (vision, picture) =>
+    vision.cover(picture, [{ x: 10, y: 2, width: 30, height: 12 }], true),
   sharpen: (vision, picture) => vision.sharpen(picture),
   straighten: (vision, picture) => vision.straighten(picture, corners, 90),
   pad: (vision, picture) => vision.pad(picture, { width: 61, height: 40 }),

@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 
 /** The drawing as a camera sees it: under a warm lamp, with grain and a hard shadow. */
-export const photographed = (drawing: string, grain = 0.08) =>
+export const photographed = (
+  drawing: string,
+  { grain = 0.08, scale = 1 } = {},
+) =>
   sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800">
       <linearGradient id="falloff" x2="1" y2="1"><stop stop-color="#f0e4c8"/><stop offset="1" stop-color="#a89c84"/></linearGradient>
@@ -12,6 +15,7 @@ export const photographed = (drawing: string, grain = 0.08) =>
       <path d="M700 420L380 540L330 900H700z" opacity="0.4" filter="url(#soft)"/>
       <rect width="600" height="800" filter="url(#grain)" opacity="${grain}"/>
     </svg>`),
+    { density: 72 * scale },
   );
 
 /** Where `shadedPage` shows each thing. */

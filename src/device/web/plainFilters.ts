@@ -38,43 +38,60 @@ const blur = ({ data, width, height }: Rgba): Rgba => {
   return { data: new Uint8ClampedArray(result.buffer), width, height };
 };
 
-type Levels = Uint8Array | Uint8ClampedArray;
+type Levels = { data: Uint8Array | Uint8ClampedArray };
 
-/** The same bytes, so that what is written to them stops at 0 and 255. */
-const clamped = ({ buffer, byteOffset, length }: Levels) =>
-  new Uint8ClampedArray(buffer, byteOffset, length);
+/** The result for every pair of levels, rounded and clamped as OpenCV does. */
+const tableOf = (result: (level: number, other: number) => number) => {
+  const table = new Uint8ClampedArray(0x10000);
+  for (let at = 0; at < table.length; at++)
+    table[at] = result(at & 255, at >> 8);
+  return table;
+};
 
-export const blend = (
-  image: { data: Levels },
-  weight: number,
-  second: { data: Levels },
-  otherWeight: number,
-  offset: number,
+const wordsOf = ({ data }: Levels) =>
+  new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
+
+/** Four levels at a time, and then those that are left over. */
+const combine = (
+  image: Levels,
+  other: Levels,
+  table: Uint8ClampedArray,
 ): void => {
-  const [data, other] = [clamped(image.data), clamped(second.data)];
-  const fixed = (value: number) => Math.round(value * 4096) | 0;
-  const [a, b, c] = [fixed(weight), fixed(otherWeight), fixed(offset + 0.5)];
-  for (let at = 0; at < data.length; at++) {
-    data[at] =
-      (Math.imul(data[at] ?? 0, a) + Math.imul(other[at] ?? 0, b) + c) >> 12;
+  const [words, others] = [wordsOf(image), wordsOf(other)];
+  for (let at = 0; at < words.length; at++) {
+    const a = words[at] ?? 0;
+    const b = others[at] ?? 0;
+    words[at] =
+      (table[((b << 8) & 0xff00) | (a & 255)] ?? 0) |
+      ((table[(b & 0xff00) | ((a >> 8) & 255)] ?? 0) << 8) |
+      ((table[((b >> 8) & 0xff00) | ((a >> 16) & 255)] ?? 0) << 16) |
+      ((table[((b >> 16) & 0xff00) | (a >>> 24)] ?? 0) << 24);
+  }
+  const { data } = image;
+  for (let at = 4 * words.length; at < data.length; at++) {
+    data[at] = table[((other.data[at] ?? 0) << 8) | (data[at] ?? 0)] ?? 0;
   }
 };
 
-// Dividing by zero gives zero, as in OpenCV.
-const reciprocals = new Int32Array(256).map((_, level) =>
-  level === 0 ? 0 : Math.round((255 * 4096) / level),
-);
+export const blend: SharpenTools<Levels>['blend'] = (
+  image,
+  weight,
+  other,
+  otherWeight,
+  offset,
+) =>
+  combine(
+    image,
+    other,
+    tableOf((a, b) => a * weight + b * otherWeight + offset),
+  );
 
-export const divide = (
-  image: { data: Levels },
-  { data: divisor }: { data: Levels },
-): void => {
-  const data = clamped(image.data);
-  for (let at = 0; at < data.length; at++) {
-    const factor = reciprocals[divisor[at] ?? 0] ?? 0;
-    data[at] = (Math.imul(data[at] ?? 0, factor) + 2048) >> 12;
-  }
-};
+export const divide = (image: Levels, divisor: Levels): void =>
+  combine(
+    image,
+    divisor,
+    tableOf((a, b) => (b === 0 ? 0 : (255 * a) / b)),
+  );
 
 /** All that sharpening needs, so every codec worker can do it without loading OpenCV. */
 export const plainFilters: SharpenTools<Rgba> = { blur, blend };

@@ -1,6 +1,7 @@
 import { affordableSide } from '../compress/autoSize';
 import { passEncoder } from '../compress/passEncoder';
 import { search } from '../compress/search';
+import type { ByteWindow } from '../compress/window';
 import { compressGraphic } from '../graphics';
 import { boundSize, sameSize } from '../picture';
 import type { Size } from '../picture';
@@ -9,8 +10,11 @@ import type { Recipe } from '../recipe/recipe';
 import { bilevelEncoder } from './bilevelEncoder';
 import type { RenderHooks, Search } from './task';
 
-// About 150 dpi down an A4 page.
-const firstBilevelSide = 1700;
+// A page of text at about 150 dpi down A4, and what it weighs in one bit.
+const bilevelPage = { side: 1700, bytes: 50_000 };
+
+const firstBilevelSide = ({ max }: ByteWindow): number =>
+  bilevelPage.side * Math.sqrt(Math.max(1, max / bilevelPage.bytes));
 
 /** A reduced decode rounds its own way, and resizing by one pixel would only blur it. */
 const largestFrom = ({ width, height }: Size, size: Size): Size => {
@@ -44,7 +48,7 @@ export const searchFor = (
       largest: largestFrom(raster, size),
       affordableSide: (window) =>
         isBilevel
-          ? firstBilevelSide
+          ? firstBilevelSide(window)
           : affordableSide(picture.probe, format, window),
       splitsAmple: kind.splitsAmple,
       hasQuality,

@@ -52,6 +52,14 @@ describe.each(looks)('under %s', (look) => {
     expect(meanIn(alone, [60, 620, 200, 100])).toBeGreaterThan(254);
   });
 
+  test('a sheet with only marker on it is paper', async () => {
+    const strokes =
+      '<path d="M80 100v500l200-500v500M360 100h160v500h-160z" fill="none" stroke="#222" stroke-width="24"/>';
+    const page = await cleaned(drawn(strokes, '#cbb'), look);
+    expect(meanIn(page, [100, 680, 400, 80])).toBe(255);
+    expect(darkShare(page, [70, 200, 20, 300])).toBe(1);
+  });
+
   test('covers stay solid black, and do not set the level of the ink', async () => {
     const covers = [
       [60, 124, 400, 6],
@@ -150,8 +158,25 @@ describe('black and white', () => {
     );
   });
 
+  test.each([6, 10, 14, 22])(
+    'at least outlines a pale figure whose strokes are %i wide',
+    async (width) => {
+      const figure = `<path d="M100 60v120M160 60h60v120h-60z" fill="none" stroke="#e77" stroke-width="${width}"/>`;
+      const page = await cleaned(
+        photographed(figure + print('#111', 320, 8)),
+        'bw',
+      );
+      expect(
+        darkShare(page, [100 - width / 2, 70, width, 100]),
+      ).toBeGreaterThan(3 / width);
+    },
+  );
+
   test('leaves no specks on textured paper', async () => {
-    const page = await cleaned(photographed(print('#222', 60, 10), 0.35), 'bw');
+    const page = await cleaned(
+      photographed(print('#222', 60, 10), { grain: 0.35 }),
+      'bw',
+    );
     expect(darkShare(page, [0, 320, 600, 480])).toBeLessThan(0.0003);
   });
 

@@ -2,6 +2,7 @@ import type { Corners } from '@/engine/picture';
 import { contract } from './contract';
 import { ensure, ensureEqual, ensureNear, ensureSize } from './ensure';
 import { pixelsOf, quadrantsOf } from './looking';
+import { paperContract } from './paper';
 import { colours, grey, halfClearPng, quadrantsJpeg } from './pictures';
 import { drawPng } from './png';
 
@@ -12,17 +13,6 @@ const rightHalf: Corners = [
   { x: 1, y: 1 },
   { x: 0.5, y: 1 },
 ];
-
-const isInk = (x: number, y: number) =>
-  x >= 60 && x < 180 && y >= 80 && y < 104 && y % 10 < 3;
-
-const shadedPaperPng = () =>
-  drawPng(table, (x, y) => {
-    const light = 220 - (x + y) / 8;
-    return isInk(x, y)
-      ? [25, 30, 110, 255]
-      : [light, light - 10, light - 30, 255];
-  });
 
 export const visionContract = contract('Vision', [
   {
@@ -69,43 +59,7 @@ export const visionContract = contract('Vision', [
       ensureNear(pixel(48, 16), colours.red, 55);
     },
   },
-  {
-    title: 'Shaded paper turns white, and its ink stays blue',
-    async run(bench) {
-      const source = await bench.decoded(shadedPaperPng());
-      const page = await bench.hold(bench.vision.cleanPaper(source, 'white'));
-      const pixel = await pixelsOf(bench, page);
-      ensureNear(
-        [...pixel(10, 10), ...pixel(230, 310)],
-        [...colours.white, ...colours.white],
-        4,
-      );
-      const [red = 0, , blue = 0] = pixel(120, 81);
-      ensure(red < 90 && blue > red + 40, `The ink became ${pixel(120, 81)}.`);
-    },
-  },
-  {
-    title: 'Black and white has no third level, and keeps a thin line',
-    async run(bench) {
-      const source = await bench.decoded(shadedPaperPng());
-      const page = await bench.hold(bench.vision.cleanPaper(source, 'bw'));
-      const pixel = await pixelsOf(bench, page);
-      for (let y = 0; y < table.height; y++)
-        ensureNear(pixel(120, y), grey(isInk(120, y) ? 0 : 255), 0);
-    },
-  },
-  {
-    title: 'Ink is found on shaded paper',
-    async run({ decoded, vision }) {
-      const ink = await vision.findInk(await decoded(shadedPaperPng()));
-      ensure(ink, 'No ink was found.');
-      ensureNear(
-        [ink.x, ink.y, ink.width, ink.height],
-        [0.25, 0.25, 0.5, 0.08],
-        0.03,
-      );
-    },
-  },
+  ...paperContract.checks,
   {
     title: 'A page is found on a table, and none on an empty one',
     async run({ decoded, vision }) {

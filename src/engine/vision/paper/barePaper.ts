@@ -79,11 +79,13 @@ export const barePaper = (tones: Tones): Paper => {
     .sort((a, b) => b.weight - a.weight);
   if (!regions[0]) return { bare, sheet: [], isPale: false };
   const { tone: paper, cells: sheet } = regions[0];
+  // What lies all around a sheet is its desk, not its shadow.
+  const fillsFrame = reachesFrame(sheet, tones);
   for (const { cells, tone } of regions) {
     const isPaper =
       tone === paper ||
       (cells.length > bare.length / 400 &&
-        (reachesFrame(cells, tones)
+        (fillsFrame && reachesFrame(cells, tones)
           ? isShadeOf(
               paper,
               tone,

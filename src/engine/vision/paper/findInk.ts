@@ -1,6 +1,6 @@
 'worklet';
 
-import type { Rect, Size } from '../../picture';
+import type { Rect } from '../../picture';
 import type { OpenCv, Picture } from '../openCv';
 import { barePaper, type Tones } from './barePaper';
 import { darkOnLight } from './darkOnLight';

@@ -2,7 +2,7 @@
 
 import type { OpenCv } from '../openCv';
 import { clampLevel, quantile } from './levels';
-import type { Page } from './survey';
+import type { Page } from './page';
 import { levelsOf } from './planes';
 
 /** A well exposed page has its paper at this share of white. */

@@ -3,10 +3,12 @@
 import type { OpenCv } from '../openCv';
 import { quantile } from './levels';
 import { neighboursOf, regionsOf } from './regions';
-import type { Page } from './survey';
+import type { Page } from './page';
 
-/** Anything darker is black, even with nothing lighter nearby. */
+/** A panel darker than this is black, whatever its print. */
 const solid = 64;
+/** On paper, this is black even in the middle of a wide stroke. */
+const boldInk = 125;
 /** A ground darker than this is black, unless the print on it is darker still. */
 const darkGround = 140;
 /** In levels: the most that a panel changes from cell to cell, and the least that print does. */
@@ -50,7 +52,7 @@ export const panelFloor = <Image>(cv: OpenCv<Image>, page: Page): Image => {
     for (const cell of cells) panels[cell] = level;
   }
   const elsewhere = ground.map((level) =>
-    level < darkGround ? blackFloor(level) : solid,
+    level < darkGround ? blackFloor(level) : boldInk,
   );
   const floor = cv.dilate(cv.fromSamples(elsewhere, grid), 3);
   const ofPanels = cv.dilate(cv.fromSamples(panels, grid), 5);

@@ -2,6 +2,8 @@
 
 import { quantile } from './levels';
 
+/** A picture is dimmed to this share before its light is taken off, or the grain's light half would clip. */
+export const headroom = 0.9;
 /** In standard deviations. */
 const grainReach = 1.6;
 /** Even a clean scan has this much of it, in levels. */

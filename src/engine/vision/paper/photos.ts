@@ -2,8 +2,9 @@
 
 import type { OpenCv } from '../openCv';
 import type { Tones } from './barePaper';
+import { quantile } from './levels';
 import { darkestPlane, levelsOf } from './planes';
-import { filledIn, regionsOf } from './regions';
+import { filledIn, reachesFrame, regionsOf } from './regions';
 
 /** Over three cells, shading changes by more levels than light does, and fewer than an edge. */
 const leastShading = 7;
@@ -16,6 +17,10 @@ const widestFace = 36;
 const shadedShare = 0.33;
 /** The share of a patch that is such a heart, if all of it is one photo. */
 const heartShare = 0.1;
+/** Lettering has strokes in more than this share of its cells, and a lighter ground than this. */
+const letteringShare = 0.5;
+const letteringGround = 150;
+const deskShare = 0.2;
 
 const changeIn = <Image>(cv: OpenCv<Image>, image: Image): Image => {
   const change = cv.dilate(image, 3);
@@ -68,17 +73,32 @@ export const photosIn = <Image>(
     level > 255 * shadedShare ? 255 : 0,
   );
   const around = cv.dilate(imageOf(hearts), photoSide);
-  cv.darken(around, enclosed);
+  cv.darken(around, joined);
   const inPhoto = levelsOf(cv, around);
   for (const cells of regionsOf(tones, (cell) => thick[cell] === 255)) {
     if (cells.filter((cell) => hearts[cell]).length > heartShare * cells.length)
       for (const cell of cells) inPhoto[cell] = 255;
   }
+  // A logo or a bold heading is shaded too, but is made of strokes.
+  const isLettering = (cells: number[]) =>
+    cells.filter((cell) => tones.strokes[cell]).length >
+      letteringShare * cells.length &&
+    quantile(
+      cells.map((cell) => ground[cell] ?? 0),
+      0.5,
+    ) > letteringGround;
+  const isDesk = (cells: number[]) =>
+    cells.length > deskShare * patches.length && reachesFrame(cells, tones);
   return (
     regionsOf(tones, (cell) => inPhoto[cell] === 255)
-      // A bold heading is shaded too, but is made of strokes.
-      .filter((cells) => cells.some((cell) => thick[cell]))
-      // A pale face between dark hair is part of its photo.
-      .map((cells) => filledIn(cells, tones, widestFace))
+      .filter(
+        (cells) => cells.some((cell) => thick[cell]) && !isLettering(cells),
+      )
+      // A pale face between dark hair is part of its photo, but a sheet is no part of its desk.
+      .map((cells) =>
+        isDesk(cells)
+          ? cells.filter((cell) => patches[cell])
+          : filledIn(cells, tones, widestFace),
+      )
   );
 };

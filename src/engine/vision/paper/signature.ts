@@ -4,15 +4,13 @@ import type { Size } from '../../picture';
 import type { OpenCv, Picture } from '../openCv';
 import { darkOnLight } from './darkOnLight';
 import { dimmestPaper, pureBlack, quantile } from './levels';
-import { paperGrain } from './paperGrain';
+import { headroom, paperGrain } from './paperGrain';
 import { darkestPlane, levelsOf, oddShare, within } from './planes';
 
 const lightSide = 240;
 const sampleSide = 300;
 /** Wider than a marker's stroke, in a picture that is cut to its signature. */
 const strokeShare = 0.15;
-/** Leaves room above the paper's level, where the grain is measured. */
-const headroom = 0.9;
 /** Ruled lines, creases and show-through are fainter than this share of the ink. */
 const faintShare = 0.15;
 const faintestStroke = 6;
