@@ -37,7 +37,8 @@ const directions = [
     ['recipe', 'graphics'],
     ['compress', 'cover'],
     ['raster', 'zip', 'pdf'],
-    ['metadata', 'vision', 'scan', 'crop', 'names', 'model', 'ports'],
+    ['metadata', 'vision', 'scan', 'crop', 'model', 'ports'],
+    ['names'],
   ),
   {
     target: ['app', 'components', 'hooks', 'atoms', 'helpers'].map(
