@@ -1,15 +1,15 @@
 import { atom } from 'jotai';
 import { device } from '@/device';
-import type { OpenDraft } from '@/engine/jobs/draft/storedDraft';
 import { JobManager } from '@/engine/jobs/jobManager';
 import type { Task } from '@/engine/jobs/tasks';
+import type { Draft } from '@/engine/model/draft';
 import type { JobRecord } from '@/engine/model/record';
 import { reportProgress } from './progress';
 import { store } from './store';
 
 export const jobsAtom = atom<JobRecord[]>([]);
 
-export const openDraftAtom = atom<OpenDraft | null>(null);
+export const openDraftAtom = atom<Draft | null>(null);
 
 export const tasksAtom = atom<Task[]>([]);
 

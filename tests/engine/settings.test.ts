@@ -246,11 +246,11 @@ describe('presets', () => {
     expect(tapped(fields, chosen)).toMatchObject(chosen);
   });
 
-  test('a PDF stays with its page, unless the preset is for an image file', () => {
+  test('a PDF stays, with its page', () => {
     const pdf = { output: 'pdf', pageSize: 'letter', perPage: 2 };
     expect(tapped(preset('email'), pdf)).toMatchObject(pdf);
     expect(tapped(preset('passportPrint'), pdf)).toMatchObject(pdf);
-    expect(tapped(preset('formPhoto'), pdf).output).toBe('files');
+    expect(tapped(preset('formPhoto'), pdf)).toMatchObject(pdf);
   });
 
   test('privacy that was turned off stays off, unless the preset was saved with it on', () => {

@@ -41,7 +41,7 @@ const freshState = () => ({
   capacity: Infinity,
   /** The largest picture that fits in memory. */
   memoryPixels: Infinity,
-  /** See `pauseEncoderAfter`. */
+  /** See `pauseJobAfter`. */
   jobPause: { after: Infinity, until: Promise.resolve() },
 
   // What happened.

@@ -3,7 +3,7 @@ import { lens, resetLens } from 'expo-camera';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import sharp from 'sharp';
-import { pauseEncoderAfter } from '../phone/pauseEncoder';
+import { pauseJobAfter } from '../phone/pauseJob';
 import { phone } from '../phone/phone';
 import { flatPicture } from '../phone/pictures';
 import { renderApp } from '../phone/renderApp';
@@ -226,7 +226,7 @@ test('10: transparency stays in WebP, and turns white in JPEG with a warning', a
 test('11: a job of 30 cancelled at 10 lists its 10, and is kept awake only until then', async () => {
   await setUp(await photos(30, { width: 96, height: 64 }), 'Quality');
   expect(phone.keptAwake.size).toBe(0);
-  const resume = pauseEncoderAfter(10);
+  const resume = pauseJobAfter(10);
   await press('Process');
   await sees('10/30');
   expect(phone.keptAwake.size).toBe(1);

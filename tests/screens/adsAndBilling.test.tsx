@@ -6,7 +6,7 @@ import { services } from '@/services';
 import { LocalAds } from '@/services/localAds';
 import { LocalBilling } from '@/services/localBilling';
 import { skipAhead } from '../phone/clock';
-import { pauseEncoderAfter } from '../phone/pauseEncoder';
+import { pauseJobAfter } from '../phone/pauseJob';
 import { renderApp } from '../phone/renderApp';
 import {
   goHome,
@@ -39,7 +39,7 @@ describe('during a job', () => {
     renderApp();
     await screen.findByLabelText('Advertisement');
     await setUp(await photos(1), 'Quality');
-    const resume = pauseEncoderAfter(0);
+    const resume = pauseJobAfter(0);
     await press('Process');
 
     await sees('0/1');

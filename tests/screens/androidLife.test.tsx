@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { screen, waitFor } from 'expo-router/testing-library';
-import { pauseEncoderAfter } from '../phone/pauseEncoder';
+import { pauseJobAfter } from '../phone/pauseJob';
 import { cacheFiles } from '../phone/disk';
 import { isAndroid, phone } from '../phone/phone';
 import { recreateActivity, renderApp } from '../phone/renderApp';
@@ -89,7 +89,7 @@ if (isAndroid) {
   test('a job goes on through a re-created activity', async () => {
     renderApp();
     await setUp(await photos(3), 'Quality');
-    const resume = pauseEncoderAfter(1);
+    const resume = pauseJobAfter(1);
     await press('Process');
     await sees('1/3');
     const job = screen.getPathnameWithParams();
@@ -106,7 +106,7 @@ if (isAndroid) {
   test('a ZIP is finished while another app is in front', async () => {
     renderApp();
     await setUp(await photos(3), 'Quality', 'ZIP');
-    const resume = pauseEncoderAfter(0);
+    const resume = pauseJobAfter(0);
     await press('Process');
     await sees('0/3');
     phone.inBackground = true;

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { jobManager } from '@/atoms/jobs';
 import * as totals from '@/components/Results/Totals';
 import { cacheFiles, leaveFree } from '../phone/disk';
-import { pauseEncoderAfter } from '../phone/pauseEncoder';
+import { pauseJobAfter } from '../phone/pauseJob';
 import { isAndroid, phone } from '../phone/phone';
 import { flatPicture } from '../phone/pictures';
 import { renderApp } from '../phone/renderApp';
@@ -142,7 +142,7 @@ test('low storage blocks a job, says how much it needs, and loses nothing', asyn
 test('the screen stays awake until a job ends', async () => {
   renderApp();
   await setUp(await photos(2), 'Quality');
-  const resume = pauseEncoderAfter(1);
+  const resume = pauseJobAfter(1);
   await press('Process');
   await sees('1/2');
   expect(phone.keptAwake.size).toBe(1);

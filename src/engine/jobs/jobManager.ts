@@ -15,7 +15,6 @@ import { readMissingTexts } from '../processing/readText';
 import type { Recipe } from '../recipe/recipe';
 import { DraftManager } from './draft/draftManager';
 import { StoredDraft } from './draft/storedDraft';
-import type { OpenDraft } from './draft/storedDraft';
 import * as exporting from './exporting';
 import { JobHistory } from './jobHistory';
 import { loadRecords } from './loadRecords';
@@ -32,7 +31,7 @@ import type { Task } from './tasks';
 export interface Listener {
   /** Newest first. */
   onJobs(records: JobRecord[]): void;
-  onDraft(draft: OpenDraft | null): void;
+  onDraft(draft: Draft | null): void;
   onTasks(tasks: Task[]): void;
   onProgress(jobId: string, id: string, fraction: number | null): void;
 }

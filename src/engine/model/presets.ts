@@ -51,13 +51,10 @@ export const withPreset = (
   { changedFields }: Pick<DraftChoices, 'changedFields'>,
   fields: ChangedFields,
 ): ChangedFields => {
-  const before = validFields(changedFields);
-  const { privacy, output, pageSize, marginMm, perPage } = before;
-  // A form that asks for so many pixels wants an image file.
-  const wantsImage = fields.resize === 'exact' && fields.unit !== 'mm';
+  const { privacy, output, pageSize, marginMm, perPage } =
+    validFields(changedFields);
   return validFields({
-    ...{ privacy, pageSize, marginMm, perPage },
-    ...(!(wantsImage && makesPages(before)) && { output }),
+    ...{ privacy, output, pageSize, marginMm, perPage },
     ...fields,
     ...(privacy === 'keepDate' && { privacy }),
   });

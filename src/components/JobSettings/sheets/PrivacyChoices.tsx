@@ -38,7 +38,7 @@ export const PrivacyChoices = (): ReactNode => {
       {privacy !== 'off' && asImages && (
         <SwitchRow
           label="Keep the date taken"
-          hint="Keeps photos in order in your albums. The date and time stay in the file and its name."
+          hint="Keeps photos in order in your albums. The date and time stay in the file."
           value={privacy === 'keepDate'}
           onChange={(on) => changeFields({ privacy: on ? 'keepDate' : 'full' })}
         />

@@ -3,8 +3,6 @@ import type { RecordStore } from '../../model/recordStore';
 import type { Device } from '../../ports';
 import type { Tasks } from '../tasks';
 
-export type OpenDraft = Draft;
-
 /** What was still being read will never arrive. */
 export const interrupted = ({ arriving, unread }: Draft): Partial<Draft> => ({
   arriving: 0,
@@ -13,23 +11,21 @@ export const interrupted = ({ arriving, unread }: Draft): Partial<Draft> => ({
 
 /** The one live copy of the selection. */
 export class StoredDraft {
-  current: OpenDraft | null = null;
+  current: Draft | null = null;
 
   constructor(
     private readonly records: RecordStore,
-    private readonly onChange: (draft: OpenDraft | null) => void,
+    private readonly onChange: (draft: Draft | null) => void,
   ) {}
 
   /** Changes what is open, but not what is stored. */
-  show(draft: OpenDraft | null): void {
+  show(draft: Draft | null): void {
     this.current = draft;
     this.onChange(draft);
   }
 
   /** Takes effect at once, and resolves when it is stored. */
-  async update(
-    change: (draft: OpenDraft) => Partial<OpenDraft>,
-  ): Promise<void> {
+  async update(change: (draft: Draft) => Partial<Draft>): Promise<void> {
     if (!this.current) return;
     const draft = { ...this.current, ...change(this.current) };
     const isEmpty = draft.items.length + draft.arriving + draft.unread === 0;

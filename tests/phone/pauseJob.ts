@@ -11,7 +11,7 @@ files.write = async (path, bytes) => {
 };
 
 /** Lets this many more results through, then stalls. Returns what resumes it. */
-export const pauseEncoderAfter = (count: number) => {
+export const pauseJobAfter = (count: number) => {
   let resume = () => {};
   const until = new Promise<void>((resolve) => (resume = resolve));
   phone.jobPause = { after: count, until };
