@@ -10,7 +10,9 @@ import {
 import sharp from 'sharp';
 import { draftAtom } from '@/atoms/draft';
 import { store } from '@/atoms/store';
+import { device } from '@/device';
 import { limits } from '@/engine/limits';
+import { heldDecodesOf } from '@/engine/raster/heldDecodes';
 import { frameCorners } from '@/engine/scan';
 import { cacheFiles, leaveFree } from '../phone/disk';
 import { phone } from '../phone/phone';
@@ -56,6 +58,8 @@ const keptPages = async () => {
 };
 const leavesNoTemporaries = () =>
   waitFor(() => {
+    // A kept page's pixels are held on purpose, for its preview.
+    heldDecodesOf(device.codec).drop();
     expect(cacheFiles().filter((at) => !/^(Stored|Outbox)\//.test(at))).toEqual(
       [],
     );
