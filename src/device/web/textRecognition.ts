@@ -32,9 +32,12 @@ const parameters = {
   debug_file: '/dev/null',
 };
 
+const wordMargin = 6;
+
 const lineOf = ({ words, baseline, rowAttributes }: Line): TextLine => ({
-  // A sliver of the desk beside the paper reads as a bar.
+  // A sliver of the desk beside the paper reads as a bar or a dash.
   text: words
+    .filter(({ text, bbox }) => text !== '—' || bbox.x0 > wordMargin)
     .map(({ text }) => text)
     .join(' ')
     .replace(/^\| | \|$/g, ''),
@@ -85,7 +88,6 @@ const readUpright = async (
 
 /** Each costs a pass over the picture. */
 const mostReadAgain = 20;
-const wordMargin = 6;
 
 /** Tesseract misjudges a figure at the far end of a long gap, and gets it right alone. */
 const mendPrices = async (worker: Worker, { image, words }: Reading) => {
