@@ -12,8 +12,10 @@ import { strayWorkletCalls, watchWorklets } from './worklets';
 jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual('react-native-reanimated'),
 );
-jest.mock('react-native-reanimated/src/mutables', () => {
-  const actual = jest.requireActual('react-native-reanimated/src/mutables');
+jest.mock('react-native-reanimated/lib/module/mutables', () => {
+  const actual = jest.requireActual(
+    'react-native-reanimated/lib/module/mutables',
+  );
   const { withQueuedWrites } = jest.requireActual('./uiThread');
   return {
     ...actual,
