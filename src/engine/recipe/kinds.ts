@@ -46,7 +46,7 @@ export const kinds = {
 // Screens are narrower than this, and cameras that shoot as tall are wider.
 const widestScreen = 1600;
 
-const looksLikeScreenshot = ({ name, facts }: SourceImage): boolean => {
+export const looksLikeScreenshot = ({ name, facts }: SourceImage): boolean => {
   const shortSide = Math.min(facts.width, facts.height);
   return (
     /screen[ _-]?shot/i.test(name ?? '') ||

@@ -58,6 +58,16 @@ test('only unedited pictures with a page change, and Undo spares later edits', a
   expect(run.device.held.size).toBe(0);
 });
 
+test('a screenshot is not cropped to a card in it', async () => {
+  const png = await sharp(page[1]).png().toBuffer();
+  const { done, edits } = await start([
+    ['Screenshot 1.png', png],
+    ['page.png', png],
+  ]);
+  await done;
+  expect(edits()).toEqual([noEdit, straight]);
+});
+
 test('an edit made while it runs is kept', async () => {
   const { draft, items, done, edits } = await start([page, page, page]);
   await Promise.all([draft.edit(items[2].id, turned), done]);

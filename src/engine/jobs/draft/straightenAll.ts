@@ -5,6 +5,7 @@ import { isReadable } from '../../model/lookups';
 import type { SourceImage, SourceItem } from '../../model/sourceItem';
 import type { Device } from '../../ports';
 import { findCorners } from '../../previews/findCorners';
+import { looksLikeScreenshot } from '../../recipe/kinds';
 import type { DraftManager } from './draftManager';
 
 /** The edits that Straighten all made, by item id. */
@@ -12,6 +13,10 @@ export type Straightened = Record<string, PictureEdit | undefined>;
 
 const uneditedIn = ({ current }: DraftManager): SourceImage[] =>
   (current?.items ?? []).filter(isReadable).filter((item) => !isEdited(item));
+
+// A card in a screenshot passes for a page. A long receipt has its shape, but is a photo.
+const isScreenshot = (item: SourceImage): boolean =>
+  item.facts.lossless && looksLikeScreenshot(item);
 
 /** Crops each unedited picture to its page. A failure waits until the rest are done. */
 export const straightenAll = (
@@ -24,7 +29,8 @@ export const straightenAll = (
       // The user may edit or remove a picture at any time.
       const isWaiting = () =>
         uneditedIn(draft).some(({ id }) => id === item.id);
-      const corners = isWaiting() && (await findCorners(device, item));
+      const corners =
+        isWaiting() && !isScreenshot(item) && (await findCorners(device, item));
       throwIfCancelled(signal);
       if (!corners || !isWaiting()) return {};
       const edit = { ...noEdit, corners };
