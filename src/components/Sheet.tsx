@@ -36,8 +36,9 @@ const Backdrop = (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 
+// Phones give no touch to a view without opacity, so the colour is clear instead.
 const ClearBackdrop = (props: BottomSheetBackdropProps): ReactNode => (
-  <Backdrop {...props} opacity={0} />
+  <Backdrop {...props} style={[props.style, styles.clear]} />
 );
 
 // A browser's keyboard takes its height off the window's.
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
     boxShadow: '0 -2px 16px #00000033',
   },
+  clear: { backgroundColor: 'transparent' },
   content: { gap: 12, paddingHorizontal: space.md, paddingTop: 12 },
   title: { flex: 1, minWidth: 0 },
 });
