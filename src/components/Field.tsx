@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import type { ComponentType, ReactNode, Ref } from 'react';
 import {
   Platform,
@@ -43,11 +44,17 @@ export const Field = ({
   invalid = Boolean(error),
   trailing,
   inSheet,
+  selectTextOnFocus,
+  onFocus,
+  onBlur,
   ...props
 }: FieldProps): ReactNode => {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const Input = inSheet ? SheetInput : TextInput;
+  const [focused, setFocused] = useState(false);
+  // Android would select again at the next layout, and the second key replace the first.
+  const selects = selectTextOnFocus && !(focused && Platform.OS === 'android');
   const look = {
     color: palette.text,
     borderColor: invalid ? palette.danger : palette.outline,
@@ -63,6 +70,15 @@ export const Field = ({
           autoCorrect={false}
           placeholderTextColor={palette.muted}
           returnKeyType="done"
+          selectTextOnFocus={selects}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
           style={[styles.input, look]}
           {...props}
         />
