@@ -20,7 +20,7 @@ export interface Board {
 export type BoardAction =
   | { type: 'touch'; at: Point }
   | { type: 'drag'; to: Point }
-  | { type: 'release' | 'add' }
+  | { type: 'release' | 'cancel' | 'add' }
   | { type: 'remove'; index: number | null }
   | { type: 'step'; index: number; part: BoxPart; by?: Point }
   | { type: 'scroll'; by: Point }
@@ -74,6 +74,8 @@ export const afterAction = (
       return draggedTo(board, action.to, placed);
     case 'release':
       return { ...board, grab: null };
+    case 'cancel':
+      return settled;
     case 'add': {
       const box = boxAround(centreOf(scene.box), newBox, placed);
       const inside = dragged(box, 'body', still, placed);

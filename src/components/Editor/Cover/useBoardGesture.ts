@@ -26,6 +26,11 @@ export const useBoardGesture = (act: BoardState['act']): ComposedGesture => {
           : { type: 'drag', to: { x, y } },
       );
     })
+    // Android's back swipe starts as a drag, until the system takes the finger.
+    .onEnd((_, success) => {
+      'worklet';
+      if (!success) send({ type: 'cancel' });
+    })
     .onFinalize(() => {
       'worklet';
       send({ type: 'release' });
