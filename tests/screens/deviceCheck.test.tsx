@@ -1,7 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { store } from '@/atoms/store';
+import { outcomesAtom } from '@/components/DeviceCheck/useOutcomes';
 import { phone } from '../phone/phone';
 import { renderApp } from '../phone/renderApp';
-import { photos, press, sees } from './person';
+import { goHome, photos, press, sees } from './person';
+
+beforeEach(() => store.set(outcomesAtom, new Map()));
 
 const tryTheGallery = () => press('Try: The gallery takes a picture');
 
@@ -33,4 +38,19 @@ test('the shared report has the time of each step, and no name of a photo', asyn
   );
   expect(report).toContain('waiting: One file is shared');
   expect(report).not.toContain('photo 1');
+});
+
+test('what a person saw is reported, though they left the screen to look', async () => {
+  renderApp('/device-check');
+  await press('Works: The preview follows a swipe');
+  await goHome();
+  await act(async () => router.push('/device-check'));
+  await press('Fails: A field takes every key');
+  await sees(/^1 passed, 1 failed/);
+  await press('Share the report');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+
+  const report = phone.shared[0][0].bytes.toString();
+  expect(report).toContain('passed: The preview follows a swipe');
+  expect(report).toContain('failed: A field takes every key');
 });

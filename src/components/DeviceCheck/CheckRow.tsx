@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants';
-import type { Check } from './contracts';
-import { Button } from '../Button';
 import { Chip, type ChipProps } from '../Chip';
 import { Label } from '../Label';
 import { Row } from '../Row';
+import { CheckButtons } from './CheckButtons';
 import { detailsOf } from './report';
+import type { Entry } from './sections';
 import type { CheckState } from './useOutcomes';
 
 const chips: Record<CheckState['status'], ChipProps> = {
@@ -18,24 +18,17 @@ const chips: Record<CheckState['status'], ChipProps> = {
 };
 
 interface Props {
-  check: Check;
+  check: Entry;
   state: CheckState;
-  disabled: boolean;
-  onTry(): void;
 }
 
-export const CheckRow = ({
-  check: { title, instruction },
-  state,
-  disabled,
-  onTry,
-}: Props): ReactNode => (
+export const CheckRow = ({ check, state }: Props): ReactNode => (
   <Row testID="check">
     <View style={styles.words}>
-      <Label>{title}</Label>
-      {instruction && (
+      <Label>{check.title}</Label>
+      {check.instruction && (
         <Label small tone="muted">
-          {instruction}
+          {check.instruction}
         </Label>
       )}
       <Chip {...chips[state.status]} />
@@ -50,14 +43,7 @@ export const CheckRow = ({
         </Label>
       ))}
     </View>
-    {instruction && (
-      <Button
-        label="Try"
-        aria-label={`Try: ${title}`}
-        disabled={disabled}
-        onPress={onTry}
-      />
-    )}
+    <CheckButtons check={check} />
   </Row>
 );
 

@@ -10,10 +10,13 @@ import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { CheckRow } from './CheckRow';
 import { shareReport, slowBuildWarning } from './report';
+import { sections } from './sections';
 import { useOutcomes } from './useOutcomes';
 
-const allChecks = contracts.flatMap(({ checks }) => checks);
-const unattended = allChecks.filter(({ instruction }) => !instruction);
+const allChecks = sections.flatMap(({ checks }) => checks);
+const unattended = contracts
+  .flatMap(({ checks }) => checks)
+  .filter(({ instruction }) => !instruction);
 
 export const DeviceCheck = (): ReactNode => {
   const { stateOf, busy, run } = useOutcomes();
@@ -47,18 +50,16 @@ export const DeviceCheck = (): ReactNode => {
       <FormScroll>
         <Label tone="muted">
           Tests what the app assumes of this device, and times it. The checks at
-          the end need you: press Try on each.
+          the end need you: press Try on each, or look and say if it works.
         </Label>
         {__DEV__ && <Notice tone="warning" message={slowBuildWarning} />}
-        {contracts.map(({ port, checks }) => (
+        {sections.map(({ port, checks }) => (
           <Section key={port} title={port}>
             {checks.map((check) => (
               <CheckRow
                 key={check.title}
                 check={check}
                 state={stateOf(check)}
-                disabled={busy}
-                onTry={() => void run([check])}
               />
             ))}
           </Section>

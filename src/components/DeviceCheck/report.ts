@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { device } from '@/device';
-import { contracts, type Check } from './contracts';
+import { sections, type Entry } from './sections';
 import type { CheckState } from './useOutcomes';
 
 export const slowBuildWarning =
@@ -19,11 +19,11 @@ export const detailsOf = (state: CheckState): string[] => {
   return state.status === 'passed' ? state.figures : [];
 };
 
-const reportOf = (stateOf: (check: Check) => CheckState): string =>
+const reportOf = (stateOf: (check: Entry) => CheckState): string =>
   [
     `${Constants.expoConfig?.name} ${Constants.expoConfig?.version} on ${system()}`,
     ...(__DEV__ ? [slowBuildWarning] : []),
-    ...contracts.flatMap(({ port, checks }) => [
+    ...sections.flatMap(({ port, checks }) => [
       `\n${port}`,
       ...checks.flatMap((check) => [
         `  ${stateOf(check).status}: ${check.title}`,
@@ -33,7 +33,7 @@ const reportOf = (stateOf: (check: Check) => CheckState): string =>
   ].join('\n');
 
 export const shareReport = async (
-  stateOf: (check: Check) => CheckState,
+  stateOf: (check: Entry) => CheckState,
 ): Promise<void> => {
   const name = 'device-check.txt';
   await device.files.write(name, Buffer.from(`${reportOf(stateOf)}\n`));

@@ -1,12 +1,13 @@
 import { encodeBilevelPng } from '@/engine/graphics';
 import { indexedPng } from '@/engine/graphics/indexedPng';
 import { contract } from './contract';
-import { ensureEqual, ensureNear } from './ensure';
+import { ensure, ensureEqual, ensureNear } from './ensure';
 import { quadrantsOf } from './looking';
 import { colours, grey } from './pictures';
 import { drawPng } from './png';
 
 const odd = { width: 67, height: 45 };
+const skin = [200, 140, 110, 255];
 
 export const pixelWorkerContract = contract('Few colours', [
   {
@@ -57,6 +58,19 @@ export const pixelWorkerContract = contract('Few colours', [
       );
       const text = await pixelWorker.apply(lines, 'measureText', undefined);
       ensureNear([text.pitch, text.contrast, text.share], [5, 230, 1], 0.01);
+    },
+  },
+  {
+    title: 'A head is found against a wall',
+    async run({ decoded, pixelWorker }) {
+      const portrait = await decoded(
+        drawPng({ width: 100, height: 100 }, (x, y) =>
+          Math.hypot(x - 50, (y - 47) / 1.35) < 20 ? skin : grey(240),
+        ),
+      );
+      const head = await pixelWorker.apply(portrait, 'findHead', undefined);
+      ensure(head?.sure, 'No head was found.');
+      ensureNear([head.x, head.y, head.width], [0.3, 0.2, 0.4], 0.03);
     },
   },
 ]);

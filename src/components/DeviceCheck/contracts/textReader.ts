@@ -28,4 +28,11 @@ export const textReaderContract = contract('Text', [
       await ensureFailure(bench.textReader.read(bench.at('gone')), 'missing');
     },
   },
+  {
+    title: 'A strip of 32 px, to which thinner ones are padded, is not refused',
+    async run(bench) {
+      const strip = drawPng({ width: 200, height: 32 }, () => colours.white);
+      ensureEqual(await textIn(bench, strip), '');
+    },
+  },
 ]);
