@@ -23,19 +23,21 @@ export const Pager = <Item extends { id: string }>({
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const { width, height } = size;
   const list = useRef<FlatList<Item>>(null);
-  const scrolledTo = useRef(0);
+  // The last page's offset. A quick swipe is past it before the index follows.
+  const reached = useRef(0);
 
   useEffect(() => {
     const offset = index * width;
-    if (Math.abs(scrolledTo.current - offset) <= atRest) return;
+    if (Math.abs(reached.current - offset) <= atRest) return;
+    reached.current = offset;
     list.current?.scrollToOffset({ offset, animated: false });
   }, [index, width]);
 
   const follow = (offset: number): void => {
-    scrolledTo.current = offset;
     const page = Math.round(offset / width);
-    const isOnPage = Math.abs(offset - page * width) <= atRest;
-    if (isOnPage && page !== index && items[page]) onIndex(page);
+    if (!items[page] || Math.abs(offset - page * width) > atRest) return;
+    reached.current = offset;
+    if (page !== index) onIndex(page);
   };
 
   return (
