@@ -8,6 +8,7 @@ const read = (name: string) =>
 
 export const format1 = read('format1.json');
 export const format2 = read('format2.json');
+export const format3 = read('format3.json');
 
 /** Stores a sample as its release did, and gives its jobs. Each file holds its own path. */
 export const storeSample = async (device, sample) => {

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { loadPrefs, defaultPrefs } from '@/engine/model/prefs';
-import { format1, format2, storeSample } from '../../support/storedSamples';
+import {
+  format1,
+  format2,
+  format3,
+  storeSample,
+} from '../../support/storedSamples';
 import { openJobManager, runOn } from '../../support/jobs';
 import { keepExports } from '../../support/keepingExporter';
 import { namedFiles } from '../../support/namedFiles';
@@ -88,6 +93,17 @@ test('what format 2 stored opens whole, with its selection and presets', async (
   expect(jobManager.seen.jobs).toMatchObject(records.map(inFormat3));
   expect(jobManager.draft.current).toMatchObject(inFormat3(draft));
   expect(device.storedFiles()).toEqual(namedFiles(format2));
+});
+
+test('what format 3 stored opens whole, with covers and each picture’s own settings', async () => {
+  const device = testDevice();
+  const records = await storeSample(device, format3);
+  const jobManager = await openJobManager(device);
+  const draft = Object.values(format3).find(({ status }) => status === 'draft');
+  expect(await loadPrefs(device.store)).toMatchObject(format3.prefs);
+  expect(jobManager.seen.jobs).toMatchObject(records);
+  expect(jobManager.draft.current).toMatchObject(draft);
+  expect(device.storedFiles()).toEqual(namedFiles(format3));
 });
 
 test.each([
