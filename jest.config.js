@@ -63,6 +63,7 @@ const project = (platform) => {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  maxWorkers: '100%',
   // The first test to render the app also waits for Babel to transform it.
   testTimeout: 300_000,
 };

@@ -5,7 +5,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  workers: '75%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -9,6 +9,7 @@ const project = (name: string) => ({
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    maxWorkers: '100%',
     testTimeout: 180_000,
     hookTimeout: 300_000,
     setupFiles: ['tests/support/seed.ts'],
