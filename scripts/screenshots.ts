@@ -26,7 +26,7 @@ const formPhoto: Tour = async (app, shoot) => {
   await app.setUp([await drawPortrait()]);
   await app.settings.choosePreset('formPhoto');
   await shoot();
-  await app.tap(app.settings.preview);
+  await app.settings.edit();
   await shoot();
   await new Editor(app.page).done();
   await app.process();
@@ -37,6 +37,7 @@ const drawStrip = async (name: string, tour: Tour): Promise<void> => {
   const { app, close } = await openApp({ viewport });
   const shots: Buffer[] = [];
   await tour(app, async () => {
+    // Sheets slide, and pictures are drawn, with no state to wait for.
     await app.page.waitForTimeout(1500);
     shots.push(await app.page.screenshot());
   }).finally(close);

@@ -11,7 +11,7 @@ import { beginSelection } from './newSelection';
 import { prefsAtom } from './prefs';
 import { store } from './store';
 
-const headStartMs = 100;
+const headStartMs = 160;
 
 let picking = false;
 

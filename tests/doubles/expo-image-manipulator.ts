@@ -10,7 +10,7 @@ import {
   sharpOf,
   type Pixels,
 } from '../phone/nativeImage';
-import { isAndroid, phone } from '../phone/phone';
+import { isAndroid } from '../phone/phone';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 export const FlipType = { Vertical: 'vertical', Horizontal: 'horizontal' };

@@ -4,7 +4,7 @@ import type { DraftJob } from '@/atoms/draft';
 import { jobManager } from '@/atoms/jobs';
 import { prefsAtom } from '@/atoms/prefs';
 import type { Previewed } from '@/atoms/resultPreview';
-import { isFailure, reasonOf } from '@/engine/failure';
+import { isFailure, reasonOf, throwIfCancelled } from '@/engine/failure';
 import { outputOf } from '@/engine/model/outputs';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { picturesPerPage } from '@/engine/pdf/layout';
@@ -30,6 +30,18 @@ const pageAround = (
   return items.slice(first, first + count);
 };
 
+const makeAll = async (
+  wanted: Omit<Previewed, 'result'>[],
+  signal: AbortSignal,
+): Promise<Previewed[]> => {
+  const page: Previewed[] = [];
+  for (const one of wanted) {
+    throwIfCancelled(signal);
+    page.push({ ...one, result: await jobManager.previews.make(one.recipe) });
+  }
+  return page;
+};
+
 /** Makes what Process would make of the shown picture, again at each change. */
 export const usePreviewed = (
   job: DraftJob,
@@ -43,21 +55,17 @@ export const usePreviewed = (
   const key = wanted.map(({ recipe }) => recipeKey(recipe)).join();
   const [made, setMade] = useState<Made>({ key: '', page: [] });
 
-  const make = useEffectEvent(async (signal: AbortSignal): Promise<void> => {
-    const page: Previewed[] = [];
-    for (const { item, recipe } of wanted) {
-      const result = await jobManager.previews.make(recipe);
-      if (signal.aborted) return;
-      page.push({ item, recipe, result });
-    }
-    setMade({ key, page });
-  });
+  const make = useEffectEvent((signal: AbortSignal) => makeAll(wanted, signal));
   useEffect(() => {
     const overtaken = new AbortController();
-    make(overtaken.signal).catch((error: unknown) => {
-      if (overtaken.signal.aborted || isFailure(error, 'cancelled')) return;
-      setMade({ key, page: [], error: reasonOf(error) });
-    });
+    const { signal } = overtaken;
+    make(signal).then(
+      (page) => signal.aborted || setMade({ key, page }),
+      (error: unknown) => {
+        if (signal.aborted || isFailure(error, 'cancelled')) return;
+        setMade({ key, page: [], error: reasonOf(error) });
+      },
+    );
     return () => overtaken.abort();
   }, [key]);
 

@@ -5,7 +5,6 @@ import {
   presentBundle,
   unfinishedItems,
 } from '../model/lookups';
-import { outputOf } from '../model/outputs';
 import { changeJob } from '../model/storedJob';
 import { wholeLimitOf } from './budget';
 import { makeBundle } from './bundle';
