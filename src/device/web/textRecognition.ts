@@ -5,7 +5,12 @@ import {
   sureCharacters,
 } from '@/engine/scan/legibleText';
 import { mayBeTable, pageText } from '@/engine/scan/pageText';
-import { isSurePrice, oddFigures, readsBetter } from '@/engine/scan/prices';
+import {
+  doubtfulPrices,
+  isSurePrice,
+  oddFigures,
+  readsBetter,
+} from '@/engine/scan/prices';
 import type { TextLine } from '@/engine/scan/textRows';
 import { textTurns, type SmallPicture } from '@/engine/scan/textTurns';
 
@@ -92,7 +97,9 @@ const mostReadAgain = 20;
 /** Tesseract misjudges a figure at the far end of a long gap, and gets it right alone. */
 const mendPrices = async (worker: Worker, { image, words }: Reading) => {
   await worker.setParameters({ tessedit_pageseg_mode: layouts.line });
-  for (const word of oddFigures(words).slice(0, mostReadAgain)) {
+  const odd = oddFigures(words);
+  const suspects = new Set([...odd, ...doubtfulPrices(words)]);
+  for (const word of [...suspects].slice(0, mostReadAgain)) {
     const { x0, y0, x1, y1 } = word.bbox;
     const left = Math.max(0, x0 - wordMargin);
     const top = Math.max(0, y0 - wordMargin);
@@ -101,7 +108,8 @@ const mendPrices = async (worker: Worker, { image, words }: Reading) => {
     const rectangle = { left, top, width, height };
     const { data } = await worker.recognize(image, { rectangle });
     const again = { text: data.text.trim(), confidence: data.confidence };
-    if (isSurePrice(again)) word.text = again.text;
+    const isBetter = odd.includes(word) || again.confidence > word.confidence;
+    if (isBetter && isSurePrice(again)) word.text = again.text;
   }
 };
 

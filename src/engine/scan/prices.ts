@@ -28,3 +28,15 @@ export const oddFigures = <Word extends RecognisedWord>(
 
 export const isSurePrice = (word: RecognisedWord): boolean =>
   pricesIn([word]).length > 0 && sureCharacters([word]) > 0;
+
+// Tesseract rates a clean figure at 96, and a misread one hardly lower.
+const sureOfPrice = 95;
+
+/** Prices in the right form that may still have a wrong digit, the least sure first. */
+export const doubtfulPrices = <Word extends RecognisedWord>(
+  words: Word[],
+): Word[] =>
+  words
+    .filter((word) => pricesIn([word]).length > 0)
+    .filter(({ confidence }) => confidence < sureOfPrice)
+    .sort((a, b) => a.confidence - b.confidence);
