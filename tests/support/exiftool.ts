@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { scratchFolder } from './diskFiles';
+import { runExiftool } from './runExiftool';
 
 type Source = string | Uint8Array;
 
@@ -21,15 +21,11 @@ export const readTags = (
   ...options: string[]
 ): Record<string, unknown>[] =>
   JSON.parse(
-    execFileSync(
-      'exiftool',
-      ['-q', '-json', '-a', '-u', '-n', '-ee', '-G1', ...options, '-@', '-'],
-      {
-        input: onDisk(sources).join('\n'),
-        encoding: 'utf8',
-        maxBuffer: 2 ** 28,
-      },
-    ),
+    runExiftool([
+      ...['-q', '-json', '-a', '-u', '-n', '-ee', '-G1'],
+      ...options,
+      ...onDisk(sources),
+    ]),
   );
 
 const drawing = [

@@ -1,5 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import sharp from 'sharp';
+import { scratchFolder } from './diskFiles';
+import { runExiftool } from './runExiftool';
 import type { ImageFormat } from '@/engine/picture';
 
 export const invented = {
@@ -37,13 +40,12 @@ export const paintedPicture = ({
 };
 
 /** The image after exiftool has written these `-Tag=value` arguments to it. */
-export const withTags = (image: Uint8Array, ...tags: string[]) =>
-  new Uint8Array(
-    execFileSync('exiftool', ['-q', '-q', '-n', ...tags, '-o', '-', '-'], {
-      input: image,
-      maxBuffer: 2 ** 28,
-    }),
-  );
+export const withTags = (image: Uint8Array, ...tags: string[]) => {
+  const file = path.join(scratchFolder(), 'picture');
+  writeFileSync(file, image);
+  runExiftool(['-q', '-q', '-n', ...tags, '-overwrite_original', file]);
+  return new Uint8Array(readFileSync(file));
+};
 
 /** A picture whose Exif holds the invented place, camera, date and author. */
 export const taggedImage = async (
