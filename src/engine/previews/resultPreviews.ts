@@ -17,6 +17,7 @@ export interface ResultPreview extends Omit<RenderedImage, 'bytes'> {
 
 interface Making {
   key: string;
+  source: string;
   controller: AbortController;
   result: Promise<ResultPreview>;
 }
@@ -42,14 +43,15 @@ export class ResultPreviews {
       .finally(() => {
         if (this.making?.controller === controller) this.making = null;
       });
-    this.making = { key, controller, result };
+    this.making = { key, source: recipe.picture.uri, controller, result };
     return result;
   }
 
-  /** Spares the work on a preview that a job of these recipes will not use. */
-  stopUnlessAmong(recipes: Recipe[]): void {
-    const key = this.making?.key;
-    if (key && !recipes.map(recipeKey).includes(key)) void this.stop();
+  /** Spares the work on a preview of a picture that a job makes in another way. */
+  stopIfOvertaken(recipes: Recipe[]): void {
+    const { key, source } = this.making ?? {};
+    const recipe = recipes.find(({ picture }) => picture.uri === source);
+    if (recipe && recipeKey(recipe) !== key) void this.stop();
   }
 
   /** This very recipe's preview, if it is made or on its way. */

@@ -33,7 +33,7 @@ export const makeImages = (
   let names: PlannedNames | undefined;
   const yieldToUi = createPacer(signal);
   const inLane = pLimit(lanes);
-  if (recipes.length > 0) previews.stopUnlessAmong(recipes);
+  previews.stopIfOvertaken(recipes);
 
   // Twice as many are in hand, so the codec works on while a result is stored.
   return forEachItem(context, items, 2 * lanes, async (item) => {

@@ -71,6 +71,28 @@ test('a preview that is overtaken encodes nothing, and leaves no file', async ()
   expect(previewFiles()).toEqual([uri]);
 });
 
+test('an earlier job that is still at work leaves the next selection’s preview alone', async () => {
+  const { device, jobManager, process } = await selectionOf([['a', photo]]);
+  const [{ jobId, uri }] = await process(settingsOf());
+  await device.files.remove(uri);
+  const draft = await select(jobManager, [['b', photo]]);
+  const { decode } = device.codec;
+  let resume;
+  const retried = new Promise((resolve) => (resume = resolve));
+  device.codec.decode = async (path, request) => {
+    if (path === draft.items[0].uri) await retried;
+    return decode(path, request);
+  };
+
+  const preview = jobManager.previews.make(
+    jobManager.recipeOf(draft, draft.items[0], settingsOf(), '{name}'),
+  );
+  await jobManager.retry(jobId);
+  await jobManager.settled();
+  resume();
+  expect((await preview).size).toEqual({ width: 640, height: 480 });
+});
+
 test('a preview that the system removed is made again, for the screen and for the job', async () => {
   const { device, preview, process } = await selectionOf([['a.jpg', photo]]);
   const settings = settingsOf({ targetKB: 20 });
