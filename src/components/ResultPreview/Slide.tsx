@@ -11,6 +11,7 @@ import { settingsOf } from '@/engine/model/sourceItem';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { layOutPages } from '@/engine/pdf/layout';
 import type { Size } from '@/engine/picture';
+import { usePalette } from '@/hooks/usePalette';
 import { HeadGuide } from '../Editor/HeadGuide';
 import { Fitted } from '../Fitted';
 import { PdfSheet } from '../Results/PdfSheet';
@@ -39,9 +40,10 @@ const Page = ({ page, settings }: Props): ReactNode => {
 };
 
 const Picture = ({ item, settings, page: [made] }: Props): ReactNode => {
+  const outlineColor = usePalette().outline;
   const shape = made?.result.size ?? item;
   const drawAt = (size: Size): ReactNode => (
-    <View style={size}>
+    <View style={[styles.picture, size, { outlineColor }]}>
       <StoredPicture
         path={made?.result.uri ?? item.thumbnail}
         size={size}
@@ -76,4 +78,8 @@ export const Slide = (props: Props): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({ slide: { flex: 1, padding: space.xs } });
+const styles = StyleSheet.create({
+  slide: { flex: 1, padding: space.xs },
+  // A form photo's pale backdrop would have no edge.
+  picture: { outlineWidth: StyleSheet.hairlineWidth, outlineStyle: 'solid' },
+});
