@@ -11,7 +11,7 @@ const inBudget = pixelBudget(pixelsAtOnce);
 export const codec: Codec = {
   lanes: hasImageFrames ? laneCount : phoneLanes,
   pixelsAtOnce,
-  sparePixels: pixelsAtOnce / 2,
+  sparePixels: pixelsAtOnce / 4,
   decodesHeic: false,
   // A browser that cannot write a format gives a PNG instead.
   encodesWebp: Object.assign(document.createElement('canvas'), {
