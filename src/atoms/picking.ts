@@ -59,9 +59,12 @@ export const receiveFiles = async (
 ): Promise<void> => {
   if (picked.length === 0) return;
   if (!(await beginSelection(action))) return void (await discardPick(picked));
+  const isNew = jobManager.draft.current?.items.length === 0;
   const added = addPick(picked);
-  // The first files reach the codec, which then works while the next screen is drawn.
-  await pTimeout(added, { milliseconds: headStartMs, message: false });
+  // The first files reach the codec, which then works while Selection is drawn.
+  // One that has pictures may be on screen already, where a late move would undo a tap.
+  if (isNew)
+    await pTimeout(added, { milliseconds: headStartMs, message: false });
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/selection');
   await added;
