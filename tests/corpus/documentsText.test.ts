@@ -44,6 +44,7 @@ test.each([
 
 test("a photographed receipt's items keep their prices", async () => {
   const text = await read(corpusFile('documents/receipt-brown-table.jpg'));
+  expect(text.match(/BACON LS.* 4\.99 /g)).toHaveLength(4);
   expect(text).toMatch(/BNLSS SK.* 18\.80/);
   expect(text).toMatch(/PINT ORGANIC.* 14\.49 /);
   expect(text).toMatch(/ALMOND BUTTER.* 9\.99/);

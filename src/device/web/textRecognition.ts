@@ -7,8 +7,8 @@ import {
 import { mayBeTable, pageText } from '@/engine/scan/pageText';
 import {
   doubtfulPrices,
-  isSurePrice,
   oddFigures,
+  overrules,
   readsBetter,
 } from '@/engine/scan/prices';
 import type { TextLine } from '@/engine/scan/textRows';
@@ -97,8 +97,7 @@ const mostReadAgain = 20;
 /** Tesseract misjudges a figure at the far end of a long gap, and gets it right alone. */
 const mendPrices = async (worker: Worker, { image, words }: Reading) => {
   await worker.setParameters({ tessedit_pageseg_mode: layouts.line });
-  const odd = oddFigures(words);
-  const suspects = new Set([...odd, ...doubtfulPrices(words)]);
+  const suspects = new Set([...oddFigures(words), ...doubtfulPrices(words)]);
   for (const word of [...suspects].slice(0, mostReadAgain)) {
     const { x0, y0, x1, y1 } = word.bbox;
     const left = Math.max(0, x0 - wordMargin);
@@ -108,8 +107,7 @@ const mendPrices = async (worker: Worker, { image, words }: Reading) => {
     const rectangle = { left, top, width, height };
     const { data } = await worker.recognize(image, { rectangle });
     const again = { text: data.text.trim(), confidence: data.confidence };
-    const isBetter = odd.includes(word) || again.confidence > word.confidence;
-    if (isBetter && isSurePrice(again)) word.text = again.text;
+    if (overrules(again, word, words)) word.text = again.text;
   }
 };
 

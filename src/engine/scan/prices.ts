@@ -13,21 +13,20 @@ export const readsBetter = (
   (pricesIn(words).length - pricesIn(than).length ||
     sureCharacters(words) - sureCharacters(than)) > 0;
 
+const usualMark = (words: RecognisedWord[]): string =>
+  pricesIn(words, '.').length < pricesIn(words, ',').length ? ',' : '.';
+
 /** Figures that are nearly in the form of the page's prices, such as 25:52, 14.949 or 3525. */
 export const oddFigures = <Word extends RecognisedWord>(
   words: Word[],
 ): Word[] => {
-  const [points, commas] = [pricesIn(words, '.'), pricesIn(words, ',')];
-  const usual = points.length < commas.length ? commas : points;
+  const usual = pricesIn(words, usualMark(words));
   if (usual.length === 0) return [];
   return words.filter(
     (word) =>
       /^\D?\d[\d.,:]{1,5}\d\D?$/.test(word.text) && !usual.includes(word),
   );
 };
-
-export const isSurePrice = (word: RecognisedWord): boolean =>
-  pricesIn([word]).length > 0 && sureCharacters([word]) > 0;
 
 // Tesseract rates a clean figure at 96, and a misread one hardly lower.
 const sureOfPrice = 95;
@@ -40,3 +39,17 @@ export const doubtfulPrices = <Word extends RecognisedWord>(
     .filter((word) => pricesIn([word]).length > 0)
     .filter(({ confidence }) => confidence < sureOfPrice)
     .sort((a, b) => a.confidence - b.confidence);
+
+/** A second reading can be wrong too, so only a sure one replaces what already looks right. */
+export const overrules = (
+  again: RecognisedWord,
+  first: RecognisedWord,
+  page: RecognisedWord[],
+): boolean => {
+  const looksRight = (word: RecognisedWord): boolean =>
+    pricesIn([word], usualMark(page)).length > 0;
+  if (!looksRight(again)) return false;
+  return looksRight(first)
+    ? again.confidence >= sureOfPrice
+    : sureCharacters([again]) > 0;
+};

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { oddFigures, readsBetter } from '@/engine/scan/prices';
+import { oddFigures, overrules, readsBetter } from '@/engine/scan/prices';
 import { nodeTextReader } from '../../support/nodeTextReader';
 import { pricesMissed, receiptScene } from '../../support/receiptScenes';
 import { printedRows } from '../../support/textScenes';
@@ -65,3 +65,20 @@ test.each([
   const found = oddFigures(wordsOf(page));
   expect(found.map(({ text }) => text).join(' ')).toBe(odd);
 });
+
+test.each([
+  ['4.99', '4.93', 93, false],
+  ['18.80', '18,80', 96, false],
+  ['4.39', '4.99', 96, true],
+  ['25:52', '25.52', 90, true],
+  ['25:52', '2552', 96, false],
+])(
+  'on a page of points, %s read again as %s at %i is replaced: %s',
+  (first, text, confidence, replaced) => {
+    const page = [first, '3.80', '2.90'].map((text) => ({
+      text,
+      confidence: 80,
+    }));
+    expect(overrules({ text, confidence }, page[0], page)).toBe(replaced);
+  },
+);
