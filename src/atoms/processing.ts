@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { prefsAfter } from '@/engine/model/settingsForm';
 import { nextTurn } from '@/engine/nextTurn';
 import { draftJobAtom } from './draft';
@@ -7,9 +8,10 @@ import { store } from './store';
 
 /**
  * Turns the selection into a job, and gives its id. Null for the second tap of a
- * double tap; rejects, and keeps the selection, if the job is refused.
+ * double tap; rejects, and keeps the selection, if the job is refused. It waits
+ * up to `headStartMs` for the job to end.
  */
-export const processDraft = async (): Promise<string | null> => {
+export const processDraft = async (headStartMs = 1): Promise<string | null> => {
   const { draft } = jobManager;
   const wasReading = Boolean(draft.current?.arriving);
   await draft.settled();
@@ -20,13 +22,13 @@ export const processDraft = async (): Promise<string | null> => {
   if (!job) return null;
   const { action, settings, items } = job;
   const prefs = store.get(prefsAtom);
-  draft.giveOwnSettings(
-    (itemId) => items.find(({ id }) => id === itemId)?.own ?? {},
-  );
-  const id = await jobManager.process(settings, prefs.namePattern);
+  const ownSettings = new Map(items.map(({ id, own }) => [id, own]));
+  const id = await jobManager.process(settings, prefs.namePattern, ownSettings);
   if (!id) return null;
-  // Lets the first photos reach the codec before the next screen is drawn.
-  await nextTurn();
+  await pTimeout(jobManager.processed(id), {
+    milliseconds: headStartMs,
+    message: false,
+  });
   changePrefs(prefsAfter(prefs, action, settings));
   return id;
 };

@@ -3,10 +3,13 @@ import type { Codec } from '@/engine/ports';
 import { phoneLanes, phonePixels, pixelBudget } from './pixelBudget';
 import { decodedSize, hasImageFrames } from './web/decodedSize';
 import { homeOf, laneCount, makeRaster } from './web/rasters';
+import { copyToSend } from './web/writer';
 
 // A browser without image frames is most likely an iPhone's.
 const pixelsAtOnce = hasImageFrames ? limits.hugePixels : phonePixels;
 const inBudget = pixelBudget(pixelsAtOnce);
+
+const preloaded = new Map<string, Uint8Array>();
 
 export const codec: Codec = {
   lanes: hasImageFrames ? laneCount : phoneLanes,
@@ -21,10 +24,17 @@ export const codec: Codec = {
     .toDataURL('image/webp')
     .startsWith('data:image/webp'),
 
-  decode: (path, request) =>
-    inBudget(decodedSize(request), () =>
-      makeRaster((worker) => worker.decode(path, request)),
-    ),
+  decode(path, request) {
+    const bytes = preloaded.get(path);
+    preloaded.delete(path);
+    return inBudget(decodedSize(request), () =>
+      makeRaster((worker) =>
+        worker.decode(bytes ? copyToSend(bytes) : path, request),
+      ),
+    );
+  },
+
+  preload: (path, bytes) => void preloaded.set(path, bytes),
 
   async orient(raster, orientation) {
     const { lane, id } = homeOf(raster);

@@ -22,6 +22,7 @@ export const pickedFile = (
   return {
     name,
     bytes: source().exists ? source().size : 0,
+    read: async () => existing(source()).bytes(),
     keepAt: (path) =>
       onDisk(() => {
         const file = existing(source());

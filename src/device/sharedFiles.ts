@@ -31,7 +31,7 @@ const takeOver = async ({
     return {
       name,
       bytes: 0,
-      keepAt: () => Promise.reject(notHandedOver()),
+      read: () => Promise.reject(notHandedOver()),
       discard: () => Promise.resolve(),
     };
   }

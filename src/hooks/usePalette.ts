@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 import { palettes } from '@/constants';
 import type { Palette } from '@/constants';
 
-export const usePalette = (): Palette =>
-  palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** Every label needs it, so one listener to the system's setting serves them all. */
+export const PaletteContext = createContext<Palette>(palettes.light);
+
+export const usePalette = (): Palette => use(PaletteContext);

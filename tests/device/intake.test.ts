@@ -7,7 +7,7 @@ const take = (...parts) => {
   return importPhoto(device, 'job', {
     name: 'photo',
     bytes: bytes.length,
-    keepAt: (path) => device.files.write(path, bytes),
+    read: async () => new Uint8Array(bytes),
     async discard() {},
   });
 };

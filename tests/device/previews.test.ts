@@ -12,7 +12,7 @@ const { namePattern } = defaultPrefs;
 const picked = ([name, bytes]) => ({
   name,
   bytes: bytes.length,
-  keepAt: (path) => device.files.write(path, bytes),
+  read: async () => new Uint8Array(bytes),
   async discard() {},
 });
 

@@ -48,9 +48,7 @@ if (isAndroid) {
     shareIntoApp([{ name: 'cloud.jpg', bytes: null }, photo('a.jpg')]);
     const [withheld, whole] = await picker.takeShared();
 
-    await expect(withheld.keepAt('sources/1')).rejects.toThrow(
-      'Share it again',
-    );
+    await expect(withheld.read()).rejects.toThrow('Share it again');
     expect(whole.bytes).toBe(photo('a.jpg').bytes.length);
   });
 

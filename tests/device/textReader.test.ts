@@ -21,7 +21,7 @@ test('a strip lower than ML Kit accepts is read', async () => {
   const item = await importPhoto(device, 'job', {
     name: 'strip.jpg',
     bytes: strip.length,
-    keepAt: (path) => device.files.write(path, new Uint8Array(strip)),
+    read: async () => new Uint8Array(strip),
     async discard() {},
   });
   expect(await pictureText(device, item, read)).toBe('Total 20.43');

@@ -57,9 +57,9 @@ export const coverCase = fc.record({
 const madeFrom = async (device, bytes, { edit, settings }) => {
   const jobs = await openJobManager(device);
   await jobs.draft.open(settings.action ?? 'compress');
-  const keepAt = (path) => device.files.write(path, bytes);
+  const read = async () => new Uint8Array(bytes);
   await jobs.draft.add([
-    { name: 'letter', bytes: bytes.length, keepAt, discard() {}, edit },
+    { name: 'letter', bytes: bytes.length, read, discard() {}, edit },
   ]);
   const id = await processDraft(jobs, settings);
   await jobs.settled();

@@ -20,10 +20,6 @@ export const dyingAt = (device, nth: number) => {
   );
   const dying = {
     ...device,
-    picked: (name, bytes) => ({
-      ...device.picked(name, bytes),
-      keepAt: (path) => write(path, bytes),
-    }),
     store: {
       ...store,
       setItem: mortal(store.setItem),

@@ -49,8 +49,8 @@ export const settingsOf = ({ action = 'compress', ...settings } = {}) => ({
   ...settings,
 });
 
-export const processDraft = (jobManager, settings = {}) =>
-  jobManager.process(settingsOf(settings), defaultPrefs.namePattern);
+export const processDraft = (jobManager, settings = {}, own = undefined) =>
+  jobManager.process(settingsOf(settings), defaultPrefs.namePattern, own);
 
 /** Runs a whole job; `calls` then holds what the job itself asked of the codec. */
 export const runOn = async (sources, settings = {}, device = testDevice()) => {

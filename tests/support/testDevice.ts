@@ -120,7 +120,7 @@ export const testDevice = ({ lanes = 2, sparePixels = 0 } = {}) => {
   const picked = (name: string | null, bytes: Uint8Array): PickedFile => ({
     name,
     bytes: bytes.length,
-    keepAt: (target) => device.files.write(target, bytes),
+    read: async () => new Uint8Array(bytes),
     async discard() {},
   });
 

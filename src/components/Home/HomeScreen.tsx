@@ -1,9 +1,9 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { jobsAtom } from '@/atoms/jobs';
 import { prefsAtom } from '@/atoms/prefs';
 import { space } from '@/constants';
+import { useValueInView } from '@/hooks/useValueInView';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
@@ -13,8 +13,8 @@ import { DraftNotice } from './DraftNotice';
 import { JobRow } from './JobRow';
 
 export const HomeScreen = (): ReactNode => {
-  const jobs = useAtomValue(jobsAtom);
-  const { adFree } = useAtomValue(prefsAtom);
+  const jobs = useValueInView(jobsAtom);
+  const { adFree } = useValueInView(prefsAtom);
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>

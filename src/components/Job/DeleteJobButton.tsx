@@ -2,16 +2,13 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { jobManager } from '@/atoms/jobs';
 import { hasUnsavedScans } from '@/engine/jobs/retention';
-import type { JobRecord } from '@/engine/model/record';
 import { attempt } from '@/helpers/toasts';
+import { useJob } from '@/hooks/useJob';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { HeaderButton } from '../HeaderButton';
 
-export const DeleteJobButton = ({
-  record,
-}: {
-  record: JobRecord;
-}): ReactNode => {
+export const DeleteJobButton = ({ jobId }: { jobId: string }): ReactNode => {
+  const record = useJob(jobId);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -20,7 +17,7 @@ export const DeleteJobButton = ({
         label="Delete job"
         onPress={() => setAsking(true)}
       />
-      {asking && (
+      {asking && record && (
         <ConfirmSheet
           destructive
           title="Delete this job?"
@@ -30,7 +27,7 @@ export const DeleteJobButton = ({
               : 'Its unsaved results go with it. Your originals and the files that you saved stay.'
           }
           action="Delete"
-          onConfirm={() => attempt(jobManager.delete(record.job.id))}
+          onConfirm={() => attempt(jobManager.delete(jobId))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -25,7 +25,7 @@ export const JobScreen = (): ReactNode => {
       <Stack.Screen
         options={{
           title: running ? 'Processing' : reading ? 'Text' : 'Results',
-          headerRight: () => !running && <DeleteJobButton record={record} />,
+          headerRight: () => !running && <DeleteJobButton jobId={id} />,
         }}
       />
       {running && <Progress record={record} />}

@@ -9,18 +9,24 @@ import { Notice } from '../Notice';
 import { checkNumbers } from './checkNumbers';
 import { useSettingsForm } from './useSettingsForm';
 
+// Progress would only flash by for a job this short, and drawing it holds the job up.
+const headStartMs = 400;
+
 export const ProcessButton = (): ReactNode => {
   const reading = useSettingsForm().draft.arriving > 0;
   const [refusal, setRefusal] = useState<string | null>(null);
   const [starting, setStarting] = useState(false);
-  const waiting = starting && reading;
+  const doing = reading ? 'Reading photos…' : 'Processing…';
 
   const process = (): void => {
     if (!checkNumbers()) return;
-    setStarting(reading);
-    processDraft().then(
+    setStarting(true);
+    processDraft(headStartMs).then(
       (id) => id && openJob(id),
-      (error: unknown) => setRefusal(reasonOf(error)),
+      (error: unknown) => {
+        setStarting(false);
+        setRefusal(reasonOf(error));
+      },
     );
   };
 
@@ -34,8 +40,8 @@ export const ProcessButton = (): ReactNode => {
       <Button
         kind="primary"
         testID="process"
-        label={waiting ? 'Reading photos…' : 'Process'}
-        disabled={waiting}
+        label={starting ? doing : 'Process'}
+        disabled={starting}
         onPress={process}
       />
     </>

@@ -14,18 +14,14 @@ import { holdMs, ItemTile } from './ItemTile';
 // The caption's longest line, at the standard text size, with its gap.
 const narrowestTile = 115;
 
-interface Props {
-  draft: Draft;
+interface Props extends Pick<Draft, 'items' | 'action'> {
   scroller: AnimatedRef<Animated.ScrollView>;
 }
 
 const reorder = (items: SourceItem[]): void =>
   attempt(jobManager.draft.reorder(items.map(({ id }) => id)));
 
-export const ItemGrid = ({
-  draft: { items, action },
-  scroller,
-}: Props): ReactNode => {
+export const ItemGrid = ({ items, action, scroller }: Props): ReactNode => {
   const { width, fontScale } = useWindowDimensions();
   const fitting = Math.min(width, columnWidth) / (narrowestTile * fontScale);
 

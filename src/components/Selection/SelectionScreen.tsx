@@ -82,7 +82,7 @@ export const SelectionScreen = (): ReactNode => {
             </Label>
           </StraightenAll>
         )}
-        <ItemGrid draft={draft} scroller={scroller} />
+        <ItemGrid {...{ items, action, scroller }} />
       </Animated.ScrollView>
     </Screen>
   );

@@ -3,11 +3,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { columnWidth } from '@/constants';
-import { usePalette } from '@/hooks/usePalette';
+import { columnWidth, palettes } from '@/constants';
+import { PaletteContext } from '@/hooks/usePalette';
 import { CrashScreen } from './CrashScreen';
 import { Launcher } from './Launcher';
 import { Navigator } from './Navigator';
@@ -19,28 +19,30 @@ import { WaitingSelectionSheet } from './WaitingSelectionSheet';
 void preventAutoHideAsync();
 
 export const Shell = (): ReactNode => {
-  const palette = usePalette();
+  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
-    <GestureHandlerRootView
-      style={[styles.window, { backgroundColor: palette.ground }]}
-    >
-      <StatusBar style="auto" />
-      <View role="main" style={styles.column}>
-        <KeyboardProvider>
-          <Launcher>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <BottomSheetModalProvider>
-                <Navigator />
-                <WaitingSelectionSheet />
-              </BottomSheetModalProvider>
-            </ErrorBoundary>
-            <SharedFiles />
-            <StayAwake />
-            <Toasts />
-          </Launcher>
-        </KeyboardProvider>
-      </View>
-    </GestureHandlerRootView>
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView
+        style={[styles.window, { backgroundColor: palette.ground }]}
+      >
+        <StatusBar style="auto" />
+        <View role="main" style={styles.column}>
+          <KeyboardProvider>
+            <Launcher>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <BottomSheetModalProvider>
+                  <Navigator />
+                  <WaitingSelectionSheet />
+                </BottomSheetModalProvider>
+              </ErrorBoundary>
+              <SharedFiles />
+              <StayAwake />
+              <Toasts />
+            </Launcher>
+          </KeyboardProvider>
+        </View>
+      </GestureHandlerRootView>
+    </PaletteContext>
   );
 };
 

@@ -1,5 +1,5 @@
 import { expose, transfer } from 'comlink';
-import { Failure, isFailure, outOfMemory, undecodable } from '@/engine/failure';
+import { Failure, outOfMemory, undecodable } from '@/engine/failure';
 import type { ImageFormat, Orientation, Rect, Size } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { sharpenOpaque } from '@/engine/vision/sharpen';
@@ -41,13 +41,14 @@ const held = (id: number): Surface => {
 };
 
 const api = {
-  async decode(path: string, request: DecodeRequest): Promise<SurfaceHandle> {
-    const image = await fileAt(path)
-      .then((file) => decodeBitmap(file, request))
-      .catch((error: unknown) => {
-        if (isFailure(error, 'missing')) throw error;
-        throw error instanceof RangeError ? outOfMemory() : undecodable();
-      });
+  async decode(
+    source: string | Uint8Array<ArrayBuffer>,
+    request: DecodeRequest,
+  ): Promise<SurfaceHandle> {
+    const file = typeof source === 'string' ? await fileAt(source) : source;
+    const image = await decodeBitmap(file, request).catch((error: unknown) => {
+      throw error instanceof RangeError ? outOfMemory() : undecodable();
+    });
     return hold(await settled(image, request));
   },
 

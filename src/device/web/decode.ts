@@ -1,4 +1,4 @@
-import { orientSize, pixelCount, sameSize } from '@/engine/picture';
+import { orientSize, pixelCount, sameSize, scaleSize } from '@/engine/picture';
 import type { ImageFacts, Size } from '@/engine/picture';
 import type { DecodeRequest } from '@/engine/ports';
 import { colorSpaceFor } from './canvas';
@@ -7,36 +7,49 @@ import { pixelsIn, redrawn, replaced, surfaceOf } from './drawing';
 import type { Surface } from './drawing';
 import { halfwayTo, resized } from './resize';
 
+type Encoded = Blob | Uint8Array<ArrayBuffer>;
+
 // Up to a screenshot's size, a second resampling costs more than the memory.
 const fewPixels = 4_000_000;
 
+/** The decoder rounds a size up, and a last row that is mostly padding would stretch the picture. */
+const trimmed = (frame: VideoFrame, decoded: Size, exact: Size): VideoFrame => {
+  const coded = { width: frame.codedWidth, height: frame.codedHeight };
+  if (!sameSize(coded, decoded) || sameSize(coded, exact)) return frame;
+  try {
+    return new VideoFrame(frame, { visibleRect: { x: 0, y: 0, ...exact } });
+  } finally {
+    frame.close();
+  }
+};
+
 const decodeShare = async (
-  file: File,
+  file: Encoded,
   facts: ImageFacts,
   share: number,
 ): Promise<ImageBitmap> => {
-  const { width, height } = shareOf(
-    orientSize(facts, facts.orientation),
-    share,
-  );
-  const data = await file.arrayBuffer();
+  const stored = orientSize(facts, facts.orientation);
+  const { width, height } = shareOf(stored, share);
+  const data = file instanceof Blob ? await file.arrayBuffer() : file.buffer;
   const decoder = new ImageDecoder({
     data,
-    transfer: [data],
+    // Bytes that were handed in may be needed again for a whole decode.
+    transfer: file instanceof Blob ? [data] : [],
     type: 'image/jpeg',
     desiredWidth: width,
     desiredHeight: height,
   });
   try {
     const { image } = await decoder.decode();
-    return await createImageBitmap(image).finally(() => image.close());
+    const frame = trimmed(image, { width, height }, scaleSize(stored, share));
+    return await createImageBitmap(frame).finally(() => frame.close());
   } finally {
     decoder.close();
   }
 };
 
 export const decodeBitmap = async (
-  file: File,
+  file: Encoded,
   request: DecodeRequest,
 ): Promise<ImageBitmap> => {
   const { facts, atLeast } = request;
@@ -48,7 +61,7 @@ export const decodeBitmap = async (
     }
     bitmap.close();
   }
-  return createImageBitmap(file);
+  return createImageBitmap(new Blob([file]));
 };
 
 /** A decoded bitmap upright, and no larger than its caller counts on. */

@@ -1,5 +1,5 @@
 import { outOfMemory } from '@/engine/failure';
-import { orientSize } from '@/engine/picture';
+import { orientSize, sameSize } from '@/engine/picture';
 import type { Orientation, Size } from '@/engine/picture';
 import { penFor } from './canvas';
 
@@ -28,6 +28,7 @@ export const replaced = async (
 
 export const redrawn = (surface: Surface, size: Size): Surface => {
   const pen = penFor(size, surface);
+  pen.imageSmoothingEnabled = !sameSize(surface.image, size);
   pen.drawImage(surface.image, 0, 0, size.width, size.height);
   return { ...surface, image: pen.canvas };
 };

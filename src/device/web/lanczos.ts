@@ -7,7 +7,7 @@ import type { Surface } from './drawing';
 
 // A small result is seen enlarged, where the browser's bilinear filter shows.
 // Lanczos costs about four times as much, so larger ones go without.
-const mostPixels = 1_300_000;
+const mostPixels = 600_000;
 
 const resizer = pica({ features: ['js', 'wasm'] });
 

@@ -7,7 +7,7 @@ export const writer = wrap<WriterWorker>(
 );
 
 /** A view would take its whole buffer along, so it travels as a copy of its own. */
-export const copyToSend = (bytes: Uint8Array): Uint8Array => {
+export const copyToSend = (bytes: Uint8Array): Uint8Array<ArrayBuffer> => {
   const copy = new Uint8Array(bytes);
   return transfer(copy, [copy.buffer]);
 };

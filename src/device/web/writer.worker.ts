@@ -49,9 +49,7 @@ const api = {
     opened.delete(path);
   },
 
-  async write(path: string, data: Uint8Array | Blob): Promise<void> {
-    const bytes =
-      data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
+  async write(path: string, bytes: Uint8Array): Promise<void> {
     try {
       await api.open(path);
       api.append(path, bytes);

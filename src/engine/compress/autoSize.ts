@@ -7,9 +7,6 @@ export interface Probe {
   bytes: number;
 }
 
-/** The least that a probe measures, unless the photo is smaller. */
-export const probeSide = 400;
-
 /** Twice the side takes about 2^1.7 times the bytes, not four times. */
 export const bytesPerSideSlope = 1.7;
 

@@ -1,8 +1,8 @@
 import { boundSize } from '../picture';
 import type { Size } from '../picture';
-import { ampleSide, fitAmple } from './fitAmple';
 import { fitByAuto } from './fitByAuto';
 import { fitBySteps } from './fitBySteps';
+import { fitPhoto } from './fitPhoto';
 import type { Target } from './fitQuality';
 import type { PassEncoder } from './passEncoder';
 import type { Encode, Pass } from './seek';
@@ -45,12 +45,9 @@ const fit = async (
     const steps = sizing === 'steps' ? shrinking.steps : 0;
     return fitBySteps(target, picture, steps, affordable);
   }
-  const side = space.splitsAmple && ampleSide(picture, affordable);
-  const ample = side && (await fitAmple(target, largest, { side, affordable }));
+  if (space.splitsAmple) return fitPhoto(target, space, affordable);
   const guess = boundSize(picture, affordable);
-  return (
-    ample || fitByAuto({ ...target, autoQuality }, { picture, largest, guess })
-  );
+  return fitByAuto({ ...target, autoQuality }, { picture, largest, guess });
 };
 
 /** The one choice of search, for every encoder. It releases the encoder. */

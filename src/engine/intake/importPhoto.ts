@@ -1,3 +1,4 @@
+import { allEnded } from '../allEnded';
 import { isFailure, reasonOf } from '../failure';
 import { readCapture } from '../metadata';
 import { runPaced } from '../metadata/steps';
@@ -6,6 +7,7 @@ import { isEdited, noEdit } from '../model/edit';
 import type { PictureEdit } from '../model/edit';
 import type { ChangedFields } from '../model/settingsFields';
 import type { SourceImage, SourceItem } from '../model/sourceItem';
+import { nextTurn } from '../nextTurn';
 import { createPacer } from '../pacer';
 import type { Device, PickedFile, Raster } from '../ports';
 import { editedSize } from '../crop/editedSize';
@@ -29,7 +31,7 @@ const keptPicture = async (
   edit: PictureEdit,
 ): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order' | 'asKept'>> => {
   const yieldToUi = createPacer(new AbortController().signal);
-  const { uri, bytes, image } = await keepSource(
+  const { uri, bytes, image, stored } = await keepSource(
     device,
     picked,
     pathFor,
@@ -47,9 +49,11 @@ const keptPicture = async (
   };
 
   const picture = { uri, facts, edit, ...editedSize(facts, edit) };
-  const [thumbnail, capture] = await Promise.all([
+  const [thumbnail, capture] = await allEnded([
     makeThumbnail(device, picture, pathFor, assertWhole),
-    readCapture(bytes),
+    // Once the other files of a pick have reached the codec too.
+    nextTurn().then(() => readCapture(bytes)),
+    stored,
   ]);
   return {
     ...picture,

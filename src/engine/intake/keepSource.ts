@@ -7,11 +7,11 @@ import { extensionOf } from '../model/paths';
 import type { YieldToUi } from '../pacer';
 import type { ImageFacts } from '../picture';
 import { pixelCount } from '../picture';
-import type { Device, PickedFile } from '../ports';
+import type { Codec, Device, PickedFile } from '../ports';
 import { formatBytes } from '../units';
 
-const assertAccepted = (device: Device, facts: ImageFacts): void => {
-  if (facts.format === 'heic' && !device.codec.decodesHeic) {
+const assertAccepted = (codec: Codec, facts: ImageFacts): void => {
+  if (facts.format === 'heic' && !codec.decodesHeic) {
     throw new Failure('unsupported', 'This device cannot read HEIC.');
   }
   if (pixelCount(facts) > limits.sourcePixels) {
@@ -22,35 +22,46 @@ const assertAccepted = (device: Device, facts: ImageFacts): void => {
   }
 };
 
+export interface KeptSource {
+  uri: string;
+  bytes: Uint8Array;
+  image: ParsedImage;
+  /** The copy can be decoded before this resolves. */
+  stored: Promise<void>;
+}
+
 /**
  * Makes the app's copy of a picked file. A whole picture that lacks its end gets
  * one in the copy, since decoders differ in what they forgive.
  */
 export const keepSource = async (
-  device: Device,
+  { codec, files }: Device,
   picked: PickedFile,
   pathFor: (extension: string) => string,
   yieldToUi: YieldToUi,
-): Promise<{ uri: string; bytes: Uint8Array; image: ParsedImage }> => {
+): Promise<KeptSource> => {
   if (picked.bytes > limits.sourceBytes) {
     throw new Failure(
       'overLimit',
       `At ${formatBytes(picked.bytes)} this file is over the limit of ${formatBytes(limits.sourceBytes)}.`,
     );
   }
-  const arrived = pathFor('picked');
-  await picked.keepAt(arrived);
-  const bytes = await device.files.read(arrived);
+  const bytes = await picked.read();
   const image = parseImage(bytes);
-  assertAccepted(device, image.facts);
+  assertAccepted(codec, image.facts);
   if (image.assertIntact) await runPaced(image.assertIntact(), yieldToUi);
   const closed = image.close && (await runPaced(image.close(), yieldToUi));
-  if (closed) await device.files.write(arrived, closed);
+
   const uri = pathFor(extensionOf(image.facts.format));
-  await device.files.move(arrived, uri);
-  return {
-    uri,
-    bytes,
-    image: closed ? { ...parseImage(closed), blocks: undefined } : image,
-  };
+  const stored = picked.keepAt?.(uri) ?? files.write(uri, bytes);
+  if (closed) {
+    await stored;
+    await files.write(uri, closed);
+    const whole = { ...parseImage(closed), blocks: undefined };
+    return { uri, bytes, image: whole, stored };
+  }
+  // Other formats may be read from their file to be turned.
+  if (codec.preload && image.facts.format === 'jpeg') codec.preload(uri, bytes);
+  else await stored;
+  return { uri, bytes, image, stored };
 };

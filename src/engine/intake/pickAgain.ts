@@ -14,6 +14,6 @@ export const pickAgain = (
   edit,
   asKept,
   ownFields: ownSettingsAsFields(own),
-  keepAt: async (path) => files.write(path, await files.read(uri)),
+  read: () => files.read(uri),
   discard: () => Promise.resolve(),
 });

@@ -1,7 +1,7 @@
+import { allEnded } from '../allEnded';
 import { consume } from '../raster/consume';
 import { heldDecodesOf } from '../raster/heldDecodes';
 import { loadPicture } from '../raster/loadPicture';
-import { probeSide } from '../compress/autoSize';
 import { qualities } from '../compress/qualities';
 import { isEdited } from '../model/edit';
 import type { Picture, SourceImage } from '../model/sourceItem';
@@ -10,12 +10,12 @@ import { boundSize, longestSide, sameSize } from '../picture';
 import type { Size } from '../picture';
 import type { Device, Raster } from '../ports';
 
-const longestThumbnail = 640;
+const thumbnailSides = { leastDecoded: 400, most: 640 };
 
 /** Halving is the cheapest resize. */
 const thumbnailSize = (decoded: Size): Size => {
   const side = longestSide(decoded);
-  const halvings = Math.ceil(Math.log2(side / longestThumbnail));
+  const halvings = Math.ceil(Math.log2(side / thumbnailSides.most));
   return boundSize(decoded, side / 2 ** halvings);
 };
 
@@ -34,7 +34,7 @@ export const makeThumbnail = async (
     device,
     { ...picture, transparent: true },
     {
-      scale: probeSide / longestSide(picture),
+      scale: thumbnailSides.leastDecoded / longestSide(picture),
       wideGamut: picture.facts.colour === 'profiled',
     },
   );
@@ -58,11 +58,14 @@ export const makeThumbnail = async (
     };
     return { thumbnail, transparent, probe };
   };
-  return consume(decoded, async () => {
-    await examine?.(decoded);
+  const shrinkAndStore = async (): Promise<Thumbnail> => {
     const size = thumbnailSize(decoded);
     return sameSize(size, decoded)
       ? store(decoded)
       : consume(await codec.resize(decoded, size), store);
+  };
+  return consume(decoded, async () => {
+    const [thumbnail] = await allEnded([shrinkAndStore(), examine?.(decoded)]);
+    return thumbnail;
   });
 };

@@ -1,8 +1,9 @@
 import type { Draft } from '../model/draft';
+import { isReadable } from '../model/lookups';
 import { previewsFolder } from '../model/paths';
 import type { JobRecord } from '../model/record';
 import { RecordStore } from '../model/recordStore';
-import type { ChosenSettings } from '../model/settings';
+import type { ChosenSettings, OwnSettings } from '../model/settings';
 import type { SourceImage } from '../model/sourceItem';
 import { changeJob } from '../model/storedJob';
 import type { Device, ShareOutcome } from '../ports';
@@ -93,23 +94,34 @@ export class JobManager {
   async process(
     settings: ChosenSettings,
     namePattern: string,
+    ownSettings = new Map<string, OwnSettings>(),
   ): Promise<string | null> {
     await this.draft.settled();
     const draft = this.draft.current;
     if (!draft) return null;
-    const record = newRecord(draft, settings, namePattern);
+    const items = draft.items.map((item) =>
+      isReadable(item)
+        ? { ...item, own: ownSettings.get(item.id) ?? {} }
+        : item,
+    );
+    const record = newRecord({ ...draft, items }, settings, namePattern);
     await assertJobFits(this.device.files, record);
     if (this.draft.current !== draft)
-      return this.process(settings, namePattern);
+      return this.process(settings, namePattern, ownSettings);
     this.history.add(record);
     this.startProcessing(draft.id);
     await this.draft.handOver();
     return draft.id;
   }
 
+  /** Resolves when the job is no longer being processed. */
+  processed(jobId: string): Promise<void> {
+    return this.tasks.settled({ jobId, kind: 'process' });
+  }
+
   /** Makes what is left or missing, and what the revision names. */
   async retry(jobId: string, revision?: Revision): Promise<void> {
-    await this.tasks.settled({ jobId, kind: 'process' });
+    await this.processed(jobId);
     await this.tasks.settled({ jobId, kind: 'export' });
     await this.checkFiles(jobId);
     const { record } = this.history.get(jobId);

@@ -42,6 +42,8 @@ export interface Codec {
    * engine passes those only without an orientation.
    */
   decode(path: string, request: DecodeRequest): Promise<Raster>;
+  /** Has the next decode of this path use these bytes, so it need not wait for the file. */
+  preload?(path: string, bytes: Uint8Array): void;
   /** Turns pixels stored in this orientation upright. */
   orient(raster: Raster, orientation: Orientation): Promise<Raster>;
   /** Scales the whole raster, or the crop, to exactly this size. */

@@ -1,8 +1,9 @@
 export interface PickedFile {
   name: string | null;
   bytes: number;
-  /** Puts the picked bytes at this path; the user's original is not touched. */
-  keepAt(path: string): Promise<void>;
+  read(): Promise<Uint8Array>;
+  /** Where that is quicker than writing what was read. The user's original is not touched. */
+  keepAt?(path: string): Promise<void>;
   discard(): Promise<void>;
 }
 

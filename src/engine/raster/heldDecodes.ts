@@ -4,6 +4,8 @@ import type { Codec, DecodeRequest, Raster } from '../ports';
 import { sum } from '../units';
 
 interface Held {
+  path: string;
+  claim: Claim;
   request: DecodeRequest;
   raster: Raster;
   /** The store's own hold counts as one. */
@@ -14,7 +16,7 @@ interface Held {
 type Claim = 'spare' | 'shown';
 
 // Enough for a photo at about 100 KB, and hardly slower to decode than a thumbnail.
-const leastSide = 1100;
+export const leastSide = 1100;
 
 const fills = (size: Size, wanted: Size): boolean =>
   size.width >= wanted.width && size.height >= wanted.height;
@@ -36,7 +38,7 @@ const answers = ({ request, raster }: Held, asked: DecodeRequest): boolean =>
 
 /** Holds a source's decoded pixels from its pick through its previews to its job. */
 class HeldDecodes {
-  private readonly held = new Map<string, Held>();
+  private readonly held = new Set<Held>();
   private readonly claims = new Map<string, Claim>();
 
   constructor(private readonly mostPixels: number) {}
@@ -52,53 +54,58 @@ class HeldDecodes {
     decode: (request: DecodeRequest) => Promise<Raster>,
   ): Promise<Raster> {
     const request = this.mostPixels > 0 ? rounded(asked) : asked;
-    const known = this.held.get(path);
-    if (known && answers(known, request)) {
+    const known = this.heldOf(path).find((held) => answers(held, request));
+    if (known) {
       known.users++;
       return known.raster;
     }
     const raster = await decode(request);
-    if (this.makeRoom(path, pixelCount(raster)))
-      this.hold(path, request, raster);
+    const claim = this.claims.get(path);
+    if (claim && this.makeRoom(path, claim, pixelCount(raster)))
+      this.hold({ path, claim, request, raster, users: 2 });
     return raster;
   }
 
   /** Without a path, all of them. Work that still uses a raster keeps it until it ends. */
   drop(path?: string): void {
     for (const one of path ? [path] : [...this.claims.keys()]) {
-      this.release(one);
+      for (const held of this.heldOf(one)) this.release(held);
       this.claims.delete(one);
     }
   }
 
-  private makeRoom(path: string, pixels: number): boolean {
-    const claim = this.claims.get(path);
-    if (!claim || pixels > this.mostPixels) return false;
+  private heldOf(path: string): Held[] {
+    return [...this.held].filter((held) => held.path === path);
+  }
+
+  private makeRoom(path: string, claim: Claim, pixels: number): boolean {
+    if (pixels > this.mostPixels) return false;
     const fits = (): boolean =>
-      sum([...this.held.values()].map(({ raster }) => pixelCount(raster))) <=
+      sum([...this.held].map(({ raster }) => pixelCount(raster))) <=
       this.mostPixels - pixels;
-    if (claim === 'spare') return !this.held.has(path) && fits();
-    this.release(path);
+    const earlier = this.heldOf(path);
+    if (claim === 'spare') return earlier.length === 0 && fits();
+    // The pick's decode stays, as a lower limit returns to it.
+    for (const held of earlier) if (held.claim === 'shown') this.release(held);
     // A job starts with the first pictures, so the latest go.
-    for (const other of [...this.held.keys()].reverse()) {
-      if (!fits()) this.release(other);
+    for (const held of [...this.held].reverse()) {
+      if (!fits()) this.release(held);
     }
     return true;
   }
 
-  private hold(path: string, request: DecodeRequest, raster: Raster): void {
-    const held = { request, raster, users: 2 };
-    const { release } = raster;
+  private hold(held: Held): void {
+    const { release } = held.raster;
     // A device knows a raster by its identity, so each user is given the same one.
-    raster.release = () => {
+    held.raster.release = () => {
       if (--held.users === 0) release();
     };
-    this.held.set(path, held);
+    this.held.add(held);
   }
 
-  private release(path: string): void {
-    this.held.get(path)?.raster.release();
-    this.held.delete(path);
+  private release(held: Held): void {
+    held.raster.release();
+    this.held.delete(held);
   }
 }
 

@@ -1,5 +1,6 @@
 import { frameFor } from '../compress/frame';
 import { limits } from '../limits';
+import { photosAtOnce } from '../photosAtOnce';
 import { pixelCount } from '../picture';
 import type { Codec } from '../ports';
 import type { Recipe } from '../recipe/recipe';
@@ -17,10 +18,9 @@ const pixelsHeld = (recipe: Recipe): number => {
 };
 
 /** As many photos at once as the device likes, within the pixels that it can hold. */
-export const lanesFor = (
-  recipes: Recipe[],
-  { lanes, pixelsAtOnce = limits.hugePixels }: Codec,
-): number => {
+export const lanesFor = (recipes: Recipe[], codec: Codec): number => {
+  const { pixelsAtOnce = limits.hugePixels } = codec;
+  const most = photosAtOnce(recipes.length, codec);
   const largest = Math.max(1, ...recipes.map(pixelsHeld));
-  return clamp(Math.floor(pixelsAtOnce / largest), 1, lanes);
+  return clamp(Math.floor(pixelsAtOnce / largest), 1, most);
 };

@@ -1,6 +1,7 @@
 import { assert, asyncProperty, double } from 'fast-check';
 import { expect, test } from 'vitest';
-import { ampleSide, fitAmple } from '@/engine/compress/fitAmple';
+import { ampleSide } from '@/engine/compress/ampleSize';
+import { fitPhoto } from '@/engine/compress/fitPhoto';
 import { isWithin, limitOf } from '@/engine/compress/window';
 import { boundSize } from '@/engine/picture';
 import { runOne } from '../../support/jobs';
@@ -30,10 +31,8 @@ test('lands in the window at quality 50 or more, though the thumbnail misleads',
         };
         const side = ampleSide(picture, affordable);
         const target = { window, encode, hasQuality: true };
-        const pass = await fitAmple(target, boundSize(picture, side), {
-          side,
-          affordable,
-        });
+        const largest = boundSize(picture, side);
+        const pass = await fitPhoto(target, { picture, largest }, affordable);
         expect(isWithin(pass.bytes.length, window)).toBe(true);
         expect(pass.quality).toBeGreaterThanOrEqual(50);
       },

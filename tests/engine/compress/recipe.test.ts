@@ -25,10 +25,8 @@ const withOwn = async (owns, settings) => {
     jobManager,
     owns.map((_, index) => [`${index}.jpg`, photo]),
   );
-  await jobManager.draft.giveOwnSettings(
-    (id) => owns[items.findIndex((item) => item.id === id)],
-  );
-  const id = await processDraft(jobManager, settings);
+  const own = new Map(items.map(({ id }, index) => [id, owns[index]]));
+  const id = await processDraft(jobManager, settings, own);
   await jobManager.settled();
   return orderedImages(jobManager.recordOf(id));
 };

@@ -12,7 +12,7 @@ test.each([0, 2])(
       Array.from({ length: count }, () => device.picked('a.jpg', bytes));
     const stuck = pick(5 - read).map((file) => ({
       ...file,
-      keepAt: () => new Promise(() => {}),
+      read: () => new Promise(() => {}),
     }));
     const { draft } = await openJobManager(device);
     await draft.open('compress');

@@ -11,10 +11,12 @@ export const pickerContract = contract('Picker', [
       try {
         ensureEqual(picked.length, 2);
         for (const file of picked) {
-          await file.keepAt(at('kept/photo'));
-          const bytes = await files.read(at('kept/photo'));
+          const bytes = await file.read();
           ensureEqual(bytes.length, file.bytes);
           ensure(sniffFormat(bytes), `${file.name} is of an unknown type.`);
+          if (!file.keepAt) continue;
+          await file.keepAt(at('kept/photo'));
+          ensureEqual(await files.size(at('kept/photo')), file.bytes);
         }
       } finally {
         await Promise.all(picked.map((file) => file.discard()));

@@ -30,6 +30,7 @@ export const asPicked = async (
   return {
     name: null,
     bytes: bytes.length,
+    read: () => files.read(picked),
     keepAt: (path) => files.move(picked, path),
     discard: () => files.remove(picked),
   };

@@ -5,6 +5,7 @@ import type { Incoming } from '../../intake/importPhoto';
 import { filesOfItem } from '../../model/lookups';
 import type { PictureEdit } from '../../model/edit';
 import type { SourceItem } from '../../model/sourceItem';
+import { photosAtOnce } from '../../photosAtOnce';
 import type { PickedFile } from '../../ports';
 import { removeFiles } from './storedDraft';
 import type { DraftContext } from './storedDraft';
@@ -40,11 +41,6 @@ const append = (
     arriving: arriving - 1,
   }));
 
-// Half of a file's time goes to the storage, so a short pick is quicker in one
-// round than in two. A long one keeps to the lanes, which bound its memory.
-const filesAtOnce = (count: number, lanes: number): number =>
-  count <= 2 * lanes ? 2 * lanes : lanes;
-
 /** Adds files in the order given. Resolves with those of another type. */
 export const addFiles = (
   context: DraftContext,
@@ -52,7 +48,7 @@ export const addFiles = (
 ): Promise<PickedFile[]> =>
   importing(context, picked.length, async (jobId, signal) => {
     const { device } = context;
-    const inLane = pLimit(filesAtOnce(picked.length, device.codec.lanes));
+    const inLane = pLimit(photosAtOnce(picked.length, device.codec));
     const read = async (file: Incoming): Promise<SourceItem | null> => {
       if (!signal.aborted) return importPhoto(device, jobId, file);
       await file.discard();

@@ -4,7 +4,6 @@ import type { Draft } from '../../model/draft';
 import { isReadable } from '../../model/lookups';
 import { formatVersion } from '../../model/record';
 import type { DraftAction } from '../../model/record';
-import type { OwnSettings } from '../../model/settings';
 import type { PictureEdit } from '../../model/edit';
 import type { SourceItem } from '../../model/sourceItem';
 import type { PickedFile } from '../../ports';
@@ -110,16 +109,6 @@ export class DraftManager {
 
   keepOwnFields(ownFields: Draft['ownFields']): Promise<void> {
     return this.context.draft.update(() => ({ ownFields }));
-  }
-
-  /** Gives each picture the settings of its own that the job will take over. */
-  giveOwnSettings(ownOf: (itemId: string) => OwnSettings): void {
-    if (!this.current) return;
-    const items = this.current.items.map((item) =>
-      isReadable(item) ? { ...item, own: ownOf(item.id) } : item,
-    );
-    // No screen shows these, so none is drawn again.
-    this.context.draft.current = { ...this.current, items };
   }
 
   remove(itemId: string): Promise<void> {

@@ -2,12 +2,13 @@ import { hasText } from '../bytes';
 
 // Buffer's own search is a loop in JavaScript on a phone; this one skips natively.
 export const find = (bytes: Uint8Array, text: string): number => {
+  // It skips to the second byte, as a JPEG's first is also what cameras pad with.
   const [first, second] = [text.charCodeAt(0), text.charCodeAt(1)];
-  let at = bytes.indexOf(first);
-  while (at >= 0 && !(bytes[at + 1] === second && hasText(bytes, text, at))) {
-    at = bytes.indexOf(first, at + 1);
+  let at = bytes.indexOf(second, 1);
+  for (; at > 0; at = bytes.indexOf(second, at + 1)) {
+    if (bytes[at - 1] === first && hasText(bytes, text, at - 1)) return at - 1;
   }
-  return at;
+  return -1;
 };
 
 // A JPEG begins with a header or with its tables.

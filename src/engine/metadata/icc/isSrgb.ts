@@ -3,14 +3,20 @@ import { hasText, u16, u32 } from '../bytes';
 const fixed = (tag: Uint8Array, at: number): number =>
   (u32(tag, at) | 0) / 0x10000;
 
-const parametric = (tag: Uint8Array, x: number): number => {
+/** From a stored value to its light, both from 0 to 1. */
+type Curve = (x: number) => number;
+
+const parametric = (tag: Uint8Array): Curve => {
   const [g = 1, a = 1, b = 0, c = 0, d = 0, e = 0, f = 0] = Array.from(
     { length: (tag.length - 12) / 4 },
     (_, index) => fixed(tag, 12 + 4 * index),
   );
-  const power = Math.max(0, a * x + b) ** g;
-  if (u16(tag, 8) < 3) return power + c;
-  return x >= d ? power + e : c * x + f;
+  const hasToe = u16(tag, 8) >= 3;
+  return (x) => {
+    const power = Math.max(0, a * x + b) ** g;
+    if (!hasToe) return power + c;
+    return x >= d ? power + e : c * x + f;
+  };
 };
 
 const sampled = (tag: Uint8Array, x: number): number => {
@@ -31,9 +37,11 @@ const levels = Array.from({ length: 52 }, (_, index) => index * 5);
 
 const isSrgbCurve = (tag: Uint8Array | undefined): boolean => {
   if (!tag) return false;
-  const light = hasText(tag, 'para') ? parametric : sampled;
+  const light: Curve = hasText(tag, 'para')
+    ? parametric(tag)
+    : (x) => sampled(tag, x);
   return levels.every(
-    (level) => Math.abs(srgbLevel(light(tag, level / 255)) - level) < 1,
+    (level) => Math.abs(srgbLevel(light(level / 255)) - level) < 1,
   );
 };
 
