@@ -41,10 +41,10 @@ export const codec: Codec = {
     return makeRaster((worker) => worker.orient(id, orientation), lane);
   },
 
-  async resize(raster, { width, height }, crop) {
+  async resize(raster, { width, height }, crop, content) {
     const { lane, id } = homeOf(raster);
     return makeRaster(
-      (worker) => worker.resize(id, { width, height }, crop),
+      (worker) => worker.resize(id, { width, height }, crop, content),
       lane,
     );
   },

@@ -33,7 +33,7 @@ test.each(builtInPresets)(
     const settings = settingsFor({ ...draft, changedFields }, defaultPrefs);
     const previews = [];
     for (const item of draft.items) {
-      const recipe = jobManager.recipeOf(draft, item, settings, namePattern);
+      const recipe = jobManager.recipesFor(draft, settings, namePattern)(item);
       previews.push(await jobManager.previews.make(recipe));
     }
     const previewed = await bytesOf(previews);

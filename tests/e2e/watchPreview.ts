@@ -17,7 +17,7 @@ export const readPreview = async (page: Page) => {
 
 /**
  * Follows the preview by the page's clock. Gives, for each picture that was shown,
- * the span from the last change to its preview; `end` is missing while it is made.
+ * the span from the last change until it and those prepared beside it are made.
  */
 export const watchPreview = async (page: Page) => {
   // No function in here may have a name, as tsx would wrap it in a helper that the page lacks.
@@ -42,7 +42,10 @@ export const watchPreview = async (page: Page) => {
       const place = /(\d+) of \d+/.exec(shown.lastChild.textContent)?.[1] ?? 1;
       const span = seen.spans[place];
       if (shown.getAttribute('aria-busy') !== 'true') {
-        if (span) span.end ??= performance.now();
+        if (!span) return;
+        span.end ??= performance.now();
+        if (!document.querySelector('[data-testid=preparing]'))
+          span.idle ??= performance.now();
       } else if (!span || span.end || span !== seen.current) {
         seen.spans[place] = seen.current = { start: seen.touched };
       }
@@ -50,7 +53,7 @@ export const watchPreview = async (page: Page) => {
     seen.watch.observe(document.body, {
       subtree: true,
       childList: true,
-      attributeFilter: ['aria-busy'],
+      attributeFilter: ['aria-busy', 'data-testid'],
     });
     return seen;
   }, caption);
@@ -61,7 +64,10 @@ export const watchPreview = async (page: Page) => {
       clock.evaluate(({ spans, stop, watch }) => {
         stop.abort();
         watch.disconnect();
-        return Object.values(spans);
+        return Object.values(spans).map(({ start, idle }) => ({
+          start,
+          end: idle,
+        }));
       }),
   };
 };

@@ -57,9 +57,14 @@ export const coverCase = fc.record({
 const madeFrom = async (device, bytes, { edit, settings }) => {
   const jobs = await openJobManager(device);
   await jobs.draft.open(settings.action ?? 'compress');
-  const read = async () => new Uint8Array(bytes);
   await jobs.draft.add([
-    { name: 'letter', bytes: bytes.length, read, discard() {}, edit },
+    {
+      name: 'letter',
+      bytes: bytes.length,
+      read: async () => new Uint8Array(bytes),
+      discard() {},
+      edit,
+    },
   ]);
   const id = await processDraft(jobs, settings);
   await jobs.settled();

@@ -1,6 +1,9 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { DraftJob } from '@/atoms/draft';
+import { jobManager } from '@/atoms/jobs';
+import { prefsAtom } from '@/atoms/prefs';
 import { space } from '@/constants';
 import type { OwnSettings } from '@/engine/model/settings';
 import type { SourceImage } from '@/engine/model/sourceItem';
@@ -12,6 +15,7 @@ import { Overlays } from './Overlays';
 import { Pager } from './Pager';
 import { PreviewProblems } from './PreviewProblems';
 import { Slide } from './Slide';
+import { usePreparing } from './usePreparing';
 import { usePreviewed } from './usePreviewed';
 
 interface Props extends DraftJob {
@@ -30,13 +34,20 @@ const Pane = ({
 }: Props & { shown: SourceImage }): ReactNode => {
   const palette = usePalette();
   const job = { items, action, settings };
-  const { page, outOfDate, error } = usePreviewed(job, shown);
+  const { namePattern } = useAtomValue(prefsAtom);
+  const recipeOf = jobManager.recipesFor(job, settings, namePattern);
+  const { page, outOfDate, error } = usePreviewed(job, shown, recipeOf);
   const made = page.find(({ item }) => item.id === shown.id);
   const index = items.indexOf(shown);
+  const following = items.slice(
+    index + 1,
+    index + 1 + jobManager.previews.idleLanes,
+  );
+  const preparing = usePreparing(following.map(recipeOf));
   const onIndex = (place: number): void => onShow((items[place] ?? shown).id);
 
   return (
-    <View style={styles.pane}>
+    <View testID={preparing ? 'preparing' : undefined} style={styles.pane}>
       <View style={[styles.stage, { backgroundColor: palette.surface }]}>
         <Pager {...{ items, index, onIndex }}>
           {(item) => (

@@ -1,14 +1,13 @@
-import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DraftJob } from '@/atoms/draft';
 import { jobManager } from '@/atoms/jobs';
-import { prefsAtom } from '@/atoms/prefs';
 import type { Previewed } from '@/atoms/resultPreview';
 import { isFailure, reasonOf, throwIfCancelled } from '@/engine/failure';
 import { outputOf } from '@/engine/model/outputs';
 import type { SourceImage } from '@/engine/model/sourceItem';
 import { picturesPerPage } from '@/engine/pdf/layout';
 import { recipeKey } from '@/engine/recipe/recipe';
+import type { Recipe } from '@/engine/recipe/recipe';
 
 export interface PreviewState {
   /** The last that was made of this picture, with the others on its page. */
@@ -46,11 +45,11 @@ const makeAll = async (
 export const usePreviewed = (
   job: DraftJob,
   shown: SourceImage,
+  recipeOf: (item: SourceImage) => Recipe,
 ): PreviewState => {
-  const { namePattern } = useAtomValue(prefsAtom);
   const wanted = pageAround(job, shown).map((item) => ({
     item,
-    recipe: jobManager.recipeOf(job, item, job.settings, namePattern),
+    recipe: recipeOf(item),
   }));
   const key = wanted.map(({ recipe }) => recipeKey(recipe)).join();
   const [made, setMade] = useState<Made>({ key: '', page: [] });

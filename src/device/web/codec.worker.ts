@@ -1,7 +1,7 @@
 import { expose, transfer } from 'comlink';
 import { Failure, outOfMemory, undecodable } from '@/engine/failure';
 import type { ImageFormat, Orientation, Rect, Size } from '@/engine/picture';
-import type { DecodeRequest } from '@/engine/ports';
+import type { Content, DecodeRequest } from '@/engine/ports';
 import { sharpenOpaque } from '@/engine/vision/sharpen';
 import { covered } from './covered';
 import { decodeBitmap, settled } from './decode';
@@ -58,8 +58,13 @@ const api = {
   cover: (id: number, boxes: Rect[]): SurfaceHandle =>
     hold(covered(held(id), boxes)),
 
-  resize: (id: number, size: Size, crop?: Rect): Promise<SurfaceHandle> =>
-    resized(held(id), size, crop).then(hold),
+  resize: (
+    id: number,
+    size: Size,
+    crop?: Rect,
+    content?: Content,
+  ): Promise<SurfaceHandle> =>
+    resized(held(id), size, crop, content).then(hold),
 
   async encode(
     id: number,

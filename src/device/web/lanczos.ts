@@ -1,13 +1,15 @@
 import pica from 'pica/pica_main';
 import { pixelCount } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
+import type { Content } from '@/engine/ports';
 import { penFor } from './canvas';
 import { hasImageFrames } from './decodedSize';
 import type { Surface } from './drawing';
 
 // A small result is seen enlarged, where the browser's bilinear filter shows.
 // Lanczos costs about four times as much, so larger ones go without.
-const mostPixels = 600_000;
+const mostPixels = 1_300_000;
+const mostInResult = { any: mostPixels, photo: 400_000 };
 
 const resizer = pica({ features: ['js', 'wasm'] });
 
@@ -19,10 +21,12 @@ export const suitsLanczos = (
   { alpha }: Surface,
   from: Size,
   to: Size,
+  content: Content,
 ): boolean =>
   hasImageFrames &&
   !alpha &&
-  Math.max(pixelCount(from), pixelCount(to)) <= mostPixels;
+  pixelCount(from) <= mostPixels &&
+  pixelCount(to) <= mostInResult[content];
 
 const readInto = async (
   pixels: Uint8Array,

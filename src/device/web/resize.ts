@@ -1,6 +1,7 @@
 import { outOfMemory } from '@/engine/failure';
 import { sameSize } from '@/engine/picture';
 import type { Rect, Size } from '@/engine/picture';
+import type { Content } from '@/engine/ports';
 import { replaced } from './drawing';
 import type { Surface } from './drawing';
 import { byLanczos, suitsLanczos } from './lanczos';
@@ -44,21 +45,25 @@ const inSteps = async (
   surface: Surface,
   from: Rect,
   size: Size,
+  content: Content,
 ): Promise<Surface> => {
-  if (!isByHalves(from, size) && suitsLanczos(surface, from, size)) {
+  if (!isByHalves(from, size) && suitsLanczos(surface, from, size, content)) {
     return byLanczos(surface, from, size);
   }
   const step = halfwayTo(from, size);
   const stepped = await byBrowser(surface, from, step);
   return sameSize(step, size)
     ? stepped
-    : replaced(stepped, (half) => inSteps(half, { x: 0, y: 0, ...step }, size));
+    : replaced(stepped, (half) =>
+        inSteps(half, { x: 0, y: 0, ...step }, size, content),
+      );
 };
 
 export const resized = (
   surface: Surface,
   size: Size,
   crop?: Rect,
+  content: Content = 'any',
 ): Promise<Surface> => {
   const { width, height } = crop ?? surface.image;
   const from = {
@@ -67,7 +72,7 @@ export const resized = (
     width: Math.floor(width),
     height: Math.floor(height),
   };
-  return inSteps(surface, from, size).catch(() =>
+  return inSteps(surface, from, size, content).catch(() =>
     Promise.reject(outOfMemory()),
   );
 };

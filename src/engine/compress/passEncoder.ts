@@ -1,7 +1,7 @@
 import { keepOnlyPicture } from '../metadata';
 import { sameSize } from '../picture';
 import type { ImageFormat, Size } from '../picture';
-import type { Device, Raster } from '../ports';
+import type { Content, Device, Raster } from '../ports';
 import { qualities } from './qualities';
 import type { Encode } from './seek';
 
@@ -17,7 +17,11 @@ export interface PassEncoder {
 export const passEncoder = (
   { codec, vision }: Pick<Device, 'codec' | 'vision'>,
   decoded: Raster,
-  { format, enhance }: { format: ImageFormat; enhance: boolean },
+  {
+    format,
+    enhance,
+    content,
+  }: { format: ImageFormat; enhance: boolean; content?: Content },
 ): PassEncoder => {
   let sized: Raster | undefined;
   let sharpened: Raster | undefined;
@@ -33,7 +37,7 @@ export const passEncoder = (
     release();
     sized = sameSize(decoded, size)
       ? decoded
-      : await codec.resize(decoded, size);
+      : await codec.resize(decoded, size, undefined, content);
     if (format === 'jpeg' && decoded.mayBeTransparent) {
       const flat = await vision.flatten(sized);
       release();

@@ -10,7 +10,7 @@ import type { Device, ShareOutcome } from '../ports';
 import { ResultPreviews } from '../previews/resultPreviews';
 import { assertJobFits } from '../processing/assertJobFits';
 import type { JobContext } from '../processing/context';
-import { firstRecipe } from '../processing/firstRecipe';
+import { firstRecipes } from '../processing/firstRecipes';
 import { processJob } from '../processing/processJob';
 import { readMissingTexts } from '../processing/readText';
 import type { Recipe } from '../recipe/recipe';
@@ -79,15 +79,14 @@ export class JobManager {
     this.trimAfter(swept);
   }
 
-  /** The recipe that Process would start a picture of this selection with. */
-  recipeOf(
+  /** Gives the recipe that Process would start each picture of this selection with. */
+  recipesFor(
     selection: Pick<Draft, 'action' | 'items'>,
-    item: SourceImage,
     settings: ChosenSettings,
     namePattern: string,
-  ): Recipe {
+  ): (item: SourceImage) => Recipe {
     const record = newRecord({ ...selection, id: '' }, settings, namePattern);
-    return firstRecipe(record, item, this.device.codec.encodesWebp);
+    return firstRecipes(record, this.device.codec.encodesWebp);
   }
 
   /** Turns the selection into a job. Null if it already was; rejects if refused. */

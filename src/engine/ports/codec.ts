@@ -13,6 +13,8 @@ export interface Raster extends Size {
   release(): void;
 }
 
+export type Content = 'any' | 'photo';
+
 export interface DecodeRequest {
   facts: ImageFacts;
   /**
@@ -46,8 +48,13 @@ export interface Codec {
   preload?(path: string, bytes: Uint8Array): void;
   /** Turns pixels stored in this orientation upright. */
   orient(raster: Raster, orientation: Orientation): Promise<Raster>;
-  /** Scales the whole raster, or the crop, to exactly this size. */
-  resize(raster: Raster, size: Size, crop?: Rect): Promise<Raster>;
+  /** Scales the whole raster, or the crop, to exactly this size. Without text, a quicker filter will do. */
+  resize(
+    raster: Raster,
+    size: Size,
+    crop?: Rect,
+    content?: Content,
+  ): Promise<Raster>;
   /** Quality is 1 to 100, always lossy for JPEG and WebP, ignored for PNG. */
   encode(
     raster: Raster,

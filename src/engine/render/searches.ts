@@ -38,11 +38,12 @@ export const searchFor = (
       compressGraphic(device, raster, { formats, goal, enhance, onPass });
   }
   const isBilevel = kind.coder === 'bilevel';
+  const content = kind.holdsText ? 'any' : 'photo';
   const hasQuality = format !== 'png';
   return async (goal) => {
     const encoder = isBilevel
       ? bilevelEncoder(device, raster)
-      : passEncoder(device, raster, recipe);
+      : passEncoder(device, raster, { format, enhance, content });
     const { quality, ...pass } = await search(encoder, goal, {
       picture: size,
       largest: largestFrom(raster, size),

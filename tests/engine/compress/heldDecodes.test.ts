@@ -24,12 +24,11 @@ test('a changed setting decodes nothing, within the room that there is', async (
   const draft = await select(jobManager, sources);
   const preview = (quality) =>
     jobManager.previews.make(
-      jobManager.recipeOf(
+      jobManager.recipesFor(
         draft,
-        draft.items[2],
         settingsOf({ quality }),
         defaultPrefs.namePattern,
-      ),
+      )(draft.items[2]),
     );
   device.calls.decode.length = 0;
   for (const quality of [60, 70, 80]) await preview(quality);
@@ -46,4 +45,20 @@ test('a discarded selection leaves no pixels in memory', async () => {
 
   await jobManager.draft.discard();
   expect(device.held.size).toBe(0);
+});
+
+test('a lower limit returns to the pick’s decode after a larger one', async () => {
+  const device = testDevice({ sparePixels: 2 * 2200 * 1100 });
+  const jobManager = await openJobManager(device);
+  const draft = await select(jobManager, sources);
+  device.calls.decode.length = 0;
+  for (const settings of [{ quality: 80 }, { targetKB: 60 }]) {
+    const recipeOf = jobManager.recipesFor(
+      draft,
+      settingsOf(settings),
+      '{name}',
+    );
+    await jobManager.previews.make(recipeOf(draft.items[0]));
+  }
+  expect(device.calls.decode).toEqual([{ width: 2200, height: 1100 }]);
 });

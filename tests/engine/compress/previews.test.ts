@@ -19,7 +19,7 @@ const selectionOf = async (sources, action = 'compress') => {
   const { namePattern } = defaultPrefs;
   const preview = (settings, index = 0) =>
     jobManager.previews.make(
-      jobManager.recipeOf(draft, draft.items[index], settings, namePattern),
+      jobManager.recipesFor(draft, settings, namePattern)(draft.items[index]),
     );
   const process = async (settings) => {
     device.calls.encode.length = 0;
@@ -85,7 +85,7 @@ test('an earlier job that is still at work leaves the next selection’s preview
   };
 
   const preview = jobManager.previews.make(
-    jobManager.recipeOf(draft, draft.items[0], settingsOf(), '{name}'),
+    jobManager.recipesFor(draft, settingsOf(), '{name}')(draft.items[0]),
   );
   await jobManager.retry(jobId);
   await jobManager.settled();
@@ -135,4 +135,38 @@ test('previews are bounded, and go with Clear', async () => {
   await running;
   expect(device.storedFiles()).toEqual([]);
   expect(device.held.size).toBe(0);
+});
+
+test('the next pictures are made beside the shown one, and a change drops them', async () => {
+  const device = testDevice({ lanes: 4 });
+  const jobManager = await openJobManager(device);
+  const sources = ['a', 'b', 'c'].map((name) => [name, photo]);
+  const draft = await select(jobManager, sources);
+  const show = (targetKB) => {
+    const recipeOf = jobManager.recipesFor(
+      draft,
+      settingsOf({ targetKB }),
+      '{name}',
+    );
+    const [shown, ...following] = draft.items.map(recipeOf);
+    const { previews } = jobManager;
+    return Promise.allSettled([
+      previews.make(shown),
+      previews.prepare(following),
+    ]);
+  };
+  await Promise.all([show(40), show(20)]);
+  const stored = device.storedFiles();
+  expect(stored.filter((path) => path.startsWith('previews/'))).toHaveLength(3);
+
+  device.calls.encode.length = 0;
+  const id = await jobManager.process(settingsOf({ targetKB: 20 }), '{name}');
+  await jobManager.settled();
+  const { images } = jobManager.recordOf(id);
+  expect(images.map(({ bytes }) => bytes <= 20_000)).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  expect(device.calls.encode).toEqual([]);
 });

@@ -5,15 +5,16 @@ import { recipeFor } from '../recipe/recipeFor';
 import { wholeLimitOf } from './budget';
 import { sharesOf } from './shares';
 
-/** The recipe that a job would start this picture with. */
-export const firstRecipe = (
+/** Gives the recipe that a job would start each of its pictures with. */
+export const firstRecipes = (
   record: JobRecord,
-  item: SourceImage,
   encodesWebp: boolean,
-): Recipe => {
+): ((item: SourceImage) => Recipe) => {
   const limit = wholeLimitOf(record);
-  return recipeFor(item, record.job.action, record.settings, {
-    share: limit && sharesOf(record, limit)(item),
-    encodesWebp,
-  });
+  const shareOf = limit && sharesOf(record, limit);
+  return (item) =>
+    recipeFor(item, record.job.action, record.settings, {
+      share: shareOf?.(item),
+      encodesWebp,
+    });
 };
