@@ -24,21 +24,20 @@ const asOnPhones = {
 const shippedAsModules =
   'p-limit|p-timeout|yocto-queue|@likashefqet|@gorhom|@shopify';
 
-const withReactCompiler = (transform) =>
-  Object.fromEntries(
-    Object.entries(transform).map(([files, tool]) => [
-      files,
-      tool[0] === 'babel-jest'
-        ? [
-            tool[0],
-            {
-              ...tool[1],
-              caller: { ...tool[1].caller, supportsReactCompiler: true },
-            },
-          ]
-        : tool,
-    ]),
+// As in Metro, the React Compiler takes the app's own source and no package's.
+const withReactCompiler = (transform) => {
+  const [, options] = Object.values(transform).find(
+    ([tool]) => tool === 'babel-jest',
   );
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    '^(?!.*/node_modules/).*/src/.*\\.tsx?$': [
+      'babel-jest',
+      { ...options, caller },
+    ],
+    ...transform,
+  };
+};
 
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
@@ -57,6 +56,8 @@ const project = (platform) => {
       packages.replace('(?!(', `(?!(${shippedAsModules}|`),
       ...neverTransformed,
     ],
+    // A global is slow to reach in the sandbox, which pixel loops feel.
+    sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Uint8Array'],
     setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
   };
 };
@@ -64,6 +65,7 @@ const project = (platform) => {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/tests/phone/sequencer.js',
   // The first test to render the app also waits for Babel to transform it.
   testTimeout: 300_000,
 };
