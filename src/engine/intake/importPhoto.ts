@@ -10,6 +10,7 @@ import type { SourceImage, SourceItem } from '../model/sourceItem';
 import { nextTurn } from '../nextTurn';
 import { createPacer } from '../pacer';
 import type { Device, PickedFile, Raster } from '../ports';
+import { heldDecodesOf } from '../raster/heldDecodes';
 import { editedSize } from '../crop/editedSize';
 import { endsFlat } from './endsFlat';
 import { keepSource } from './keepSource';
@@ -29,6 +30,7 @@ const keptPicture = async (
   picked: PickedFile,
   pathFor: (extension: string) => string,
   edit: PictureEdit,
+  isFirstRound: boolean,
 ): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order' | 'asKept'>> => {
   const yieldToUi = createPacer(new AbortController().signal);
   const { uri, bytes, image, stored } = await keepSource(
@@ -37,14 +39,21 @@ const keptPicture = async (
     pathFor,
     yieldToUi,
   );
+  const { codec } = device;
   const { facts, blocks } = image;
+  if (isFirstRound) heldDecodesOf(codec).claim(uri, 'spare');
+  // Other formats may be read from their file to be turned.
+  if (isFirstRound && codec.preload && facts.format === 'jpeg')
+    codec.preload(uri, bytes);
+  else await stored;
+
   // Counting is slow, so it takes a cause. An edit can hide the picture's end.
   const assertWhole = async (decoded: Raster): Promise<void> => {
     if (!blocks) return;
     const hasCause =
       blocks.inDoubt ||
       (!isEdited({ edit }) &&
-        (await endsFlat(device.codec, decoded, facts.orientation)));
+        (await endsFlat(codec, decoded, facts.orientation)));
     if (hasCause) await runPaced(blocks.count(), yieldToUi);
   };
 
@@ -60,7 +69,7 @@ const keptPicture = async (
     ...thumbnail,
     ...capture,
     mime: `image/${facts.format}`,
-    bytes: bytes.length,
+    bytes: picked.bytes,
     pictureBytes: image.pictureBytes(),
     own: {},
     revised: {},
@@ -71,12 +80,14 @@ const keptPicture = async (
 
 /**
  * Takes over a picked file. One that cannot be read becomes an item that carries
- * its reason; one of another type gives null.
+ * its reason; one of another type gives null. The first round of a pick, which
+ * people wait for, spends memory to save time.
  */
 export const importPhoto = async (
   device: Device,
   jobId: string,
   picked: Incoming,
+  isFirstRound = true,
 ): Promise<SourceItem | null> => {
   const { kind = 'photo', edit = noEdit } = picked;
   const { asKept = kind === 'scan' ? edit : null } = picked;
@@ -89,7 +100,13 @@ export const importPhoto = async (
     return path;
   };
   try {
-    const picture = await keptPicture(device, picked, pathFor, edit);
+    const picture = await keptPicture(
+      device,
+      picked,
+      pathFor,
+      edit,
+      isFirstRound,
+    );
     return { ...item, ...picture, asKept };
   } catch (error) {
     await picked.discard();

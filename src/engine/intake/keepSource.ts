@@ -26,7 +26,7 @@ export interface KeptSource {
   uri: string;
   bytes: Uint8Array;
   image: ParsedImage;
-  /** The copy can be decoded before this resolves. */
+  /** The copy may still be being written until this resolves. */
   stored: Promise<void>;
 }
 
@@ -58,10 +58,7 @@ export const keepSource = async (
     await stored;
     await files.write(uri, closed);
     const whole = { ...parseImage(closed), blocks: undefined };
-    return { uri, bytes, image: whole, stored };
+    return { uri, bytes: closed, image: whole, stored };
   }
-  // Other formats may be read from their file to be turned.
-  if (codec.preload && image.facts.format === 'jpeg') codec.preload(uri, bytes);
-  else await stored;
   return { uri, bytes, image, stored };
 };

@@ -1,6 +1,5 @@
 import { allEnded } from '../allEnded';
 import { consume } from '../raster/consume';
-import { heldDecodesOf } from '../raster/heldDecodes';
 import { loadPicture } from '../raster/loadPicture';
 import { qualities } from '../compress/qualities';
 import { isEdited } from '../model/edit';
@@ -29,7 +28,6 @@ export const makeThumbnail = async (
   examine?: (decoded: Raster) => Promise<void>,
 ): Promise<Thumbnail> => {
   const { codec, files, pixelWorker } = device;
-  heldDecodesOf(codec).claim(picture.uri, 'spare');
   const decoded = await loadPicture(
     device,
     { ...picture, transparent: true },

@@ -48,13 +48,21 @@ export const addFiles = (
 ): Promise<PickedFile[]> =>
   importing(context, picked.length, async (jobId, signal) => {
     const { device } = context;
-    const inLane = pLimit(photosAtOnce(picked.length, device.codec));
-    const read = async (file: Incoming): Promise<SourceItem | null> => {
-      if (!signal.aborted) return importPhoto(device, jobId, file);
+    const round = photosAtOnce(picked.length, device.codec);
+    const inLane = pLimit(round);
+    const read = async (
+      file: Incoming,
+      index: number,
+    ): Promise<SourceItem | null> => {
+      if (!signal.aborted)
+        return importPhoto(device, jobId, file, index < round);
       await file.discard();
       return null;
     };
-    const imports = picked.map((file) => ({ file, item: inLane(read, file) }));
+    const imports = picked.map((file, index) => ({
+      file,
+      item: inLane(read, file, index),
+    }));
 
     const skipped: PickedFile[] = [];
     let written = Promise.resolve();
