@@ -3,10 +3,12 @@ import sharp from 'sharp';
 import { scratchFolder } from '../support/diskFiles';
 import {
   colourAt,
+  lookDifference,
   photoJpeg,
   photoLike,
   transparentPng,
 } from '../support/photos';
+import { asStoredIn } from '../support/rulerPicture';
 import { onDisk, photosOnDisk, run, storedFiles } from './files';
 import { expect, test } from './fixtures';
 
@@ -211,4 +213,29 @@ test('a row opens the comparison, which zooms', async ({ app }) => {
   await expect
     .poll(async () => (await before.boundingBox()).width)
     .toBeGreaterThan(1000);
+});
+
+test('a photo whose sides are no multiple of 8 is reduced upright, to the pixel', async ({
+  app,
+}) => {
+  const upright = await photoJpeg({ width: 3001, height: 2003, grain: 0.02 });
+  const files = await Promise.all(
+    [1, 2, 3, 6, 7].map(async (orientation) =>
+      onDisk(
+        `${orientation}.jpg`,
+        await asStoredIn(sharp(upright), orientation).jpeg().toBuffer(),
+      ),
+    ),
+  );
+  const { saved } = await run(app, 'compress', files, {
+    resize: 'longest',
+    longestPx: 1125,
+  });
+  for (const output of saved) {
+    expect(await sharp(output).metadata()).toMatchObject({
+      width: 1125,
+      height: 751,
+    });
+    expect(await lookDifference(output, upright)).toBeLessThan(3);
+  }
 });

@@ -33,7 +33,7 @@ const keptPicture = async (
   isFirstRound: boolean,
 ): Promise<Omit<SourceImage, 'id' | 'name' | 'kind' | 'order' | 'asKept'>> => {
   const yieldToUi = createPacer(new AbortController().signal);
-  const { uri, bytes, image, stored } = await keepSource(
+  const { uri, bytes, pickedBytes, image, stored } = await keepSource(
     device,
     picked,
     pathFor,
@@ -69,7 +69,7 @@ const keptPicture = async (
     ...thumbnail,
     ...capture,
     mime: `image/${facts.format}`,
-    bytes: picked.bytes,
+    bytes: pickedBytes,
     pictureBytes: image.pictureBytes(),
     own: {},
     revised: {},

@@ -24,7 +24,10 @@ const assertAccepted = (codec: Codec, facts: ImageFacts): void => {
 
 export interface KeptSource {
   uri: string;
+  /** What the copy holds. */
   bytes: Uint8Array;
+  /** What the picked file weighs, which a picker does not always know. */
+  pickedBytes: number;
   image: ParsedImage;
   /** The copy may still be being written until this resolves. */
   stored: Promise<void>;
@@ -54,11 +57,10 @@ export const keepSource = async (
 
   const uri = pathFor(extensionOf(image.facts.format));
   const stored = picked.keepAt?.(uri) ?? files.write(uri, bytes);
-  if (closed) {
-    await stored;
-    await files.write(uri, closed);
-    const whole = { ...parseImage(closed), blocks: undefined };
-    return { uri, bytes: closed, image: whole, stored };
-  }
-  return { uri, bytes, image, stored };
+  const kept = { uri, bytes, pickedBytes: bytes.length, image, stored };
+  if (!closed) return kept;
+  await stored;
+  await files.write(uri, closed);
+  const whole = { ...parseImage(closed), blocks: undefined };
+  return { ...kept, bytes: closed, image: whole };
 };
