@@ -10,7 +10,7 @@ import type { Device, ShareOutcome } from '../ports';
 import { ResultPreviews } from '../previews/resultPreviews';
 import { assertJobFits } from '../processing/assertJobFits';
 import type { JobContext } from '../processing/context';
-import { firstRecipes } from '../processing/firstRecipes';
+import { firstRecipes } from '../processing/jobRecipes';
 import { processJob } from '../processing/processJob';
 import { readMissingTexts } from '../processing/readText';
 import type { Recipe } from '../recipe/recipe';

@@ -5,13 +5,13 @@ import type { SourceImage } from '../model/sourceItem';
 import { createPacer } from '../pacer';
 import { heldDecodesOf } from '../raster/heldDecodes';
 import type { Recipe } from '../recipe/recipe';
-import { recipeFor } from '../recipe/recipeFor';
 import { lanesFor } from '../render/lanes';
 import { renderImage } from '../render/renderImage';
 import { forEachItem } from './context';
 import type { JobContext } from './context';
 import { plannedNames } from './imageNames';
 import type { PlannedNames } from './imageNames';
+import { jobRecipes } from './jobRecipes';
 import { storeImage } from './storeImage';
 
 /** Makes, writes, checks and records each of these items. A preview spares the making. */
@@ -21,14 +21,10 @@ export const makeImages = (
   shareFor?: (item: SourceImage) => SizeLimit,
 ): Promise<void> => {
   const { device, storedJob, previews, signal } = context;
-  const { job, settings } = storedJob.record;
   const { encodesWebp } = device.codec;
-  const recipeOf = (item: SourceImage): Recipe =>
-    recipeFor(item, job.action, settings, {
-      share: shareFor?.(item),
-      encodesWebp,
-    });
-  const recipes = items.map(recipeOf);
+  const recipes = items.map(
+    jobRecipes(storedJob.record, encodesWebp, shareFor),
+  );
   const lanes = lanesFor(recipes, device.codec);
   let names: PlannedNames | undefined;
   const yieldToUi = createPacer(signal);

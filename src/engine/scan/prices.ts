@@ -46,8 +46,9 @@ export const overrules = (
   first: RecognisedWord,
   page: RecognisedWord[],
 ): boolean => {
+  const mark = usualMark(page);
   const looksRight = (word: RecognisedWord): boolean =>
-    pricesIn([word], usualMark(page)).length > 0;
+    pricesIn([word], mark).length > 0;
   if (!looksRight(again)) return false;
   return looksRight(first)
     ? again.confidence >= sureOfPrice
