@@ -67,7 +67,10 @@ test('a source past a limit is refused before it is decoded', async () => {
 test('a photo is read once, and a full storage is named as the reason', async () => {
   const device = testDevice();
   const read = vi.spyOn(device.files, 'read');
-  await take(device, photo);
+  const picked = device.picked('a.jpg', photo);
+  const readPicked = vi.spyOn(picked, 'read');
+  await importPhoto(device, 'job', picked);
+  expect(readPicked).toHaveBeenCalledTimes(1);
   // That is the decoder's own.
   expect(read).toHaveBeenCalledTimes(1);
 
